@@ -1,0 +1,21 @@
+import express, { Router } from 'express';
+import { z } from 'zod';
+import { parseInput } from '../../src/http/parseInput.ts';
+import { runSweeps } from '../../src/jobs/worker.ts';
+import type { DevDependencies } from '../createDevDependencies.ts';
+import { createBankRouter } from './bankRouter.ts';
+
+const clockAdvanceSchema = z.object({ minutes: z.number().min(0).max(1_000_000) });
+
+export function createDevRouter(dependencies: DevDependencies): Router {
+  return Router()
+    .get('/outbox', (_request, response) => {
+      response.set('Cache-Control', 'no-store').json({ items: dependencies.outbox.messages });
+    })
+    .post('/clock/advance', express.json(), async (request, response) => {
+      dependencies.clock.advanceMinutes(parseInput(clockAdvanceSchema, request.body).minutes);
+      await runSweeps(dependencies);
+      response.json({ now: dependencies.clock.now() });
+    })
+    .use('/bank', createBankRouter(dependencies));
+}

@@ -1,0 +1,3 @@
+import type { VideoTranscoder } from './VideoTranscoder.ts';
+
+export const ffmpegVideoTranscoder: VideoTranscoder = {};

@@ -1,0 +1,21 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { ServerDependencies } from './dependencies.ts';
+import { ApiError } from './http/ApiError.ts';
+import { createErrorHandler } from './http/errorHandler.ts';
+import { registerRoute } from './http/registerRoute.ts';
+import { createRequestLogger } from './http/requestLogger.ts';
+import { routes } from './routes.ts';
+
+export function createApp(dependencies: ServerDependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.trustedProxyCount);
+  app.use(createRequestLogger(dependencies.logger), helmet(), compression());
+  for (const route of routes) registerRoute(app, route, dependencies);
+  app.use((request) => {
+    throw new ApiError(404, 'not_found', `No ${request.method} route matches this path`);
+  });
+  app.use(createErrorHandler(dependencies.logger));
+  return app;
+}

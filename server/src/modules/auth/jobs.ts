@@ -1,0 +1,3 @@
+import type { BackgroundTasks } from '../../jobs/defineJob.ts';
+
+export const authTasks: BackgroundTasks = {};
