@@ -36,6 +36,15 @@ CREATE TABLE "media" (
 	CONSTRAINT "media_kind_check" CHECK ("media"."kind" in ('image', 'video'))
 );
 --> statement-breakpoint
+CREATE TABLE "shop_settings" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"seller" jsonb,
+	"bank_account" jsonb,
+	"custom_carriers" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"return_carrier_id" text,
+	CONSTRAINT "shop_settings_single_row_check" CHECK ("shop_settings"."id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"display_name" text DEFAULT '' NOT NULL,
