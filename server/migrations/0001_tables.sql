@@ -45,6 +45,52 @@ CREATE TABLE "shop_settings" (
 	CONSTRAINT "shop_settings_single_row_check" CHECK ("shop_settings"."id")
 );
 --> statement-breakpoint
+CREATE TABLE "spot_photos" (
+	"spot_id" uuid NOT NULL,
+	"sort_index" integer NOT NULL,
+	"media_id" uuid NOT NULL,
+	CONSTRAINT "spot_photos_spot_id_sort_index_pk" PRIMARY KEY("spot_id","sort_index")
+);
+--> statement-breakpoint
+CREATE TABLE "spot_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"spot_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "spot_reports_reason_check" CHECK ("spot_reports"."reason" in ('removed', 'wrong_location', 'duplicate', 'dangerous', 'offensive', 'other'))
+);
+--> statement-breakpoint
+CREATE TABLE "spots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"submitter_id" uuid,
+	"idempotency_key" text,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"surface_notes" text DEFAULT '' NOT NULL,
+	"roughness" text,
+	"province" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"status" text NOT NULL,
+	"reject_reason" text,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "spots_type_check" CHECK ("spots"."type" in ('park', 'stair', 'rail', 'street')),
+	CONSTRAINT "spots_status_check" CHECK ("spots"."status" in ('pending', 'approved', 'rejected')),
+	CONSTRAINT "spots_roughness_check" CHECK ("spots"."roughness" in ('smooth', 'medium', 'rough')),
+	CONSTRAINT "spots_reject_reason_check" CHECK (("spots"."status" = 'rejected') = ("spots"."reject_reason" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "user_blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "user_blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"display_name" text DEFAULT '' NOT NULL,
@@ -65,8 +111,24 @@ CREATE TABLE "users" (
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_photos" ADD CONSTRAINT "spot_photos_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_photos" ADD CONSTRAINT "spot_photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_reports" ADD CONSTRAINT "spot_reports_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_reports" ADD CONSTRAINT "spot_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spots" ADD CONSTRAINT "spots_submitter_id_users_id_fk" FOREIGN KEY ("submitter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_unattached_since_index" ON "media" USING btree ("unattached_since") WHERE "media"."unattached_since" is not null;--> statement-breakpoint
+CREATE INDEX "spot_photos_media_id_index" ON "spot_photos" USING btree ("media_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "spot_reports_spot_id_reporter_id_index" ON "spot_reports" USING btree ("spot_id","reporter_id");--> statement-breakpoint
+CREATE INDEX "spot_reports_reporter_id_index" ON "spot_reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "spot_reports_created_at_id_index" ON "spot_reports" USING btree ("created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "spots_idempotency_key_submitter_id_index" ON "spots" USING btree ("idempotency_key","submitter_id");--> statement-breakpoint
+CREATE INDEX "spots_status_created_at_id_index" ON "spots" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "spots_submitter_id_created_at_id_index" ON "spots" USING btree ("submitter_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "spots_lat_lng_index" ON "spots" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "users_staff_index" ON "users" USING btree ("id") WHERE "users"."is_staff";
