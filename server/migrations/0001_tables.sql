@@ -36,6 +36,51 @@ CREATE TABLE "media" (
 	CONSTRAINT "media_kind_check" CHECK ("media"."kind" in ('image', 'video'))
 );
 --> statement-breakpoint
+CREATE TABLE "broadcasts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"topic" text NOT NULL,
+	"title" jsonb NOT NULL,
+	"body" jsonb NOT NULL,
+	"deep_link" text,
+	"last_user_id" uuid,
+	"recipient_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "broadcasts_topic_check" CHECK ("broadcasts"."topic" in ('products', 'discounts', 'campaigns'))
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "devices_token_unique" UNIQUE("token"),
+	CONSTRAINT "devices_platform_check" CHECK ("devices"."platform" in ('ios', 'android'))
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"broadcast_id" uuid,
+	"topic" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"deep_link" text,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "notifications_topic_check" CHECK ("notifications"."topic" in ('products', 'discounts', 'campaigns', 'orders', 'spots', 'staff'))
+);
+--> statement-breakpoint
+CREATE TABLE "pending_pushes" (
+	"notification_id" uuid PRIMARY KEY NOT NULL,
+	"is_broadcast" boolean NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"completed_device_ids" uuid[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "shop_settings" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"seller" jsonb,
@@ -111,6 +156,11 @@ CREATE TABLE "users" (
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_broadcast_id_broadcasts_id_fk" FOREIGN KEY ("broadcast_id") REFERENCES "public"."broadcasts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_pushes" ADD CONSTRAINT "pending_pushes_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spot_photos" ADD CONSTRAINT "spot_photos_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spot_photos" ADD CONSTRAINT "spot_photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spot_reports" ADD CONSTRAINT "spot_reports_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -122,6 +172,14 @@ CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_unattached_since_index" ON "media" USING btree ("unattached_since") WHERE "media"."unattached_since" is not null;--> statement-breakpoint
+CREATE INDEX "broadcasts_created_at_id_index" ON "broadcasts" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "broadcasts_incomplete_index" ON "broadcasts" USING btree ("id") WHERE "broadcasts"."completed_at" is null;--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_sent_at_id_index" ON "notifications" USING btree ("user_id","sent_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_broadcast_user_index" ON "notifications" USING btree ("broadcast_id","user_id") WHERE "notifications"."broadcast_id" is not null;--> statement-breakpoint
+CREATE INDEX "pending_pushes_is_broadcast_due_at_index" ON "pending_pushes" USING btree ("is_broadcast","due_at");--> statement-breakpoint
 CREATE INDEX "spot_photos_media_id_index" ON "spot_photos" USING btree ("media_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "spot_reports_spot_id_reporter_id_index" ON "spot_reports" USING btree ("spot_id","reporter_id");--> statement-breakpoint
 CREATE INDEX "spot_reports_reporter_id_index" ON "spot_reports" USING btree ("reporter_id");--> statement-breakpoint

@@ -1,10 +1,17 @@
-import type { PushGateway } from '../../src/adapters/push/PushGateway.ts';
-import type { ServerDependencies } from '../../src/dependencies.ts';
+import { DevicePushGateway, type PushGatewayDependencies } from '../../src/adapters/push/DevicePushGateway.ts';
+import type { PushTransport } from '../../src/adapters/push/PushTransport.ts';
 import type { Outbox } from './Outbox.ts';
 
-export class FakePushGateway implements PushGateway {
-  constructor(
-    private readonly outbox: Outbox,
-    private readonly dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'logger'>,
-  ) {}
+/** Applies the real device and topic rules, and records each push in `outbox`. */
+export class FakePushGateway extends DevicePushGateway {
+  constructor(outbox: Outbox, dependencies: PushGatewayDependencies) {
+    const transport: PushTransport = {
+      send(token, { title, body, deepLink }) {
+        const text = `${title}: ${body}`;
+        outbox.record({ channel: 'push', recipient: token, text, title, deepLink: deepLink ?? undefined });
+        return Promise.resolve({ status: 'accepted' });
+      },
+    };
+    super(dependencies, { ios: transport, android: transport });
+  }
 }

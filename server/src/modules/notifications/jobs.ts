@@ -1,3 +1,8 @@
 import type { BackgroundTasks } from '../../jobs/defineJob.ts';
+import { resumeBroadcasts, sendBroadcastBatchJob } from './broadcasts.ts';
+import { deliverPushesJob, resumePushes } from './deliverPushes.ts';
 
-export const notificationsTasks: BackgroundTasks = {};
+export const notificationsTasks: BackgroundTasks = {
+  jobs: [deliverPushesJob, sendBroadcastBatchJob],
+  sweeps: [resumeBroadcasts, resumePushes],
+};

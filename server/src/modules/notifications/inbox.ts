@@ -1,0 +1,47 @@
+import { and, count, desc, eq, not } from 'drizzle-orm';
+import { getFirstRow } from '../../db/database.ts';
+import type { ServerDependencies } from '../../dependencies.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../http/pagination.ts';
+import { notifications, type Notification } from './tables.ts';
+
+/** The badge shows "99+" from here on, so counting further is wasted work. */
+const MAX_UNREAD_COUNT = 100;
+
+const isUnreadBy = (userId: string) => and(eq(notifications.userId, userId), not(notifications.read));
+
+export async function listNotifications(
+  { database }: ServerDependencies,
+  userId: string,
+  cursor?: string,
+): Promise<Page<Notification>> {
+  const rows = await database
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.userId, userId), isBeforeCursor(notifications.sentAt, notifications.id, cursor)))
+    .orderBy(desc(notifications.sentAt), desc(notifications.id))
+    .limit(PAGE_SIZE + 1);
+  return createPage(rows, (row) => [row.sentAt, row.id]);
+}
+
+export async function countUnreadNotifications({ database }: ServerDependencies, userId: string) {
+  const unread = database
+    .select({ userId: notifications.userId })
+    .from(notifications)
+    .where(isUnreadBy(userId))
+    .limit(MAX_UNREAD_COUNT)
+    .as('unread');
+  return getFirstRow(await database.select({ unreadCount: count() }).from(unread));
+}
+
+export async function markNotificationRead({ database }: ServerDependencies, userId: string, id: string) {
+  const { rowCount } = await database
+    .update(notifications)
+    .set({ read: true })
+    .where(and(eq(notifications.id, id), eq(notifications.userId, userId)));
+  if (rowCount === 0) throw createNotFoundError('notification', id);
+}
+
+export async function markAllNotificationsRead({ database }: ServerDependencies, userId: string) {
+  await database.update(notifications).set({ read: true }).where(isUnreadBy(userId));
+}
