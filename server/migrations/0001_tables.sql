@@ -24,6 +24,106 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "product_images" (
+	"product_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"image_id" uuid NOT NULL,
+	CONSTRAINT "product_images_product_id_position_pk" PRIMARY KEY("product_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "product_listings" (
+	"product_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"title" text NOT NULL,
+	"brand" text NOT NULL,
+	"category" text NOT NULL,
+	"image_id" uuid,
+	"image_placeholder" text,
+	"price_kurus" integer NOT NULL,
+	"previous_price_kurus" integer,
+	"has_price_range" boolean NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"search_text" text NOT NULL,
+	CONSTRAINT "product_listings_product_id_starts_at_pk" PRIMARY KEY("product_id","starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"category" text NOT NULL,
+	"brand" text NOT NULL,
+	"description" text NOT NULL,
+	"underside_image_id" uuid,
+	"active" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"sale_notification_due_at" timestamp (3) with time zone,
+	CONSTRAINT "products_category_check" CHECK ("products"."category" in ('deck', 'wheels', 'trucks', 'griptape', 'bearings', 'complete', 'apparel', 'other')),
+	CONSTRAINT "products_published_at_check" CHECK (not "products"."active" or "products"."published_at" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "stock_changes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "stock_changes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"variant_id" uuid NOT NULL,
+	"delta" integer NOT NULL,
+	"resulting_stock" integer NOT NULL,
+	"reason" text NOT NULL,
+	"order_id" uuid,
+	"staff_id" uuid,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stock_changes_reason_check" CHECK ("stock_changes"."reason" in ('initial', 'order', 'release', 'return', 'restock', 'correction', 'damage', 'store_sale'))
+);
+--> statement-breakpoint
+CREATE TABLE "variant_prices" (
+	"variant_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone,
+	"price_kurus" integer NOT NULL,
+	CONSTRAINT "variant_prices_variant_id_starts_at_pk" PRIMARY KEY("variant_id","starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "variants" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"product_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"label" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"stock" integer DEFAULT 0 NOT NULL,
+	"regular_price_kurus" integer NOT NULL,
+	"sale_price_kurus" integer,
+	"sale_starts_at" timestamp (3) with time zone,
+	"sale_ends_at" timestamp (3) with time zone,
+	"pre_sale_price_kurus" integer,
+	"deck_width_mils" integer,
+	"axle_width_mils" integer,
+	"grip_width_mils" integer,
+	"bolt_length_mils" integer,
+	"riser_height_mils" integer,
+	"wheel_diameter_mm" integer,
+	"wheel_hardness_a" integer,
+	CONSTRAINT "variants_stock_check" CHECK ("variants"."stock" >= 0),
+	CONSTRAINT "variants_price_check" CHECK ("variants"."regular_price_kurus" > 0 and "variants"."sale_price_kurus" > 0),
+	CONSTRAINT "variants_sale_check" CHECK (num_nulls("variants"."sale_price_kurus", "variants"."sale_starts_at", "variants"."sale_ends_at") in (0, 3) and "variants"."sale_starts_at" < "variants"."sale_ends_at")
+);
+--> statement-breakpoint
+CREATE TABLE "banners" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" integer NOT NULL,
+	"image_id" uuid NOT NULL,
+	"eyebrow" text NOT NULL,
+	"title" text NOT NULL,
+	"subtitle" text NOT NULL,
+	"english_eyebrow" text NOT NULL,
+	"english_title" text NOT NULL,
+	"english_subtitle" text NOT NULL,
+	"target" jsonb NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone,
+	CONSTRAINT "banners_dates_check" CHECK ("banners"."starts_at" < "banners"."ends_at")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" text NOT NULL,
@@ -155,6 +255,15 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_images" ADD CONSTRAINT "product_images_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_images" ADD CONSTRAINT "product_images_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_listings" ADD CONSTRAINT "product_listings_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_underside_image_id_media_id_fk" FOREIGN KEY ("underside_image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_changes" ADD CONSTRAINT "stock_changes_variant_id_variants_id_fk" FOREIGN KEY ("variant_id") REFERENCES "public"."variants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_changes" ADD CONSTRAINT "stock_changes_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "variant_prices" ADD CONSTRAINT "variant_prices_variant_id_variants_id_fk" FOREIGN KEY ("variant_id") REFERENCES "public"."variants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "variants" ADD CONSTRAINT "variants_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "banners" ADD CONSTRAINT "banners_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -170,6 +279,31 @@ ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FO
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "product_images_image_id_index" ON "product_images" USING btree ("image_id");--> statement-breakpoint
+CREATE INDEX "product_listings_published_at_product_id_index" ON "product_listings" USING btree ("published_at","product_id");--> statement-breakpoint
+CREATE INDEX "product_listings_price_kurus_product_id_index" ON "product_listings" USING btree ("price_kurus","product_id");--> statement-breakpoint
+CREATE INDEX "product_listings_category_published_at_product_id_index" ON "product_listings" USING btree ("category","published_at","product_id");--> statement-breakpoint
+CREATE INDEX "product_listings_category_price_kurus_product_id_index" ON "product_listings" USING btree ("category","price_kurus","product_id");--> statement-breakpoint
+CREATE INDEX "product_listings_brand_index" ON "product_listings" USING btree ("brand");--> statement-breakpoint
+CREATE INDEX "product_listings_discounted_index" ON "product_listings" USING btree ("ends_at") WHERE "product_listings"."previous_price_kurus" is not null;--> statement-breakpoint
+CREATE INDEX "product_listings_search_text_index" ON "product_listings" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "products_created_at_id_index" ON "products" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "products_inactive_index" ON "products" USING btree ("created_at","id") WHERE not "products"."active";--> statement-breakpoint
+CREATE INDEX "products_search_index" ON "products" USING gin (normalize_search_text("brand" || ' ' || "title") gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "products_underside_image_id_index" ON "products" USING btree ("underside_image_id") WHERE "products"."underside_image_id" is not null;--> statement-breakpoint
+CREATE INDEX "products_sale_notification_due_at_index" ON "products" USING btree ("sale_notification_due_at") WHERE "products"."sale_notification_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "stock_changes_variant_id_id_index" ON "stock_changes" USING btree ("variant_id","id");--> statement-breakpoint
+CREATE INDEX "stock_changes_staff_id_index" ON "stock_changes" USING btree ("staff_id") WHERE "stock_changes"."staff_id" is not null;--> statement-breakpoint
+CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "variants_label_index" ON "variants" USING btree ("label");--> statement-breakpoint
+CREATE INDEX "variants_deck_width_mils_index" ON "variants" USING btree ("deck_width_mils") WHERE "variants"."deck_width_mils" is not null;--> statement-breakpoint
+CREATE INDEX "variants_axle_width_mils_index" ON "variants" USING btree ("axle_width_mils") WHERE "variants"."axle_width_mils" is not null;--> statement-breakpoint
+CREATE INDEX "variants_grip_width_mils_index" ON "variants" USING btree ("grip_width_mils") WHERE "variants"."grip_width_mils" is not null;--> statement-breakpoint
+CREATE INDEX "variants_bolt_length_mils_index" ON "variants" USING btree ("bolt_length_mils") WHERE "variants"."bolt_length_mils" is not null;--> statement-breakpoint
+CREATE INDEX "variants_wheel_diameter_mm_index" ON "variants" USING btree ("wheel_diameter_mm") WHERE "variants"."wheel_diameter_mm" is not null;--> statement-breakpoint
+CREATE INDEX "variants_wheel_hardness_a_index" ON "variants" USING btree ("wheel_hardness_a") WHERE "variants"."wheel_hardness_a" is not null;--> statement-breakpoint
+CREATE INDEX "variants_riser_height_mils_index" ON "variants" USING btree ("riser_height_mils") WHERE "variants"."riser_height_mils" is not null;--> statement-breakpoint
+CREATE INDEX "banners_image_id_index" ON "banners" USING btree ("image_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_unattached_since_index" ON "media" USING btree ("unattached_since") WHERE "media"."unattached_since" is not null;--> statement-breakpoint
 CREATE INDEX "broadcasts_created_at_id_index" ON "broadcasts" USING btree ("created_at","id");--> statement-breakpoint

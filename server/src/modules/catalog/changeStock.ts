@@ -1,0 +1,54 @@
+import { sql } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
+import { isConstraintViolation } from '../../db/errors.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import type { StockReason } from './tables.ts';
+
+export interface StockChange {
+  variantId: string;
+  delta: number;
+}
+
+export interface StockChangeCause {
+  reason: StockReason;
+  orderId?: string;
+  staffId?: string;
+  note?: string;
+}
+
+async function applyChanges(transaction: Transaction, changes: StockChange[], cause: StockChangeCause, now: Date) {
+  const { rows } = await transaction.execute<{ variantId: string; delta: number; resultingStock: number }>(sql`
+    with change as (
+      select "variantId" as variant_id, sum(delta)::int as delta
+      from json_to_recordset(${JSON.stringify(changes)}::json) as input ("variantId" uuid, delta int)
+      group by 1 having sum(delta) <> 0
+    ), locked as (
+      select id from variants where id = any(array(select variant_id from change)) order by id for no key update
+    ), updated as (
+      update variants set stock = variants.stock + change.delta
+      from change
+      where variants.id = change.variant_id and variants.id = any(array(select id from locked))
+      returning variants.id, change.delta, variants.stock
+    )
+    insert into stock_changes (variant_id, delta, resulting_stock, reason, order_id, staff_id, note, created_at)
+    select id, delta, stock, ${cause.reason}, ${cause.orderId ?? null}, ${cause.staffId ?? null}, ${cause.note ?? null}, ${now}
+    from updated
+    returning variant_id as "variantId", delta, resulting_stock as "resultingStock"`);
+  return rows;
+}
+
+/**
+ * Adds each signed `delta` to its variant's stock and records it in the history, in one statement that locks the rows
+ * in id order. Deltas of one variant are summed. Throws 409 `insufficient_stock` when a stock would become negative.
+ */
+export async function changeStock(
+  transaction: Transaction,
+  changes: StockChange[],
+  cause: StockChangeCause,
+  now: Date,
+): Promise<void> {
+  await applyChanges(transaction, changes, cause, now).catch((error: unknown) => {
+    if (!isConstraintViolation(error, 'variants_stock_check')) throw error;
+    throw new ApiError(409, 'insufficient_stock', 'delta would make the stock of a variant negative');
+  });
+}

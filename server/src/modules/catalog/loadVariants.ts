@@ -1,0 +1,49 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+import type { QueryExecutor, Transaction } from '../../db/database.ts';
+import { selectImage } from '../media/images.ts';
+import { dimensionColumns } from './dimensions.ts';
+import { selectCurrentPrice, selectPreviousPrice, type Instant } from './prices.ts';
+import { productImages, products, variants } from './tables.ts';
+
+const isCoverImage = sql`${productImages.productId} = ${products.id} and ${productImages.position} = 0`;
+
+/** The cover Image of the `products` row, or null. */
+export const selectCoverImage = () =>
+  selectImage(sql`(select ${productImages.imageId} from ${productImages} where ${isCoverImage})`);
+
+/** The columns of a CatalogVariant, for a query on `variants` joined with `products`. */
+export const getVariantColumns = (instant: Instant) => ({
+  id: variants.id,
+  productId: variants.productId,
+  title: products.title,
+  brand: products.brand,
+  category: products.category,
+  label: variants.label,
+  priceKurus: selectCurrentPrice(instant),
+  previousPriceKurus: selectPreviousPrice(instant),
+  stock: variants.stock,
+  /** False when the product is unpublished or the variant is removed. */
+  isAvailable: sql<boolean>`${products.active} and ${variants.active}`,
+  image: selectCoverImage(),
+  ...dimensionColumns,
+});
+
+const selectVariants = (executor: QueryExecutor, variantIds: string[], now: Date) =>
+  executor
+    .select(getVariantColumns(now))
+    .from(variants)
+    .innerJoin(products, eq(products.id, variants.productId))
+    .where(inArray(variants.id, variantIds))
+    .orderBy(variants.id);
+
+export type CatalogVariant = Awaited<ReturnType<typeof selectVariants>>[number];
+
+/** Returns the variants in id order, priced at `now`. Unknown ids are omitted. */
+export function loadVariants(executor: QueryExecutor, variantIds: string[], now: Date): Promise<CatalogVariant[]> {
+  return selectVariants(executor, variantIds, now);
+}
+
+/** As `loadVariants`, and locks the rows in id order to prevent deadlocks between concurrent orders. */
+export function lockVariants(transaction: Transaction, variantIds: string[], now: Date): Promise<CatalogVariant[]> {
+  return selectVariants(transaction, variantIds, now).for('no key update', { of: variants });
+}

@@ -1,0 +1,30 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { variantPrices, variants } from './tables.ts';
+
+/** A Date, or SQL that yields a timestamp, such as a placeholder. */
+export type Instant = Date | SQLWrapper;
+
+/** Turkish price-label rules define a discount's previous price as the lowest of the 10 days before it. */
+const PREVIOUS_PRICE_WINDOW = sql`interval '240 hours'`;
+
+const isOnSale = (instant: Instant) =>
+  sql`${variants.saleStartsAt} <= ${instant} and ${instant} < ${variants.saleEndsAt}`;
+
+/** The price of the `variants` row at `instant`. Catalog, product detail, quotes and orders all derive from it. */
+export function selectCurrentPrice(instant: Instant): SQL<number> {
+  return sql`case when ${isOnSale(instant)} then ${variants.salePriceKurus} else ${variants.regularPriceKurus} end`;
+}
+
+/** The struck-through price of the `variants` row at `instant`; null unless the sale price is below it. */
+export function selectPreviousPrice(instant: Instant): SQL<number | null> {
+  return sql`case when ${isOnSale(instant)} and ${variants.preSalePriceKurus} > ${variants.salePriceKurus}
+    then ${variants.preSalePriceKurus} end`;
+}
+
+/** The lowest price of the `variants` row in the 10 days before `instant`; null without any history. */
+export function selectLowestPriceBefore(instant: Instant): SQL<number | null> {
+  const isInWindow = sql`${variantPrices.variantId} = ${variants.id}
+    and ${variantPrices.startsAt} < ${instant}
+    and coalesce(${variantPrices.endsAt}, 'infinity') > ${instant}::timestamptz - ${PREVIOUS_PRICE_WINDOW}`;
+  return sql`(select min(${variantPrices.priceKurus}) from ${variantPrices} where ${isInWindow})`;
+}
