@@ -253,6 +253,41 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_language_check" CHECK ("users"."language" in ('tr', 'en'))
 );
 --> statement-breakpoint
+CREATE TABLE "video_likes" (
+	"user_id" uuid NOT NULL,
+	"video_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "video_likes_user_id_video_id_pk" PRIMARY KEY("user_id","video_id")
+);
+--> statement-breakpoint
+CREATE TABLE "video_products" (
+	"video_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "video_products_video_id_product_id_pk" PRIMARY KEY("video_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "videos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"tags" text[] NOT NULL,
+	"media_id" uuid NOT NULL,
+	"spot_id" uuid,
+	"published" boolean DEFAULT true NOT NULL,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'processing' NOT NULL,
+	"processing_attempt_count" integer DEFAULT 0 NOT NULL,
+	"lease_expires_at" timestamp (3) with time zone,
+	"poster_id" uuid,
+	"duration_ms" integer DEFAULT 0 NOT NULL,
+	"width" integer DEFAULT 0 NOT NULL,
+	"height" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "videos_media_id_unique" UNIQUE("media_id"),
+	CONSTRAINT "videos_status_check" CHECK ("videos"."status" in ('processing', 'ready', 'failed')),
+	CONSTRAINT "videos_like_count_check" CHECK ("videos"."like_count" >= 0)
+);
+--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_images" ADD CONSTRAINT "product_images_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -277,6 +312,13 @@ ALTER TABLE "spot_reports" ADD CONSTRAINT "spot_reports_reporter_id_users_id_fk"
 ALTER TABLE "spots" ADD CONSTRAINT "spots_submitter_id_users_id_fk" FOREIGN KEY ("submitter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_likes" ADD CONSTRAINT "video_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_likes" ADD CONSTRAINT "video_likes_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_products" ADD CONSTRAINT "video_products_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_products" ADD CONSTRAINT "video_products_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_poster_id_media_id_fk" FOREIGN KEY ("poster_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "product_images_image_id_index" ON "product_images" USING btree ("image_id");--> statement-breakpoint
@@ -323,4 +365,11 @@ CREATE INDEX "spots_status_created_at_id_index" ON "spots" USING btree ("status"
 CREATE INDEX "spots_submitter_id_created_at_id_index" ON "spots" USING btree ("submitter_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "spots_lat_lng_index" ON "spots" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
-CREATE INDEX "users_staff_index" ON "users" USING btree ("id") WHERE "users"."is_staff";
+CREATE INDEX "users_staff_index" ON "users" USING btree ("id") WHERE "users"."is_staff";--> statement-breakpoint
+CREATE INDEX "video_likes_video_id_index" ON "video_likes" USING btree ("video_id");--> statement-breakpoint
+CREATE INDEX "video_products_product_id_index" ON "video_products" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "videos_created_at_id_index" ON "videos" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "videos_spot_id_index" ON "videos" USING btree ("spot_id");--> statement-breakpoint
+CREATE INDEX "videos_poster_id_index" ON "videos" USING btree ("poster_id");--> statement-breakpoint
+CREATE INDEX "videos_tags_index" ON "videos" USING gin ("tags");--> statement-breakpoint
+CREATE INDEX "videos_processing_index" ON "videos" USING btree ("created_at") WHERE "videos"."status" = 'processing';

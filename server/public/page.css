@@ -221,11 +221,17 @@ img.hero {
   color: var(--text-primary);
 }
 
+.chips .sold-out {
+  border: 1px dashed var(--border-strong);
+  background: none;
+  color: var(--text-muted);
+}
+
 .overline {
   color: var(--coral);
-  font-size: 12px;
+  font-size: 13px;
   font-weight: 800;
-  letter-spacing: 1.6px;
+  letter-spacing: 0.4px;
 }
 .price {
   color: var(--text-primary);

@@ -10,6 +10,6 @@ export interface VideoTranscoder {
   probeFile(filePath: string): Promise<VideoMetadata | null>;
   /** Writes an upright 8-bit H.264/AAC MP4 of at most 720p and `maxDurationMs`, with `moov` first and no metadata. */
   transcodeFile(sourcePath: string, outputPath: string, maxDurationMs: number): Promise<void>;
-  /** Returns the frame at `positionMs` as a PNG. */
-  extractFrame(filePath: string, positionMs: number): Promise<Buffer>;
+  /** Returns a frame of the first seconds as a PNG. */
+  extractFrame(filePath: string): Promise<Buffer>;
 }

@@ -73,10 +73,10 @@ async function transcodeFile(sourcePath: string, outputPath: string, maxDuration
   );
 }
 
-function extractFrame(filePath: string, positionMs: number): Promise<Buffer> {
-  const inputArguments = ['-nostdin', '-ss', `${positionMs}ms`, ...createInputArguments(filePath)];
-  const outputArguments = ['-frames:v', '1', '-c:v', 'png', '-f', 'image2pipe', 'pipe:1'];
-  return runProgram('ffmpeg', [...inputArguments, ...outputArguments], FRAME_TIMEOUT_MS);
+function extractFrame(filePath: string): Promise<Buffer> {
+  // The thumbnail filter picks the most representative of 60 frames, which skips a fade from black.
+  const outputArguments = ['-vf', 'thumbnail=60', '-frames:v', '1', '-c:v', 'png', '-f', 'image2pipe', 'pipe:1'];
+  return runProgram('ffmpeg', ['-nostdin', ...createInputArguments(filePath), ...outputArguments], FRAME_TIMEOUT_MS);
 }
 
 export const ffmpegVideoTranscoder: VideoTranscoder = { probeFile, transcodeFile, extractFrame };

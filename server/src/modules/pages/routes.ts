@@ -1,6 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { defineRawRoute } from '../../http/defineRoute.ts';
+import { idField } from '../../http/fields.ts';
+import { createNotFoundPage } from './notFoundPage.ts';
+import { createProductPage } from './productPage.ts';
+import { sendPage } from './sendPage.ts';
+import { createSpotPage } from './spotPage.ts';
+import { createVideoPage } from './videoPage.ts';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('../../../public', import.meta.url));
 const STATIC_FILE_NAMES = [
@@ -12,7 +18,27 @@ const STATIC_FILE_NAMES = [
   'manrope-800.ttf',
 ] as const;
 
+function defineShareRoute(resourceName: string, createPage: typeof createVideoPage) {
+  return defineRawRoute({
+    method: 'get',
+    path: `/share/${resourceName}s/{id}`,
+    summary: `Show the public page of a ${resourceName}`,
+    access: 'public',
+    // Any text passes, so that a truncated link gets the not-found page instead of a JSON error.
+    params: z.object({ id: z.string() }),
+    contentType: 'text/html',
+    async handle({ params, language, response }, dependencies) {
+      const id = idField.safeParse(params.id).data;
+      const page = id ? await createPage(dependencies, id, language) : null;
+      sendPage(response, page ?? createNotFoundPage(language));
+    },
+  });
+}
+
 export const pagesRoutes = [
+  defineShareRoute('video', createVideoPage),
+  defineShareRoute('product', createProductPage),
+  defineShareRoute('spot', createSpotPage),
   defineRawRoute({
     method: 'get',
     path: '/static/{fileName}',

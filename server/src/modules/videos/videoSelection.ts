@@ -1,0 +1,24 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { selectImage } from '../media/images.ts';
+import { videoLikes, videos } from './tables.ts';
+import { getVideoUrl } from './videoFiles.ts';
+
+export const isVideoPublic = and(eq(videos.published, true), eq(videos.status, 'ready'));
+
+/** The columns of a VideoSummary as `userId` sees it; null is a guest. */
+export function selectVideoSummary(userId: string | null) {
+  const isOwnLike = and(eq(videoLikes.videoId, videos.id), sql`${videoLikes.userId} = ${userId}`);
+  return {
+    id: videos.id,
+    title: videos.title,
+    tags: videos.tags,
+    poster: selectImage(videos.posterId),
+    videoUrl: sql`${videos.mediaId}`.mapWith(getVideoUrl),
+    durationMs: videos.durationMs,
+    width: videos.width,
+    height: videos.height,
+    likeCount: videos.likeCount,
+    isLiked: sql<boolean>`exists (select from ${videoLikes} where ${isOwnLike})`,
+    createdAt: videos.createdAt,
+  };
+}
