@@ -9,3 +9,7 @@ export const imageSchema = z
   .meta({ id: 'Image' });
 
 export type Image = z.output<typeof imageSchema>;
+
+export const uploadSchema = imageSchema.partial({ placeholder: true }).meta({ id: 'Upload' });
+
+export type Upload = z.output<typeof uploadSchema>;

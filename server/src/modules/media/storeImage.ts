@@ -20,18 +20,23 @@ async function createPlaceholder(image: Sharp): Promise<string> {
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
+/** Returns upright sRGB pixels, which carry no metadata. */
+export async function decodeToLargestSize(source: Sharp) {
+  const { data, info } = await resizeToFit(source.autoOrient(), MAX_EDGE_PIXELS.large)
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  return { image: sharp(data, { raw: { width, height, channels } }), width, height };
+}
+
 /** Stores `source` upright and without metadata, in every size. It stays unattached until `attachMedia`. */
 export async function storeImage(
   { database, mediaStorage, clock }: ServerDependencies,
   source: Sharp,
   uploaderId: string | null,
 ): Promise<Image> {
-  const { data, info } = await resizeToFit(source.autoOrient(), MAX_EDGE_PIXELS.large)
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const { width, height, channels } = info;
-  const image = sharp(data, { raw: { width, height, channels } });
+  const { image, width, height } = await decodeToLargestSize(source);
   const id = randomUUID();
   const placeholder = await createPlaceholder(image);
 
