@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."order_reference_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 10001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -181,6 +182,153 @@ CREATE TABLE "pending_pushes" (
 	"completed_device_ids" uuid[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "order_documents" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"language" text NOT NULL,
+	"pre_information_form" text NOT NULL,
+	"distance_sales_contract" text NOT NULL,
+	"accepted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "order_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"note" text,
+	"actor_role" text NOT NULL,
+	"actor_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"variant_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"title_snapshot" text NOT NULL,
+	"variant_label" text NOT NULL,
+	"unit_price_kurus" integer NOT NULL,
+	"qty" integer NOT NULL,
+	"returned_qty" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "order_lines_qty_check" CHECK ("order_lines"."qty" > 0 and "order_lines"."returned_qty" between 0 and "order_lines"."qty")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"reference" text DEFAULT 'RP-' || nextval('order_reference_sequence') NOT NULL,
+	"status" text NOT NULL,
+	"cancellation_reason" text,
+	"payment_method" text NOT NULL,
+	"payment_status" text DEFAULT 'unpaid' NOT NULL,
+	"subtotal_kurus" integer NOT NULL,
+	"discount_kurus" integer NOT NULL,
+	"shipping_kurus" integer NOT NULL,
+	"cod_fee_kurus" integer NOT NULL,
+	"total_kurus" integer NOT NULL,
+	"refunded_kurus" integer DEFAULT 0 NOT NULL,
+	"coupon_id" uuid,
+	"address_snapshot" jsonb NOT NULL,
+	"carrier" text,
+	"tracking_no" text,
+	"is_stock_reserved" boolean DEFAULT true NOT NULL,
+	"is_under_fraud_review" boolean DEFAULT false NOT NULL,
+	"points_awarded" boolean DEFAULT false NOT NULL,
+	"idempotency_key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(reference || ' ' || (address_snapshot ->> 'fullName') || ' ' || (address_snapshot ->> 'phone'))) STORED,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "orders_status_check" CHECK ("orders"."status" in ('pending_payment', 'preparing', 'shipped', 'delivered', 'cancelled', 'returned')),
+	CONSTRAINT "orders_payment_method_check" CHECK ("orders"."payment_method" in ('card', 'cod', 'transfer')),
+	CONSTRAINT "orders_payment_status_check" CHECK ("orders"."payment_status" in ('unpaid', 'paid', 'failed', 'refunded')),
+	CONSTRAINT "orders_discount_check" CHECK ("orders"."discount_kurus" between 0 and "orders"."subtotal_kurus"),
+	CONSTRAINT "orders_total_check" CHECK ("orders"."total_kurus" = "orders"."subtotal_kurus" - "orders"."discount_kurus" + "orders"."shipping_kurus" + "orders"."cod_fee_kurus"),
+	CONSTRAINT "orders_refunded_check" CHECK ("orders"."refunded_kurus" between 0 and "orders"."total_kurus")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"provider_payment_id" text,
+	"failure_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"authorization_started_at" timestamp (3) with time zone,
+	"reconcile_at" timestamp (3) with time zone,
+	CONSTRAINT "payment_attempts_status_check" CHECK ("payment_attempts"."status" in ('awaiting_bank', 'authorizing', 'succeeded', 'failed'))
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"payment_attempt_id" uuid,
+	"method" text NOT NULL,
+	"reason" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"amount_kurus" integer NOT NULL,
+	"iban" text,
+	"failure_code" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"process_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "refunds_status_check" CHECK ("refunds"."status" in ('pending', 'submitted', 'succeeded', 'failed')),
+	CONSTRAINT "refunds_amount_check" CHECK ("refunds"."amount_kurus" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "coupons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount_kurus" integer,
+	"code" text NOT NULL,
+	"used_order_id" uuid,
+	"idempotency_key" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "coupons_kind_check" CHECK ("coupons"."kind" in ('amount', 'free_shipping')),
+	CONSTRAINT "coupons_amount_check" CHECK (("coupons"."kind" = 'amount') = ("coupons"."amount_kurus" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "points_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"delta" integer NOT NULL,
+	"reason" text NOT NULL,
+	"order_id" uuid,
+	"coupon_kind" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "points_entries_reason_check" CHECK ("points_entries"."reason" in ('order', 'redeem', 'reversal'))
+);
+--> statement-breakpoint
+CREATE TABLE "return_lines" (
+	"return_id" uuid NOT NULL,
+	"order_line_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	CONSTRAINT "return_lines_return_id_order_line_id_pk" PRIMARY KEY("return_id","order_line_id"),
+	CONSTRAINT "return_lines_qty_check" CHECK ("return_lines"."qty" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "returns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"status" text DEFAULT 'requested' NOT NULL,
+	"reason" text NOT NULL,
+	"comment" text,
+	"iban" text,
+	"refund_kurus" integer,
+	"is_restocked" boolean DEFAULT false NOT NULL,
+	"refusal_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "returns_status_check" CHECK ("returns"."status" in ('requested', 'accepted', 'refused'))
+);
+--> statement-breakpoint
 CREATE TABLE "shop_settings" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"seller" jsonb,
@@ -305,6 +453,22 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_broadcast_id_broadcasts_id_fk" FOREIGN KEY ("broadcast_id") REFERENCES "public"."broadcasts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_pushes" ADD CONSTRAINT "pending_pushes_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_documents" ADD CONSTRAINT "order_documents_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_variant_id_variants_id_fk" FOREIGN KEY ("variant_id") REFERENCES "public"."variants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_attempt_id_payment_attempts_id_fk" FOREIGN KEY ("payment_attempt_id") REFERENCES "public"."payment_attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coupons" ADD CONSTRAINT "coupons_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coupons" ADD CONSTRAINT "coupons_used_order_id_orders_id_fk" FOREIGN KEY ("used_order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_lines" ADD CONSTRAINT "return_lines_return_id_returns_id_fk" FOREIGN KEY ("return_id") REFERENCES "public"."returns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_lines" ADD CONSTRAINT "return_lines_order_line_id_order_lines_id_fk" FOREIGN KEY ("order_line_id") REFERENCES "public"."order_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spot_photos" ADD CONSTRAINT "spot_photos_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spot_photos" ADD CONSTRAINT "spot_photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spot_reports" ADD CONSTRAINT "spot_reports_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -356,6 +520,30 @@ CREATE INDEX "notifications_user_id_sent_at_id_index" ON "notifications" USING b
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_broadcast_user_index" ON "notifications" USING btree ("broadcast_id","user_id") WHERE "notifications"."broadcast_id" is not null;--> statement-breakpoint
 CREATE INDEX "pending_pushes_is_broadcast_due_at_index" ON "pending_pushes" USING btree ("is_broadcast","due_at");--> statement-breakpoint
+CREATE INDEX "order_events_order_id_index" ON "order_events" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "order_events_actor_id_index" ON "order_events" USING btree ("actor_id") WHERE "order_events"."actor_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "order_lines_order_id_position_index" ON "order_lines" USING btree ("order_id","position");--> statement-breakpoint
+CREATE INDEX "order_lines_variant_id_index" ON "order_lines" USING btree ("variant_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_user_id_idempotency_key_index" ON "orders" USING btree ("user_id","idempotency_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_coupon_id_index" ON "orders" USING btree ("coupon_id") WHERE "orders"."coupon_id" is not null and "orders"."status" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "orders_user_id_created_at_id_index" ON "orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_status_created_at_id_index" ON "orders" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_created_at_id_index" ON "orders" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_open_index" ON "orders" USING btree ("created_at","id") WHERE "orders"."status" in ('pending_payment', 'preparing', 'shipped');--> statement-breakpoint
+CREATE INDEX "orders_open_user_index" ON "orders" USING btree ("user_id","status") WHERE "orders"."status" in ('pending_payment', 'preparing', 'shipped');--> statement-breakpoint
+CREATE INDEX "orders_search_index" ON "orders" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "payment_attempts_order_id_created_at_index" ON "payment_attempts" USING btree ("order_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "payment_attempts_authorizing_index" ON "payment_attempts" USING btree ("order_id") WHERE "payment_attempts"."status" = 'authorizing';--> statement-breakpoint
+CREATE INDEX "payment_attempts_reconcile_at_index" ON "payment_attempts" USING btree ("reconcile_at") WHERE "payment_attempts"."reconcile_at" is not null;--> statement-breakpoint
+CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "refunds_submitted_index" ON "refunds" USING btree ("payment_attempt_id") WHERE "refunds"."status" = 'submitted';--> statement-breakpoint
+CREATE INDEX "refunds_open_index" ON "refunds" USING btree ("order_id") WHERE "refunds"."status" <> 'succeeded';--> statement-breakpoint
+CREATE INDEX "refunds_process_at_index" ON "refunds" USING btree ("process_at") WHERE "refunds"."process_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "coupons_user_id_idempotency_key_index" ON "coupons" USING btree ("user_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "points_entries_user_id_created_at_id_index" ON "points_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "points_entries_award_index" ON "points_entries" USING btree ("order_id") WHERE "points_entries"."reason" = 'order';--> statement-breakpoint
+CREATE INDEX "returns_order_id_index" ON "returns" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "returns_requested_index" ON "returns" USING btree ("order_id") WHERE "returns"."status" = 'requested';--> statement-breakpoint
 CREATE INDEX "spot_photos_media_id_index" ON "spot_photos" USING btree ("media_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "spot_reports_spot_id_reporter_id_index" ON "spot_reports" USING btree ("spot_id","reporter_id");--> statement-breakpoint
 CREATE INDEX "spot_reports_reporter_id_index" ON "spot_reports" USING btree ("reporter_id");--> statement-breakpoint

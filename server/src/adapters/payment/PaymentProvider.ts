@@ -66,8 +66,7 @@ export type PaymentState =
 export type RefundExtent = 'none' | 'partial' | 'total';
 
 export type CallbackResult = { attemptId: string } & (
-  | { isAuthenticated: true; paymentId: string }
-  | { isAuthenticated: false; reason: DeclineReason }
+  { isAuthenticated: true; paymentId: string } | { isAuthenticated: false; reason: DeclineReason }
 );
 
 /** A card payment with 3D Secure. No method rejects: every failure is a ProviderResult. */

@@ -12,7 +12,15 @@ const CODES_BY_REASON: [DeclineReason, string[]][] = [
   ['foreign_card', ['NOT_PERMITTED_TO_FOREIGN_CARD', '10221']],
   [
     'bank_unreachable',
-    ['COMMUNICATION_OR_SYSTEM_ERROR', 'REQUEST_TIMEOUT', 'ISSUER_OR_SWITCH_INOPERATIVE', '10214', '10219', '10228', '50000'],
+    [
+      'COMMUNICATION_OR_SYSTEM_ERROR',
+      'REQUEST_TIMEOUT',
+      'ISSUER_OR_SWITCH_INOPERATIVE',
+      '10214',
+      '10219',
+      '10228',
+      '50000',
+    ],
   ],
   ['invalid_email', ['3', '4', '5']],
   ['invalid_phone', ['25', '26', '27']],

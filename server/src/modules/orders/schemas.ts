@@ -39,7 +39,10 @@ export const cancellationSchema = z.object({ refundIban: ibanField.optional() })
 
 export const orderDocumentsSchema = z
   .object({ preInformationForm: z.string(), distanceSalesContract: z.string() })
-  .meta({ id: 'OrderDocuments', description: 'Plain text. Blank lines separate sections; the first line of each is its heading.' });
+  .meta({
+    id: 'OrderDocuments',
+    description: 'Plain text. Blank lines separate sections; the first line of each is its heading.',
+  });
 
 export const orderSummarySchema = z
   .object({

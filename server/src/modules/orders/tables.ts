@@ -21,7 +21,14 @@ export const OPEN_ORDER_STATUSES = ['pending_payment', 'preparing', 'shipped'] a
 export const ORDER_STATUSES = [...OPEN_ORDER_STATUSES, 'delivered', 'cancelled', 'returned'] as const;
 export const PAYMENT_METHODS = ['card', 'cod', 'transfer'] as const;
 export const PAYMENT_STATUSES = ['unpaid', 'paid', 'failed', 'refunded'] as const;
-export const CANCELLATION_REASONS = ['by_shopper', 'by_staff', 'expired', 'replaced', 'payment_rejected', 'unavailable'] as const;
+export const CANCELLATION_REASONS = [
+  'by_shopper',
+  'by_staff',
+  'expired',
+  'replaced',
+  'payment_rejected',
+  'unavailable',
+] as const;
 export const ACTOR_ROLES = ['shopper', 'staff', 'system'] as const;
 export const ORDER_EVENT_TYPES = [
   'placed',
@@ -106,9 +113,7 @@ export const orders = pgTable(
     index().on(table.userId, table.createdAt, table.id),
     index().on(table.status, table.createdAt, table.id),
     index().on(table.createdAt, table.id),
-    index('orders_open_index')
-      .on(table.createdAt, table.id)
-      .where(isOneOf(table.status, OPEN_ORDER_STATUSES)),
+    index('orders_open_index').on(table.createdAt, table.id).where(isOneOf(table.status, OPEN_ORDER_STATUSES)),
     index('orders_open_user_index').on(table.userId, table.status).where(isOneOf(table.status, OPEN_ORDER_STATUSES)),
     index('orders_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
   ],

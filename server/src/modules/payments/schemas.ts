@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { createTextField, emailField, timestampField } from '../../http/fields.ts';
 import { ibanField } from '../settings/schemas.ts';
-import { ATTEMPT_STATUSES, PAYMENT_FAILURE_REASONS, REFUND_METHODS, REFUND_REASONS, REFUND_STATUSES } from './tables.ts';
+import {
+  ATTEMPT_STATUSES,
+  PAYMENT_FAILURE_REASONS,
+  REFUND_METHODS,
+  REFUND_REASONS,
+  REFUND_STATUSES,
+} from './tables.ts';
 
 function hasValidLuhnChecksum(cardNumber: string): boolean {
   const sum = [...cardNumber].reverse().reduce((total, character, index) => {

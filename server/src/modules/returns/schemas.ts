@@ -16,7 +16,9 @@ export const returnQuoteRequestSchema = z.object({
     }),
 });
 
-export const returnQuoteSchema = z.object({ refundKurus: z.int(), reversedPoints: z.int() }).meta({ id: 'ReturnQuote' });
+export const returnQuoteSchema = z
+  .object({ refundKurus: z.int(), reversedPoints: z.int() })
+  .meta({ id: 'ReturnQuote' });
 
 export const returnRequestSchema = returnQuoteRequestSchema.extend({
   reason: z.enum(RETURN_REASONS),
