@@ -1,6 +1,74 @@
+import { randomInt } from 'node:crypto';
+import { once } from 'node:events';
+import pLimit from 'p-limit';
+import smpp, { type Session } from 'smpp';
 import type { SmppConfig } from '../../config.ts';
-import type { SmsSender } from './SmsSender.ts';
+import type { SmsMessage, SmsSender } from './SmsSender.ts';
 
-export function createSmppSmsSender(_config: SmppConfig): SmsSender {
-  throw new Error('createSmppSmsSender is not implemented');
+const DEFAULT_TIMEOUT_MS = 10_000;
+const SMPP_VERSION_3_4 = 0x34;
+// The GSM alphabet lacks ş, ğ and ı, so every message is sent as UCS-2.
+const DATA_CODING_UCS2 = 8;
+const TON_INTERNATIONAL = 1;
+const TON_ALPHANUMERIC = 5;
+const NPI_E164 = 1;
+const SINGLE_PART_LENGTH = 70;
+// A concatenated part holds 67 UTF-16 code units; it must not end inside a surrogate pair.
+const CONCATENATED_PART = /[^]{1,67}(?<![\ud800-\udbff])/g;
+
+function splitIntoParts(text: string): { message: string; udh?: Buffer }[] {
+  if (text.length <= SINGLE_PART_LENGTH) return [{ message: text }];
+  const parts = text.match(CONCATENATED_PART) ?? [];
+  const reference = randomInt(256);
+  return parts.map((message, index) => ({ message, udh: Buffer.from([5, 0, 3, reference, parts.length, index + 1]) }));
+}
+
+function sendCommand(session: Session, name: 'bind_transmitter' | 'submit_sm' | 'unbind', parameters: object) {
+  return new Promise<void>((resolve, reject) => {
+    session[name](parameters, ({ command_status: status }) => {
+      if (status === 0) resolve();
+      else reject(new Error(`SMPP ${name} failed with command_status 0x${status.toString(16)}`));
+    });
+  });
+}
+
+async function submitMessage(session: Session, config: SmppConfig, { recipient, text }: SmsMessage): Promise<void> {
+  await sendCommand(session, 'bind_transmitter', {
+    system_id: config.systemId,
+    password: config.password,
+    interface_version: SMPP_VERSION_3_4,
+  });
+  for (const part of splitIntoParts(text)) {
+    await sendCommand(session, 'submit_sm', {
+      source_addr_ton: TON_ALPHANUMERIC,
+      source_addr: config.senderId,
+      dest_addr_ton: TON_INTERNATIONAL,
+      dest_addr_npi: NPI_E164,
+      destination_addr: recipient.replace('+', ''),
+      data_coding: DATA_CODING_UCS2,
+      short_message: part,
+    });
+  }
+}
+
+async function sendInNewSession(config: SmppConfig, message: SmsMessage, timeoutSignal: AbortSignal): Promise<void> {
+  timeoutSignal.throwIfAborted();
+  const session = smpp.connect({ url: config.url });
+  const sessionFailure = new Promise<never>((_resolve, reject) => {
+    session.on('error', reject).on('close', () => reject(new Error('The SMPP gateway closed the connection')));
+    void once(timeoutSignal, 'abort').then(() => reject(new Error('The SMPP gateway timed out')));
+  });
+  try {
+    await Promise.race([submitMessage(session, config, message), sessionFailure]);
+    // The message is accepted at this point, so a failed unbind is not a failed send.
+    await Promise.race([sendCommand(session, 'unbind', {}), sessionFailure]).catch(() => undefined);
+  } finally {
+    session.destroy();
+  }
+}
+
+/** Binds once per message, one message at a time, because gateways limit concurrent binds. `timeoutMs` includes the wait. */
+export function createSmppSmsSender(config: SmppConfig, timeoutMs = DEFAULT_TIMEOUT_MS): SmsSender {
+  const runExclusively = pLimit(1);
+  return { send: (message) => runExclusively(sendInNewSession, config, message, AbortSignal.timeout(timeoutMs)) };
 }

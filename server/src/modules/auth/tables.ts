@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../db/columns.ts';
 import { users } from '../users/tables.ts';
 
@@ -14,3 +14,12 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+/** One row per recipient, so only the newest code is valid. */
+export const verificationCodes = pgTable('verification_codes', {
+  recipientHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull(),
+  resendAt: createTimestampColumn().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
+});

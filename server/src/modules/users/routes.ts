@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.ts';
 import { userChangesSchema, userSchema } from './schemas.ts';
+import { staffMemberRoutes } from './staffRoutes.ts';
 import { updateUser } from './updateUser.ts';
 
 export const usersRoutes = [
@@ -20,4 +21,5 @@ export const usersRoutes = [
     response: userSchema,
     handle: ({ user, body }, dependencies) => updateUser(dependencies, user.id, body),
   }),
+  ...staffMemberRoutes,
 ];

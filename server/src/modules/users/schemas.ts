@@ -20,6 +20,10 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 
+export const staffMemberSchema = userSchema
+  .pick({ id: true, displayName: true, email: true, phone: true })
+  .meta({ id: 'StaffMember' });
+
 export const userChangesSchema = z
   .object({
     displayName: createTextField(2, 40),

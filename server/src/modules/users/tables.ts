@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn, isOneOf } from '../../db/columns.ts';
 import { LANGUAGES } from '../../lib/language.ts';
 
-export type NotificationPreferences = Record<'products' | 'discounts' | 'campaigns' | 'orders', boolean>;
+export const CONSENT_TOPICS = ['products', 'discounts', 'campaigns', 'orders'] as const;
+export type NotificationPreferences = Record<(typeof CONSENT_TOPICS)[number], boolean>;
 
 export const users = pgTable(
   'users',
@@ -30,7 +31,26 @@ export const users = pgTable(
     index('users_staff_index')
       .on(table.id)
       .where(sql`${table.isStaff}`),
+    index()
+      .on(table.deletionRequestedAt)
+      .where(sql`${table.deletionRequestedAt} is not null`),
   ],
 );
 
 export type User = typeof users.$inferSelect;
+
+/** The record of each change to `notifPrefs`, which proves a user's consent to marketing messages. */
+export const consentChanges = pgTable(
+  'consent_changes',
+  {
+    id: createIdColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    topic: text({ enum: CONSENT_TOPICS }).notNull(),
+    isEnabled: boolean().notNull(),
+    textVersion: integer().notNull(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  (table) => [check('consent_changes_topic_check', isOneOf(table.topic, CONSENT_TOPICS)), index().on(table.userId)],
+);
