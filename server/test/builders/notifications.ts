@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { createSession } from '../../src/modules/auth/sessions.ts';
 import { notifyUser } from '../../src/modules/notifications/notify.ts';
 
 export const ALL_TOPICS_ENABLED = { products: true, discounts: true, campaigns: true, orders: true };
@@ -29,3 +30,9 @@ export async function readInbox(user) {
 
 /** The pushes sent so far, newest first; call `server.runJobs()` first. */
 export const listPushes = (server) => server.outbox.filter((message) => message.channel === 'push');
+
+/** The same user on a second session, as on another phone. */
+export async function signInAgain(server, user) {
+  const token = await createSession(server.database, user.id, server.dependencies.clock.now());
+  return { ...user, token, api: server.createClient(token) };
+}
