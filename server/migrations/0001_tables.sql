@@ -117,6 +117,27 @@ CREATE TABLE "variants" (
 	CONSTRAINT "variants_sale_check" CHECK (num_nulls("variants"."sale_price_kurus", "variants"."sale_starts_at", "variants"."sale_ends_at") in (0, 3) and "variants"."sale_starts_at" < "variants"."sale_ends_at")
 );
 --> statement-breakpoint
+CREATE TABLE "favourite_products" (
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"product_id" uuid NOT NULL,
+	CONSTRAINT "favourite_products_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "favourite_spots" (
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"spot_id" uuid NOT NULL,
+	CONSTRAINT "favourite_spots_user_id_spot_id_pk" PRIMARY KEY("user_id","spot_id")
+);
+--> statement-breakpoint
+CREATE TABLE "restock_alerts" (
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"variant_id" uuid NOT NULL,
+	CONSTRAINT "restock_alerts_user_id_variant_id_pk" PRIMARY KEY("user_id","variant_id")
+);
+--> statement-breakpoint
 CREATE TABLE "banners" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" integer NOT NULL,
@@ -464,6 +485,12 @@ ALTER TABLE "stock_changes" ADD CONSTRAINT "stock_changes_variant_id_variants_id
 ALTER TABLE "stock_changes" ADD CONSTRAINT "stock_changes_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "variant_prices" ADD CONSTRAINT "variant_prices_variant_id_variants_id_fk" FOREIGN KEY ("variant_id") REFERENCES "public"."variants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "variants" ADD CONSTRAINT "variants_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourite_products" ADD CONSTRAINT "favourite_products_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourite_products" ADD CONSTRAINT "favourite_products_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourite_spots" ADD CONSTRAINT "favourite_spots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourite_spots" ADD CONSTRAINT "favourite_spots_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "restock_alerts" ADD CONSTRAINT "restock_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "restock_alerts" ADD CONSTRAINT "restock_alerts_variant_id_variants_id_fk" FOREIGN KEY ("variant_id") REFERENCES "public"."variants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "banners" ADD CONSTRAINT "banners_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -528,6 +555,8 @@ CREATE INDEX "variants_bolt_length_mils_index" ON "variants" USING btree ("bolt_
 CREATE INDEX "variants_wheel_diameter_mm_index" ON "variants" USING btree ("wheel_diameter_mm") WHERE "variants"."wheel_diameter_mm" is not null;--> statement-breakpoint
 CREATE INDEX "variants_wheel_hardness_a_index" ON "variants" USING btree ("wheel_hardness_a") WHERE "variants"."wheel_hardness_a" is not null;--> statement-breakpoint
 CREATE INDEX "variants_riser_height_mils_index" ON "variants" USING btree ("riser_height_mils") WHERE "variants"."riser_height_mils" is not null;--> statement-breakpoint
+CREATE INDEX "favourite_spots_spot_id_index" ON "favourite_spots" USING btree ("spot_id");--> statement-breakpoint
+CREATE INDEX "restock_alerts_variant_id_index" ON "restock_alerts" USING btree ("variant_id");--> statement-breakpoint
 CREATE INDEX "banners_image_id_index" ON "banners" USING btree ("image_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_unattached_since_index" ON "media" USING btree ("unattached_since") WHERE "media"."unattached_since" is not null;--> statement-breakpoint

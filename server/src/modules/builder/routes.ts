@@ -1,3 +1,67 @@
-import type { Route } from '../../http/defineRoute.ts';
+import { defineRawRoute, defineRoute } from '../../http/defineRoute.ts';
+import { idParams } from '../../http/fields.ts';
+import { createPageSchema } from '../../http/pagination.ts';
+import { sendPage } from '../pages/sendPage.ts';
+import { evaluateSetup } from './evaluateSetup.ts';
+import { listOptions } from './listOptions.ts';
+import {
+  builderOptionSchema,
+  optionsQuery,
+  setupQuery,
+  setupSchema,
+  suggestionQuery,
+  suggestionResponseSchema,
+} from './schemas.ts';
+import { createSetupPage } from './setupPage.ts';
+import { suggestSetup, suggestSetupForSpot } from './suggestSetup.ts';
 
-export const builderRoutes: Route[] = [];
+export const builderRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/builder/options',
+    summary: "List a slot's products in stock, cheapest first, with their fit to the chosen variants",
+    access: 'public',
+    query: optionsQuery,
+    response: createPageSchema(builderOptionSchema),
+    handle: ({ query }, dependencies) => listOptions(dependencies, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/builder/setup',
+    summary: 'Evaluate the chosen variants: fit, bolts and risers, total and points',
+    access: 'public',
+    query: setupQuery,
+    response: setupSchema,
+    handle: ({ query }, dependencies) => evaluateSetup(dependencies, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/builder/suggestion',
+    summary: 'Suggest a complete, compatible set-up in stock for a shoe size, terrain and budget',
+    access: 'public',
+    query: suggestionQuery,
+    response: suggestionResponseSchema,
+    handle: ({ query }, dependencies) => suggestSetup(dependencies, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/spots/{id}/suggestion',
+    summary: "Suggest a set-up for an approved spot's type and surface",
+    access: 'public',
+    params: idParams,
+    response: suggestionResponseSchema,
+    handle: ({ params }, dependencies) => suggestSetupForSpot(dependencies, params.id),
+  }),
+  defineRawRoute({
+    method: 'get',
+    path: '/share/setup',
+    summary: "Show a shared set-up's public page at current prices",
+    access: 'public',
+    query: setupQuery,
+    contentType: 'text/html',
+    async handle({ query, language, response }, dependencies) {
+      const setup = await evaluateSetup(dependencies, query);
+      sendPage(response, createSetupPage(setup, query, language, dependencies.config.publicUrl));
+    },
+  }),
+];

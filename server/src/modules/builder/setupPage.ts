@@ -1,0 +1,96 @@
+import type { Language } from '../../lib/language.ts';
+import { formatKurus } from '../../lib/money.ts';
+import { html } from '../pages/html.ts';
+import { createNotFoundPage } from '../pages/notFoundPage.ts';
+import { renderOpenInAppLink, type PageContent } from '../pages/sendPage.ts';
+import { formatSetupQuery } from './evaluateSetup.ts';
+import type { HardwareKind, Part, Setup, SetupQuery, Slot } from './schemas.ts';
+
+const TEXTS = {
+  tr: {
+    title: 'Bir kaykay kurulumu',
+    introduction: 'Bu kaykay için seçilen parçalar, bugünkü fiyatlarıyla.',
+    total: 'Parçaların toplamı',
+    soldOut: 'Tükendi',
+    unavailable: 'Bu kurulumun bazı parçaları artık satılmıyor. Yerlerine uygulamada yenisini seçebilirsin.',
+    mismatch: 'Bazı parçalar birbirine uymuyor. Nedenini uygulamada görebilirsin.',
+  },
+  en: {
+    title: 'A skateboard set-up',
+    introduction: "The parts chosen for this board, at today's prices.",
+    total: 'Total for the parts',
+    soldOut: 'Sold out',
+    unavailable: 'Some parts of this set-up are no longer sold. You can replace them in the app.',
+    mismatch: 'Some parts do not fit together. The app shows why.',
+  },
+};
+
+const PART_NAMES: Record<Language, Record<Slot | HardwareKind, string>> = {
+  tr: {
+    deck: 'Tahta',
+    trucks: 'Truck',
+    wheels: 'Teker',
+    bearings: 'Rulman',
+    grip: 'Zımpara',
+    bolts: 'Vida',
+    risers: 'Yükseltici',
+  },
+  en: {
+    deck: 'Deck',
+    trucks: 'Trucks',
+    wheels: 'Wheels',
+    bearings: 'Bearings',
+    grip: 'Grip tape',
+    bolts: 'Bolts',
+    risers: 'Risers',
+  },
+};
+
+function renderPart(part: Part, kind: Slot | HardwareKind, language: Language) {
+  return html`
+    <a class="row" href="/share/products/${part.productId}">
+      ${part.image && html`<img src="${part.image.url}?size=small" alt="" />`}
+      <div>
+        <strong>${part.brand} ${part.title}</strong>
+        <span class="muted">${PART_NAMES[language][kind]} · ${part.label}</span>
+      </div>
+      ${
+        part.stock > 0
+          ? html`<strong>${formatKurus(part.priceKurus)}</strong>`
+          : html`<strong class="warning">${TEXTS[language].soldOut}</strong>`
+      }
+    </a>
+  `;
+}
+
+export function createSetupPage(setup: Setup, query: SetupQuery, language: Language, publicUrl: string): PageContent {
+  const [firstPart] = setup.parts;
+  if (!firstPart) return createNotFoundPage(language);
+
+  const texts = TEXTS[language];
+  const total = formatKurus(setup.totalKurus);
+  const body = html`
+    <hgroup>
+      <h1>${texts.title}</h1>
+      <p>${texts.introduction}</p>
+    </hgroup>
+    ${firstPart.image && html`<img class="hero" src="${firstPart.image.url}?size=large" alt="${firstPart.title}" />`}
+    <div class="rows">
+      ${setup.parts.map((part) => renderPart(part, part.slot, language))}
+      ${setup.hardware.map((item) => item.isIncluded && item.part && renderPart(item.part, item.kind, language))}
+    </div>
+    ${setup.unavailableVariantIds.length > 0 && html`<p class="warning">${texts.unavailable}</p>`}
+    ${setup.parts.some((part) => part.fit.level === 'mismatch') && html`<p class="warning">${texts.mismatch}</p>`}
+    <hgroup>
+      <p>${texts.total}</p>
+      <p class="price">${total}</p>
+    </hgroup>
+    ${renderOpenInAppLink(language, `builder?${formatSetupQuery(query)}`)}
+  `;
+  const preview = {
+    url: setup.shareUrl,
+    description: `${setup.parts.map((part) => part.title).join(', ')} · ${total}`,
+    imageUrl: firstPart.image ? `${publicUrl}${firstPart.image.url}?size=large` : undefined,
+  };
+  return { language, title: texts.title, body, preview };
+}
