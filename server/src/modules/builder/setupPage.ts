@@ -2,6 +2,7 @@ import type { Language } from '../../lib/language.ts';
 import { formatKurus } from '../../lib/money.ts';
 import { html } from '../pages/html.ts';
 import { createNotFoundPage } from '../pages/notFoundPage.ts';
+import { renderHeroImage, renderLinkRow } from '../pages/pageParts.ts';
 import { renderOpenInAppLink, type PageContent } from '../pages/sendPage.ts';
 import { formatSetupQuery } from './evaluateSetup.ts';
 import type { HardwareKind, Part, Setup, SetupQuery, Slot } from './schemas.ts';
@@ -47,20 +48,13 @@ const PART_NAMES: Record<Language, Record<Slot | HardwareKind, string>> = {
 };
 
 function renderPart(part: Part, kind: Slot | HardwareKind, language: Language) {
-  return html`
-    <a class="row" href="/share/products/${part.productId}">
-      ${part.image && html`<img src="${part.image.url}?size=small" alt="" />`}
-      <div>
-        <strong>${part.brand} ${part.title}</strong>
-        <span class="muted">${PART_NAMES[language][kind]} · ${part.label}</span>
-      </div>
-      ${
-        part.stock > 0
-          ? html`<strong>${formatKurus(part.priceKurus)}</strong>`
-          : html`<strong class="warning">${TEXTS[language].soldOut}</strong>`
-      }
-    </a>
-  `;
+  return renderLinkRow({
+    path: `/share/products/${part.productId}`,
+    image: part.image,
+    title: `${part.brand} ${part.title}`,
+    subtitle: `${PART_NAMES[language][kind]} · ${part.label}`,
+    value: part.stock > 0 ? formatKurus(part.priceKurus) : TEXTS[language].soldOut,
+  });
 }
 
 export function createSetupPage(setup: Setup, query: SetupQuery, language: Language, publicUrl: string): PageContent {
@@ -74,7 +68,7 @@ export function createSetupPage(setup: Setup, query: SetupQuery, language: Langu
       <h1>${texts.title}</h1>
       <p>${texts.introduction}</p>
     </hgroup>
-    ${firstPart.image && html`<img class="hero" src="${firstPart.image.url}?size=large" alt="${firstPart.title}" />`}
+    ${renderHeroImage(firstPart.image, firstPart.title)}
     <div class="rows">
       ${setup.parts.map((part) => renderPart(part, part.slot, language))}
       ${setup.hardware.map((item) => item.isIncluded && item.part && renderPart(item.part, item.kind, language))}
