@@ -394,6 +394,7 @@ CREATE TABLE "spots" (
 	"surface_notes" text DEFAULT '' NOT NULL,
 	"roughness" text,
 	"province" text NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(name || ' ' || province)) STORED,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"status" text NOT NULL,
@@ -600,6 +601,7 @@ CREATE UNIQUE INDEX "spots_idempotency_key_submitter_id_index" ON "spots" USING 
 CREATE INDEX "spots_status_created_at_id_index" ON "spots" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "spots_submitter_id_created_at_id_index" ON "spots" USING btree ("submitter_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "spots_lat_lng_index" ON "spots" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "spots_search_text_index" ON "spots" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "consent_changes_user_id_index" ON "consent_changes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_staff_index" ON "users" USING btree ("id") WHERE "users"."is_staff";--> statement-breakpoint

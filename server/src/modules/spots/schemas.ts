@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextField, idField, timestampField } from '../../http/fields.ts';
+import { pageQuery } from '../../http/pagination.ts';
 import { imageSchema } from '../media/schemas.ts';
 import { REPORT_REASONS, SPOT_STATUSES, SPOT_TYPES, SURFACE_ROUGHNESSES } from './tables.ts';
 
@@ -52,6 +53,8 @@ const duplicateSpotSchema = z
 export const staffSpotSchema = z
   .object({ ...spotSchema.shape, duplicates: z.array(duplicateSpotSchema) })
   .meta({ id: 'StaffSpot' });
+
+export const spotSearchQuery = pageQuery.extend({ query: createTextField(0, 100).optional() });
 
 const positionFields = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
 

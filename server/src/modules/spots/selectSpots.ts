@@ -7,7 +7,7 @@ import { users } from '../users/tables.ts';
 import type { Spot } from './schemas.ts';
 import { spots } from './tables.ts';
 
-const { idempotencyKey, submitterId, ...publicColumns } = getTableColumns(spots);
+const { idempotencyKey, submitterId, searchText, ...publicColumns } = getTableColumns(spots);
 
 /** Starts a query of spots with their photos and submitter. The caller adds the visibility condition. */
 export function selectSpots(executor: QueryExecutor) {

@@ -34,6 +34,7 @@ export const spots = pgTable(
     /** Null when the submitter did not state it. */
     roughness: text({ enum: SURFACE_ROUGHNESSES }),
     province: text().notNull(),
+    searchText: text().generatedAlwaysAs(sql`normalize_search_text(name || ' ' || province)`),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     status: text({ enum: SPOT_STATUSES }).notNull(),
@@ -51,6 +52,7 @@ export const spots = pgTable(
     index().on(table.status, table.createdAt, table.id),
     index().on(table.submitterId, table.createdAt, table.id),
     index().on(table.lat, table.lng),
+    index().using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
 
