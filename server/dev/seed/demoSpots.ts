@@ -1,7 +1,10 @@
 import type { SpotStatus, SpotType, SurfaceRoughness } from '../../src/modules/spots/tables.ts';
 
 export const DEMO_SCENES = {
-  bowl: ['park-antalya-bowl', 'Denize sıfır, 1,8 metre derinliğinde havuz tipi bowl. Işıklar gece yarısına kadar açık.'],
+  bowl: [
+    'park-antalya-bowl',
+    'Denize sıfır, 1,8 metre derinliğinde havuz tipi bowl. Işıklar gece yarısına kadar açık.',
+  ],
   gap: ['park-bodrum-gap', 'İki kicker arasında geniş bir gap ve uzun bir hızlanma alanı. Sabahları boş olur.'],
   quarterPipe: ['park-cappadocia-quarter-pipe', 'Metal coping’li quarter pipe ve alçak bir bank. Her seviyeye uygun.'],
   miniRamp: ['park-rize-mini-ramp', 'Bir metrelik mini rampa. Drop-in öğrenmek için ideal; hafta sonu kalabalık.'],

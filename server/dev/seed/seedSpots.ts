@@ -34,7 +34,16 @@ export async function seedSpots(context: SeedContext): Promise<void> {
     const [fileName, description] = DEMO_SCENES[scene];
     const photoIds = photoIdsByScene.get(scene) ?? (await storeScenePhotos(context, fileName));
     photoIdsByScene.set(scene, photoIds);
-    const content = { name, type, lat, lng, description, roughness, surfaceNotes: DEMO_SURFACE_NOTES[roughness], photoIds };
+    const content = {
+      name,
+      type,
+      lat,
+      lng,
+      description,
+      roughness,
+      surfaceNotes: DEMO_SURFACE_NOTES[roughness],
+      photoIds,
+    };
     const submitterId = status === 'rejected' ? shopper.id : submitters[index % submitters.length]?.id;
     const createdAt = subDays(now, DEMO_SPOTS.length - index);
 
@@ -44,7 +53,9 @@ export async function seedSpots(context: SeedContext): Promise<void> {
       await transaction.update(spots).set({ status, rejectReason }).where(eq(spots.id, spotId));
       if (name !== REPORTED_SPOT_NAME) return;
       const note = 'Ledge’lere kaykay önleyici takmışlar.';
-      await transaction.insert(spotReports).values({ spotId, reporterId: shopper.id, reason: 'removed', note, createdAt: now });
+      await transaction
+        .insert(spotReports)
+        .values({ spotId, reporterId: shopper.id, reason: 'removed', note, createdAt: now });
     });
   }
 }

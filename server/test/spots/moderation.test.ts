@@ -102,7 +102,10 @@ describe('GET /staff/spots', () => {
 
     const response = await staff.api.get('/staff/spots');
 
-    expect(response.body.items).toMatchObject([{ duplicates: [{ spot: { id: approvedSpot.id } }] }, { duplicates: [] }]);
+    expect(response.body.items).toMatchObject([
+      { duplicates: [{ spot: { id: approvedSpot.id } }] },
+      { duplicates: [] },
+    ]);
   });
 });
 
@@ -125,13 +128,19 @@ describe('PUT /staff/spots/{id}', () => {
 
     const response = await staff.api.put(`/staff/spots/${spot.id}`).send(body);
 
-    expect(response.body).toMatchObject({ status: 'approved', submitter: { id: spot.submitter.id }, photos: [spot.photo] });
+    expect(response.body).toMatchObject({
+      status: 'approved',
+      submitter: { id: spot.submitter.id },
+      photos: [spot.photo],
+    });
   });
 
   it('refuses to overwrite an edit that the editor has not seen', async () => {
     const [spot, staff] = [await createEditedSpot(), await createTestStaff(server)];
 
-    const response = await staff.api.put(`/staff/spots/${spot.id}`).send(await createSpotBody(server, staff, { revision: 1 }));
+    const response = await staff.api
+      .put(`/staff/spots/${spot.id}`)
+      .send(await createSpotBody(server, staff, { revision: 1 }));
 
     expect(response.body.code).toBe('spot_changed');
   });
@@ -139,7 +148,11 @@ describe('PUT /staff/spots/{id}', () => {
 
 describe('reports', () => {
   async function createReportedSpot() {
-    const [spot, reporter, staff] = [await createTestSpot(server), await createTestUser(server), await createTestStaff(server)];
+    const [spot, reporter, staff] = [
+      await createTestSpot(server),
+      await createTestUser(server),
+      await createTestStaff(server),
+    ];
     await reporter.api.post(`/spots/${spot.id}/reports`).send({ reason: 'dangerous' }).expect(204);
     const listReports = async () => (await staff.api.get('/staff/spot-reports')).body.items;
     return { spot, reporter, staff, listReports };

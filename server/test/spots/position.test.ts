@@ -62,7 +62,9 @@ describe('POST /spot-pins/check', () => {
 
     const response = await checkPin({ ...moveNorth(spot, 24), type: spot.type });
 
-    expect(response.body.duplicates).toMatchObject([{ spot: { id: spot.id, coverImage: spot.photo }, distanceMeters: 24 }]);
+    expect(response.body.duplicates).toMatchObject([
+      { spot: { id: spot.id, coverImage: spot.photo }, distanceMeters: 24 },
+    ]);
   });
 
   it.each([

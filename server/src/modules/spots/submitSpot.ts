@@ -29,7 +29,10 @@ export async function lockSpotByIdempotencyKey(transaction: Transaction, submitt
 
 /** The caller holds the lock of `user`, so the count holds under concurrent submissions. */
 async function assertBelowPendingLimit(transaction: Transaction, user: User): Promise<void> {
-  const pendingCount = await transaction.$count(spots, and(eq(spots.submitterId, user.id), eq(spots.status, 'pending')));
+  const pendingCount = await transaction.$count(
+    spots,
+    and(eq(spots.submitterId, user.id), eq(spots.status, 'pending')),
+  );
   if (pendingCount < MAX_PENDING_SPOT_COUNT) return;
   const message = `A user can have at most ${MAX_PENDING_SPOT_COUNT} pending spots`;
   throw new ApiError(409, 'too_many_pending_spots', message, { maxCount: MAX_PENDING_SPOT_COUNT });

@@ -23,7 +23,9 @@ export async function blockUser({ database, clock }: ServerDependencies, blocker
 }
 
 export async function unblockUser({ database }: ServerDependencies, blockerId: string, blockedId: string) {
-  await database.delete(userBlocks).where(and(eq(userBlocks.blockerId, blockerId), eq(userBlocks.blockedId, blockedId)));
+  await database
+    .delete(userBlocks)
+    .where(and(eq(userBlocks.blockerId, blockerId), eq(userBlocks.blockedId, blockedId)));
 }
 
 export async function listBlockedUsers({ database }: ServerDependencies, blockerId: string, cursor?: string) {

@@ -16,7 +16,13 @@ export async function removeSpotPhotos(transaction: Transaction, spotId: string)
   return rows.map((row) => row.mediaId);
 }
 
-async function replaceSpotPhotos(transaction: Transaction, editor: User, spotId: string, photoIds: string[], now: Date) {
+async function replaceSpotPhotos(
+  transaction: Transaction,
+  editor: User,
+  spotId: string,
+  photoIds: string[],
+  now: Date,
+) {
   const previousIds = await removeSpotPhotos(transaction, spotId);
   // A photo that stays needs no ownership check: staff may have added it to a user's spot.
   const addedIds = photoIds.filter((id) => !previousIds.includes(id));
