@@ -26,3 +26,5 @@ export const dimensionColumns = {
   wheelHardnessA: variants.wheelHardnessA,
   riserHeightMils: variants.riserHeightMils,
 };
+
+export const FILTER_DIMENSIONS = ['deckWidthMils', 'axleWidthMils', 'gripWidthMils', 'wheelDiameterMm', 'wheelHardnessA'] as const;

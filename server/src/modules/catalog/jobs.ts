@@ -1,3 +1,7 @@
-import type { BackgroundTasks } from '../../jobs/defineJob.ts';
+import type { BackgroundTasks, Sweep } from '../../jobs/defineJob.ts';
+import { announceDueSales } from './announcements.ts';
 
-export const catalogTasks: BackgroundTasks = {};
+const announceScheduledSales: Sweep = ({ database, clock }) =>
+  database.transaction((transaction) => announceDueSales(transaction, clock.now()));
+
+export const catalogTasks: BackgroundTasks = { sweeps: [announceScheduledSales] };

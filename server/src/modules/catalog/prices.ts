@@ -10,6 +10,9 @@ const PREVIOUS_PRICE_WINDOW = sql`interval '240 hours'`;
 const isOnSale = (instant: Instant) =>
   sql`${variants.saleStartsAt} <= ${instant} and ${instant} < ${variants.saleEndsAt}`;
 
+/** The sale of the `variants` row is running or scheduled. */
+export const hasOpenSale = (instant: Instant) => sql`${variants.saleEndsAt} > ${instant}`;
+
 /** The price of the `variants` row at `instant`. Catalog, product detail, quotes and orders all derive from it. */
 export function selectCurrentPrice(instant: Instant): SQL<number> {
   return sql`case when ${isOnSale(instant)} then ${variants.salePriceKurus} else ${variants.regularPriceKurus} end`;

@@ -30,7 +30,7 @@ export const escapeLikePattern = (text: string) => text.replaceAll(/[\\%_]/g, '\
 export const canContainTypo = (term: string) => TYPO_TOLERANT_TERM.test(term);
 
 /** Every term must match on its own: as the start of a word or, with `allowsTypos`, by trigram similarity. */
-export function matchesSearchTerms(terms: string[], allowsTypos: boolean): SQL | undefined {
+export function matchesSearchTerms(terms: string[], { allowsTypos }: { allowsTypos: boolean }): SQL | undefined {
   return and(
     ...terms.map((term) =>
       allowsTypos && canContainTypo(term)

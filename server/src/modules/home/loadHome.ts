@@ -1,0 +1,28 @@
+import type { ServerDependencies } from '../../dependencies.ts';
+import type { Language } from '../../lib/language.ts';
+import { listProducts } from '../catalog/listProducts.ts';
+import { listLatestVideos } from '../videos/listVideos.ts';
+import { listBanners } from './listBanners.ts';
+import type { StaffBanner } from './schemas.ts';
+
+const NEW_PRODUCT_COUNT = 10;
+const LATEST_VIDEO_COUNT = 6;
+
+function localizeBanner(banner: StaffBanner, language: Language): StaffBanner {
+  if (language === 'tr' || banner.englishTitle === '') return banner;
+  return { ...banner, eyebrow: banner.englishEyebrow, title: banner.englishTitle, subtitle: banner.englishSubtitle };
+}
+
+export async function loadHome(dependencies: ServerDependencies, language: Language) {
+  const { database, clock } = dependencies;
+  const [banners, productPage, latestVideos] = await Promise.all([
+    listBanners(database, clock.now()),
+    listProducts(dependencies, { sort: 'newest' }),
+    listLatestVideos(database, LATEST_VIDEO_COUNT),
+  ]);
+  return {
+    banners: banners.filter((banner) => banner.status === 'live').map((banner) => localizeBanner(banner, language)),
+    newProducts: productPage.items.slice(0, NEW_PRODUCT_COUNT),
+    latestVideos,
+  };
+}
