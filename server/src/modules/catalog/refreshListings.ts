@@ -36,7 +36,7 @@ export async function refreshListings(executor: QueryExecutor, productIds: strin
       select ${selectCurrentPrice(periodStart)} as price_kurus,
         ${selectPreviousPrice(periodStart)} as previous_price_kurus,
         max(${selectCurrentPrice(periodStart)}) over () as max_price_kurus,
-        string_agg(variants.label, ' ') over () as labels
+        string_agg(replace(variants.label, ',', '.'), ' ') over () as labels
       from variants
       where variants.product_id = products.id and variants.active
       order by price_kurus, previous_price_kurus nulls last

@@ -15,14 +15,15 @@ export const CATEGORY_SEARCH_WORDS: Record<Category, string> = {
 };
 
 /** The pattern is valid in both JavaScript and PostgreSQL. */
-export const WORD_SEPARATOR = /[\s()/"'’”·×+&-]+/;
+export const WORD_SEPARATOR = /[\s()/"'’”·×+&,-]+/;
 
 const MAX_TERM_COUNT = 8;
 // A number or a short word with one wrong character is a different term, not a typo.
 const TYPO_TOLERANT_TERM = /^[\p{L}\p{M}]{4,}$/u;
 
 export function splitSearchTerms(query = ''): string[] {
-  return query.normalize('NFKC').split(WORD_SEPARATOR).filter(Boolean).slice(0, MAX_TERM_COUNT);
+  // "8,25" is the Turkish notation of the size 8.25; any other comma separates words.
+  return query.normalize('NFKC').replaceAll(/(?<=\d),(?=\d)/g, '.').split(WORD_SEPARATOR).filter(Boolean).slice(0, MAX_TERM_COUNT);
 }
 
 export const escapeLikePattern = (text: string) => text.replaceAll(/[\\%_]/g, '\\$&');

@@ -18,7 +18,7 @@ export async function loadHome(dependencies: ServerDependencies, language: Langu
   const [banners, productPage, latestVideos] = await Promise.all([
     listBanners(database, clock.now()),
     listProducts(dependencies, { sort: 'newest' }),
-    listLatestVideos(database, LATEST_VIDEO_COUNT),
+    listLatestVideos(database, null, LATEST_VIDEO_COUNT),
   ]);
   return {
     banners: banners.filter((banner) => banner.status === 'live').map((banner) => localizeBanner(banner, language)),
