@@ -549,13 +549,15 @@ CREATE INDEX "stock_changes_variant_id_id_index" ON "stock_changes" USING btree 
 CREATE INDEX "stock_changes_staff_id_index" ON "stock_changes" USING btree ("staff_id") WHERE "stock_changes"."staff_id" is not null;--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "variants_label_index" ON "variants" USING btree ("label");--> statement-breakpoint
-CREATE INDEX "variants_deck_width_mils_index" ON "variants" USING btree ("deck_width_mils") WHERE "variants"."deck_width_mils" is not null;--> statement-breakpoint
-CREATE INDEX "variants_axle_width_mils_index" ON "variants" USING btree ("axle_width_mils") WHERE "variants"."axle_width_mils" is not null;--> statement-breakpoint
-CREATE INDEX "variants_grip_width_mils_index" ON "variants" USING btree ("grip_width_mils") WHERE "variants"."grip_width_mils" is not null;--> statement-breakpoint
-CREATE INDEX "variants_bolt_length_mils_index" ON "variants" USING btree ("bolt_length_mils") WHERE "variants"."bolt_length_mils" is not null;--> statement-breakpoint
-CREATE INDEX "variants_wheel_diameter_mm_index" ON "variants" USING btree ("wheel_diameter_mm") WHERE "variants"."wheel_diameter_mm" is not null;--> statement-breakpoint
+CREATE INDEX "variants_low_stock_index" ON "variants" USING btree ("product_id") WHERE "variants"."active" and "variants"."stock" <= 3;--> statement-breakpoint
+CREATE INDEX "variants_sale_ends_at_index" ON "variants" USING btree ("sale_ends_at") WHERE "variants"."sale_ends_at" is not null;--> statement-breakpoint
+CREATE INDEX "variants_deck_width_mils_regular_price_kurus_index" ON "variants" USING btree ("deck_width_mils","regular_price_kurus") WHERE "variants"."deck_width_mils" is not null;--> statement-breakpoint
+CREATE INDEX "variants_axle_width_mils_regular_price_kurus_index" ON "variants" USING btree ("axle_width_mils","regular_price_kurus") WHERE "variants"."axle_width_mils" is not null;--> statement-breakpoint
+CREATE INDEX "variants_grip_width_mils_regular_price_kurus_index" ON "variants" USING btree ("grip_width_mils","regular_price_kurus") WHERE "variants"."grip_width_mils" is not null;--> statement-breakpoint
+CREATE INDEX "variants_bolt_length_mils_regular_price_kurus_index" ON "variants" USING btree ("bolt_length_mils","regular_price_kurus") WHERE "variants"."bolt_length_mils" is not null;--> statement-breakpoint
+CREATE INDEX "variants_riser_height_mils_regular_price_kurus_index" ON "variants" USING btree ("riser_height_mils","regular_price_kurus") WHERE "variants"."riser_height_mils" is not null;--> statement-breakpoint
+CREATE INDEX "variants_wheel_index" ON "variants" USING btree ("wheel_diameter_mm","wheel_hardness_a","regular_price_kurus") WHERE "variants"."wheel_diameter_mm" is not null;--> statement-breakpoint
 CREATE INDEX "variants_wheel_hardness_a_index" ON "variants" USING btree ("wheel_hardness_a") WHERE "variants"."wheel_hardness_a" is not null;--> statement-breakpoint
-CREATE INDEX "variants_riser_height_mils_index" ON "variants" USING btree ("riser_height_mils") WHERE "variants"."riser_height_mils" is not null;--> statement-breakpoint
 CREATE INDEX "favourite_spots_spot_id_index" ON "favourite_spots" USING btree ("spot_id");--> statement-breakpoint
 CREATE INDEX "restock_alerts_variant_id_index" ON "restock_alerts" USING btree ("variant_id");--> statement-breakpoint
 CREATE INDEX "banners_image_id_index" ON "banners" USING btree ("image_id");--> statement-breakpoint

@@ -16,7 +16,9 @@ const SALE_DURATION_DAYS = 21;
 const CONCURRENT_PRODUCT_COUNT = 4;
 
 async function storeImages({ dependencies, staff }: SeedContext, { fileStem }: DemoProduct, views: string[]) {
-  const paths = views.map((view) => `products/${fileStem}-${view}.webp`).filter((path) => existsSync(getAssetPath(path)));
+  const paths = views
+    .map((view) => `products/${fileStem}-${view}.webp`)
+    .filter((path) => existsSync(getAssetPath(path)));
   const images = await Promise.all(paths.map((path) => storeAssetImage(dependencies, path, staff)));
   return images.map((image) => image.id);
 }

@@ -58,7 +58,10 @@ describe('PUT /staff/products/{id}/sale', () => {
   it('states the dates of the sale on the product', async () => {
     const { sale } = (await putSale(80_000)).body;
 
-    expect((await getProduct(server, variant.productId)).sale).toEqual({ startsAt: sale.startsAt, endsAt: sale.endsAt });
+    expect((await getProduct(server, variant.productId)).sale).toEqual({
+      startsAt: sale.startsAt,
+      endsAt: sale.endsAt,
+    });
   });
 
   it.each([
@@ -157,7 +160,9 @@ describe('sale notifications', () => {
     await putSale(80_000, { startsInMinutes: 60, notify: true });
 
     expect(await readInboxAfterMinutes(59)).toEqual([]);
-    expect(await readInboxAfterMinutes(1)).toMatchObject([{ topic: 'discounts', body: expect.stringContaining('₺800') }]);
+    expect(await readInboxAfterMinutes(1)).toMatchObject([
+      { topic: 'discounts', body: expect.stringContaining('₺800') },
+    ]);
     expect(await readInboxAfterMinutes(1)).toHaveLength(1);
   });
 
@@ -189,7 +194,8 @@ describe('price agreement', () => {
   const actionArbitrary = fc.oneof(
     fc.tuple(priceArbitrary, minutesArbitrary, minutesArbitrary).map(
       ([priceKurus, startsInMinutes, endsInMinutes]) =>
-        () => putSale(priceKurus, { startsInMinutes, endsInMinutes }),
+        () =>
+          putSale(priceKurus, { startsInMinutes, endsInMinutes }),
     ),
     priceArbitrary.map(
       (priceKurus) => () =>

@@ -15,7 +15,10 @@ beforeEach(async () => {
 
 describe('GET /products?query=', () => {
   it.each([
-    ...['zimpara', 'ZIMPARA', 'zımpara', 'ZİMPARA', 'zimpra', 'zım', '  puruz   DÜZ '].map((query) => [query, 'Düz Zımpara']),
+    ...['zimpara', 'ZIMPARA', 'zımpara', 'ZİMPARA', 'zimpra', 'zım', '  puruz   DÜZ '].map((query) => [
+      query,
+      'Düz Zımpara',
+    ]),
     ...['izmir', 'İzmir', 'ızmır', 'tahta', 'deck', 'lodos', '8.25', '8,25', '8.25"'].map((query) => [query, 'İZMİR']),
     ...['rulman', 'bearing', 'bearings', 'berings', 'sekizli', 'abec-7'].map((query) => [query, 'ABEC 7 (sekizli)']),
     ...['tekerlek', 'wheel', 'sokak 54', 'sokka 54'].map((query) => [query, 'Sokak 54']),

@@ -14,7 +14,9 @@ beforeEach(async () => {
 
 const VARIANT = { label: '8.25"', priceKurus: 245_000, stock: 10 };
 const postProduct = (overrides = {}) =>
-  staff.api.post('/staff/products').send({ title: 'Ebru', category: 'deck', brand: 'Lodos', variants: [VARIANT], ...overrides });
+  staff.api
+    .post('/staff/products')
+    .send({ title: 'Ebru', category: 'deck', brand: 'Lodos', variants: [VARIANT], ...overrides });
 const createProduct = async (overrides) => (await postProduct(overrides).expect(201)).body;
 const patchProduct = (product, changes) => staff.api.patch(`/staff/products/${product.id}`).send(changes);
 
@@ -38,7 +40,10 @@ describe('POST /staff/products', () => {
     [{ variants: [] }, ['variants', 'too_small']],
     [{ variants: [VARIANT, VARIANT] }, ['variants', 'duplicate_label']],
     [{ variants: [{ ...VARIANT, priceKurus: 0 }] }, ['variants.0.priceKurus', 'too_small']],
-    [{ variants: [{ ...VARIANT, dimensions: { deckWidthMils: 8 } }] }, ['variants.0.dimensions.deckWidthMils', 'too_small']],
+    [
+      { variants: [{ ...VARIANT, dimensions: { deckWidthMils: 8 } }] },
+      ['variants.0.dimensions.deckWidthMils', 'too_small'],
+    ],
   ])('returns 400 for %j', async (overrides, expectedProblem) => {
     expect(getFieldProblems(await postProduct(overrides))).toEqual([expectedProblem]);
   });

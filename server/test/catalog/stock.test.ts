@@ -32,7 +32,11 @@ describe('stock changes', () => {
 
     const response = await postChange(variant, { delta: -3 });
 
-    expect([response.status, response.body.code, await getStock(server, variant)]).toEqual([409, 'insufficient_stock', 2]);
+    expect([response.status, response.body.code, await getStock(server, variant)]).toEqual([
+      409,
+      'insufficient_stock',
+      2,
+    ]);
   });
 
   it('returns 400 for a delta of 0', async () => {

@@ -103,6 +103,8 @@ describe('/staff/banners', () => {
   it('accepts exactly 20 of 21 concurrent banners', async () => {
     const responses = await Promise.all(Array.from({ length: 21 }, () => postBanner()));
 
-    expect(responses.filter((response) => !response.ok).map((response) => response.body.code)).toEqual(['too_many_banners']);
+    expect(responses.filter((response) => !response.ok).map((response) => response.body.code)).toEqual([
+      'too_many_banners',
+    ]);
   });
 });

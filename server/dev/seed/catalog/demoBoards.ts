@@ -15,7 +15,8 @@ export const DEMO_BOARDS: DemoProduct[] = [
     title: 'Kilim Tahta',
     brand: 'Lodos',
     category: 'deck',
-    description: 'Elibelinde ve göz motifleri, soğuk preslenmiş yedi kat akçaağaç üzerinde. Dik burnu ollie’de çabuk tepki verir.',
+    description:
+      'Elibelinde ve göz motifleri, soğuk preslenmiş yedi kat akçaağaç üzerinde. Dik burnu ollie’de çabuk tepki verir.',
     ageDays: 19,
     variants: createDeckVariants(245_000, { 8000: 15, 8125: 8, 8250: 16, 8500: 7 }),
   },
@@ -33,7 +34,8 @@ export const DEMO_BOARDS: DemoProduct[] = [
     title: 'Son Vapur Tahta',
     brand: 'Lodos',
     category: 'deck',
-    description: 'Gün batarken Boğaz’dan geçen son vapur. Geniş gövdesi rampada ve bowl’da sağlam basar. Numaralı, sınırlı baskı.',
+    description:
+      'Gün batarken Boğaz’dan geçen son vapur. Geniş gövdesi rampada ve bowl’da sağlam basar. Numaralı, sınırlı baskı.',
     ageDays: 16,
     variants: createDeckVariants(245_000, { 8250: 2, 8500: 1 }),
   },
@@ -42,7 +44,8 @@ export const DEMO_BOARDS: DemoProduct[] = [
     title: 'Riso Tahta',
     brand: 'Yokuş',
     category: 'deck',
-    description: 'Üst üste basılan üç mürekkep, her tahtada biraz farklı kayar. Hafif konkavıyla ilk tahta için rahat bir seçim.',
+    description:
+      'Üst üste basılan üç mürekkep, her tahtada biraz farklı kayar. Hafif konkavıyla ilk tahta için rahat bir seçim.',
     ageDays: 44,
     variants: createDeckVariants(199_000, { 7750: 12, 8000: 16, 8250: 9 }),
     salePriceKurus: 169_000,
@@ -61,7 +64,8 @@ export const DEMO_BOARDS: DemoProduct[] = [
     title: 'Kapadokya Tahta',
     brand: 'Lodos',
     category: 'deck',
-    description: 'Şafakta vadiden yükselen balonlar. Uzun dingil aralığı yüksek hızda ve büyük rampalarda denge sağlar.',
+    description:
+      'Şafakta vadiden yükselen balonlar. Uzun dingil aralığı yüksek hızda ve büyük rampalarda denge sağlar.',
     ageDays: 26,
     variants: createDeckVariants(245_000, { 8125: 7, 8250: 13, 8500: 9 }),
   },
@@ -88,7 +92,8 @@ export const DEMO_BOARDS: DemoProduct[] = [
     title: 'Selçuklu Yıldızı Tahta',
     brand: 'Lodos',
     category: 'deck',
-    description: 'Sekiz köşeli yıldız örgüsü, yaldızlı mürekkeple. Epoksi tutkallı katmanları sertliğini uzun süre korur.',
+    description:
+      'Sekiz köşeli yıldız örgüsü, yaldızlı mürekkeple. Epoksi tutkallı katmanları sertliğini uzun süre korur.',
     ageDays: 52,
     variants: createDeckVariants(269_000, { 8000: 0, 8250: 0 }),
   },
@@ -97,7 +102,8 @@ export const DEMO_BOARDS: DemoProduct[] = [
     title: 'Şerit Komple Kaykay',
     brand: 'Yokuş',
     category: 'complete',
-    description: 'Kutudan çıkar, sürmeye başla. Akçaağaç tahta, 139 truck, 53 mm teker, ABEC 7 rulman ve zımpara takılı gelir.',
+    description:
+      'Kutudan çıkar, sürmeye başla. Akçaağaç tahta, 139 truck, 53 mm teker, ABEC 7 rulman ve zımpara takılı gelir.',
     ageDays: 23,
     variants: createDeckVariants(399_000, { 8000: 12 }),
   },
@@ -106,7 +112,8 @@ export const DEMO_BOARDS: DemoProduct[] = [
     title: 'Karpuz Çocuk Kaykayı',
     brand: 'Tekir',
     category: 'complete',
-    description: '6–10 yaş için kurulu kaykay. Yumuşak burçları hafif sürücülerle de döner, tekerleri kaldırımda takılmaz.',
+    description:
+      '6–10 yaş için kurulu kaykay. Yumuşak burçları hafif sürücülerle de döner, tekerleri kaldırımda takılmaz.',
     ageDays: 29,
     variants: createDeckVariants(289_000, { 7250: 9 }),
   },

@@ -47,7 +47,8 @@ export const DEMO_PARTS: DemoProduct[] = [
     title: 'Sokak Teker 54 mm',
     brand: 'Misket',
     category: 'wheels',
-    description: 'Mermerde ve granitte temiz powerslide atan sert üretan. Yuvarlak kenarı grind’dan rahat çıkar. Dörtlü set.',
+    description:
+      'Mermerde ve granitte temiz powerslide atan sert üretan. Yuvarlak kenarı grind’dan rahat çıkar. Dörtlü set.',
     ageDays: 3,
     variants: [createWheelVariant(54, 101, 74_990, 34)],
   },
@@ -56,7 +57,8 @@ export const DEMO_PARTS: DemoProduct[] = [
     title: 'Konik Teker 56 mm',
     brand: 'Topaç',
     category: 'wheels',
-    description: 'Konik kesimi coping’e ve raya kilitlenir. Hem sokakta hem parkta kayanlar için tek teker. Dörtlü set.',
+    description:
+      'Konik kesimi coping’e ve raya kilitlenir. Hem sokakta hem parkta kayanlar için tek teker. Dörtlü set.',
     ageDays: 27,
     variants: [createWheelVariant(56, 97, 84_990, 18)],
   },
@@ -65,7 +67,8 @@ export const DEMO_PARTS: DemoProduct[] = [
     title: 'Sahil Teker 58 mm',
     brand: 'Topaç',
     category: 'wheels',
-    description: 'Yumuşak üretanı parke taşını ve çatlak asfaltı yutar. Sessiz gider; yükseltici pedle kullan. Dörtlü set.',
+    description:
+      'Yumuşak üretanı parke taşını ve çatlak asfaltı yutar. Sessiz gider; yükseltici pedle kullan. Dörtlü set.',
     ageDays: 47,
     variants: [createWheelVariant(58, 78, 89_990, 20)],
     salePriceKurus: 71_990,
@@ -157,7 +160,8 @@ export const DEMO_PARTS: DemoProduct[] = [
     title: 'ABEC 7 Rulman',
     brand: 'Fırıldak',
     category: 'bearings',
-    description: 'İnce yağla yağlanmış, hızlı ve sessiz. Kauçuk kapakları temizlik için sökülür. Dört ara parçayla gelir.',
+    description:
+      'İnce yağla yağlanmış, hızlı ve sessiz. Kauçuk kapakları temizlik için sökülür. Dört ara parçayla gelir.',
     ageDays: 22,
     variants: createLabelledVariants(32_000, { '8’li set': 55 }),
   },

@@ -44,7 +44,14 @@ export async function announceDueSales(transaction: Transaction, now: Date): Pro
       .select(getVariantColumns(now))
       .from(variants)
       .innerJoin(products, eq(products.id, variants.productId))
-      .where(and(eq(products.id, id), eq(products.active, true), eq(variants.active, true), isNotNull(selectPreviousPrice(now))))
+      .where(
+        and(
+          eq(products.id, id),
+          eq(products.active, true),
+          eq(variants.active, true),
+          isNotNull(selectPreviousPrice(now)),
+        ),
+      )
       .orderBy(variants.salePriceKurus)
       .limit(1);
     if (!discount?.previousPriceKurus) continue;

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { isConstraintViolation } from '../../db/errors.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { enqueueRestockAlerts } from '../favourites/sendRestockAlerts.ts';
 import type { StockReason } from './tables.ts';
 
 export interface StockChange {
@@ -47,8 +48,12 @@ export async function changeStock(
   cause: StockChangeCause,
   now: Date,
 ): Promise<void> {
-  await applyChanges(transaction, changes, cause, now).catch((error: unknown) => {
+  const appliedChanges = await applyChanges(transaction, changes, cause, now).catch((error: unknown) => {
     if (!isConstraintViolation(error, 'variants_stock_check')) throw error;
     throw new ApiError(409, 'insufficient_stock', 'delta would make the stock of a variant negative');
   });
+  const restockedIds = appliedChanges
+    .filter((change) => change.resultingStock === change.delta && cause.reason !== 'initial')
+    .map((change) => change.variantId);
+  await enqueueRestockAlerts(transaction, restockedIds);
 }

@@ -27,4 +27,10 @@ export const dimensionColumns = {
   riserHeightMils: variants.riserHeightMils,
 };
 
-export const FILTER_DIMENSIONS = ['deckWidthMils', 'axleWidthMils', 'gripWidthMils', 'wheelDiameterMm', 'wheelHardnessA'] as const;
+export const FILTER_DIMENSIONS = [
+  'deckWidthMils',
+  'axleWidthMils',
+  'gripWidthMils',
+  'wheelDiameterMm',
+  'wheelHardnessA',
+] as const;

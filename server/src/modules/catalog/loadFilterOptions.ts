@@ -12,7 +12,8 @@ const CLOTHING_SIZES = ['XXS', 'XS', 'S', 'S/M', 'M', 'L', 'L/XL', 'XL', 'XXL', 
 const turkishCollator = new Intl.Collator('tr', { numeric: true });
 
 function compareSizes(left: string, right: string): number {
-  const getRank = (size: string) => (CLOTHING_SIZES.includes(size) ? CLOTHING_SIZES.indexOf(size) : CLOTHING_SIZES.length);
+  const getRank = (size: string) =>
+    CLOTHING_SIZES.includes(size) ? CLOTHING_SIZES.indexOf(size) : CLOTHING_SIZES.length;
   return getRank(left) - getRank(right) || turkishCollator.compare(left, right);
 }
 

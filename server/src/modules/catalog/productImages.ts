@@ -37,9 +37,14 @@ export async function saveProductImages(
   imageIds: string[],
   now: Date,
 ): Promise<void> {
-  const previousRows = await transaction.delete(productImages).where(eq(productImages.productId, productId)).returning();
+  const previousRows = await transaction
+    .delete(productImages)
+    .where(eq(productImages.productId, productId))
+    .returning();
   const previousIds = previousRows.map((row) => row.imageId);
   await replaceAttachedImages(transaction, staff, previousIds, imageIds, now);
   if (imageIds.length === 0) return;
-  await transaction.insert(productImages).values(imageIds.map((imageId, position) => ({ productId, position, imageId })));
+  await transaction
+    .insert(productImages)
+    .values(imageIds.map((imageId, position) => ({ productId, position, imageId })));
 }

@@ -18,14 +18,20 @@ function findProblems(currentVariants: Variant[], { startsAt, endsAt, prices }: 
   const problems = prices.flatMap(({ variantId, salePriceKurus }, index): FieldProblem[] => {
     const variant = currentVariants.find(({ id }) => id === variantId);
     if (!variant) {
-      return [{ path: `prices.${index}.variantId`, reason: 'unknown_variant', message: 'is not a variant of this product' }];
+      return [
+        { path: `prices.${index}.variantId`, reason: 'unknown_variant', message: 'is not a variant of this product' },
+      ];
     }
     if (salePriceKurus < variant.regularPriceKurus) return [];
     const message = `must be less than priceKurus ${variant.regularPriceKurus}`;
     return [{ path: `prices.${index}.salePriceKurus`, reason: 'sale_price_not_lower', message }];
   });
   if (endsAt <= startsAt || endsAt <= now) {
-    problems.push({ path: 'endsAt', reason: 'end_not_after_start', message: 'must be after startsAt and the current time' });
+    problems.push({
+      path: 'endsAt',
+      reason: 'end_not_after_start',
+      message: 'must be after startsAt and the current time',
+    });
   }
   return problems;
 }

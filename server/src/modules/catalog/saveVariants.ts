@@ -30,7 +30,14 @@ export async function saveVariants(edit: ProductEdit, staff: User, inputs: Varia
 
   const entries = inputs.map(({ id, label, priceKurus, stock = 0, dimensions }, position) => ({
     current: currentVariants.find((variant) => variant.id === id),
-    row: { id: id ?? randomUUID(), productId: product.id, position, label, regularPriceKurus: priceKurus, ...dimensions },
+    row: {
+      id: id ?? randomUUID(),
+      productId: product.id,
+      position,
+      label,
+      regularPriceKurus: priceKurus,
+      ...dimensions,
+    },
     stock,
   }));
 

@@ -23,7 +23,12 @@ const TYPO_TOLERANT_TERM = /^[\p{L}\p{M}]{4,}$/u;
 
 export function splitSearchTerms(query = ''): string[] {
   // "8,25" is the Turkish notation of the size 8.25; any other comma separates words.
-  return query.normalize('NFKC').replaceAll(/(?<=\d),(?=\d)/g, '.').split(WORD_SEPARATOR).filter(Boolean).slice(0, MAX_TERM_COUNT);
+  return query
+    .normalize('NFKC')
+    .replaceAll(/(?<=\d),(?=\d)/g, '.')
+    .split(WORD_SEPARATOR)
+    .filter(Boolean)
+    .slice(0, MAX_TERM_COUNT);
 }
 
 export const escapeLikePattern = (text: string) => text.replaceAll(/[\\%_]/g, '\\$&');

@@ -102,15 +102,22 @@ export const variants = pgTable(
     index('variants_low_stock_index')
       .on(table.productId)
       .where(sql`${table.active} and ${table.stock} <= ${sql.raw(String(LOW_STOCK_THRESHOLD))}`),
-    index().on(table.saleEndsAt).where(sql`${table.saleEndsAt} is not null`),
+    index()
+      .on(table.saleEndsAt)
+      .where(sql`${table.saleEndsAt} is not null`),
     // The price lets the board builder find the cheapest part of each size without a scan.
     ...[table.deckWidthMils, table.axleWidthMils, table.gripWidthMils, table.boltLengthMils, table.riserHeightMils].map(
-      (column) => index().on(column, table.regularPriceKurus).where(sql`${column} is not null`),
+      (column) =>
+        index()
+          .on(column, table.regularPriceKurus)
+          .where(sql`${column} is not null`),
     ),
     index('variants_wheel_index')
       .on(table.wheelDiameterMm, table.wheelHardnessA, table.regularPriceKurus)
       .where(sql`${table.wheelDiameterMm} is not null`),
-    index().on(table.wheelHardnessA).where(sql`${table.wheelHardnessA} is not null`),
+    index()
+      .on(table.wheelHardnessA)
+      .where(sql`${table.wheelHardnessA} is not null`),
   ],
 );
 

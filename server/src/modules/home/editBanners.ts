@@ -27,12 +27,18 @@ function getBanner(currentBanners: StaffBanner[], bannerId: string): StaffBanner
   return banner;
 }
 
-async function validateBanner(transaction: Transaction, { target, endsAt }: BannerInput, startsAt: Date): Promise<void> {
+async function validateBanner(
+  transaction: Transaction,
+  { target, endsAt }: BannerInput,
+  startsAt: Date,
+): Promise<void> {
   if (endsAt && endsAt <= startsAt) {
     throw createValidationError([{ path: 'endsAt', reason: 'end_not_after_start', message: 'must be after startsAt' }]);
   }
   if (target.type === 'product' && (await transaction.$count(products, eq(products.id, target.productId))) === 0) {
-    throw createValidationError([{ path: 'target.productId', reason: 'unknown_product', message: 'is not a product id' }]);
+    throw createValidationError([
+      { path: 'target.productId', reason: 'unknown_product', message: 'is not a product id' },
+    ]);
   }
 }
 
