@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { App } from '../../src/App';
+import { showOutboxBanners } from './outboxBanners';
+import { PhoneFrame } from './PhoneFrame';
+import './preview.css';
+import { previewServices } from './previewServices';
+
+const MAX_UNFRAMED_WIDTH = 520;
+
+if (window.innerWidth > MAX_UNFRAMED_WIDTH) {
+  registerRootComponent(PhoneFrame);
+} else {
+  showOutboxBanners(previewServices.apiUrl);
+  registerRootComponent(() => <App services={previewServices} />);
+}

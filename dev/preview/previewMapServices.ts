@@ -1,0 +1,3 @@
+import type { MapServices } from '../../src/services/MapServices';
+
+export const previewMapServices: MapServices = {};

@@ -1,0 +1,3 @@
+import type { PaymentServices } from '../../src/services/PaymentServices';
+
+export const previewPaymentServices: PaymentServices = {};

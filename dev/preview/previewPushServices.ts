@@ -1,0 +1,3 @@
+import type { PushServices } from '../../src/services/PushServices';
+
+export const previewPushServices: PushServices = {};

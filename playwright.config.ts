@@ -1,0 +1,43 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const executablePath =
+  process.env.CHROMIUM_PATH ?? CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+if (!executablePath) throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH; set CHROMIUM_PATH`);
+
+const LARGE_PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 360, height: 640 };
+
+const createScreenshotProject = (locale, viewport) => ({
+  name: `${locale}-${viewport.width}`,
+  testDir: 'test/e2e/screenshots',
+  use: { locale, viewport, deviceScaleFactor: 2 },
+});
+
+export default defineConfig({
+  globalSetup: './test/e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath, args: ['--disable-background-networking', '--disable-component-update'] },
+    viewport: LARGE_PHONE,
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en',
+    reducedMotion: 'reduce',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'flows', testDir: 'test/e2e/flows' },
+    createScreenshotProject('tr', LARGE_PHONE),
+    createScreenshotProject('en', SMALL_PHONE),
+    createScreenshotProject('en', LARGE_PHONE),
+    createScreenshotProject('tr', SMALL_PHONE),
+  ],
+});

@@ -1,0 +1,61 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useState, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../constants/theme';
+
+// Keeps the focused field and its error text above an ActionBar that rides on the keyboard.
+const FOCUSED_FIELD_OFFSET = 104;
+
+/** The padding that keeps the end of scrolling content clear of the home indicator. A tab bar already covers it. */
+export function useBottomPadding(): number {
+  const { bottom } = useSafeAreaInsets();
+  return spacing.screen + (use(BottomTabBarHeightContext) === undefined ? bottom : 0);
+}
+
+/** Pull to refresh. The spinner shows only for the user's pull, not for background refetches. */
+export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  const handleRefresh = () => {
+    setIsRefreshing(true);
+    void onRefresh().finally(() => setIsRefreshing(false));
+  };
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.textSecondary}
+      colors={[colors.textPrimary]}
+      progressBackgroundColor={colors.surfaceRaised}
+    />
+  );
+}
+
+interface ScrollBodyProps {
+  children: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** A screen's scrolling content, with the screen padding, a 16 pt gap between children, and keyboard avoidance. */
+export function ScrollBody({ children, onRefresh, contentStyle }: ScrollBodyProps) {
+  const paddingBottom = useBottomPadding();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
+});

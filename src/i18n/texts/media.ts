@@ -1,0 +1,9 @@
+const en = {
+errors: {},
+};
+
+const tr: typeof en = {
+errors: {},
+};
+
+export const media = { en, tr };

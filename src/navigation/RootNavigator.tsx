@@ -1,0 +1,50 @@
+import { DarkTheme, NavigationContainer, type InitialState, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useIsRestoring } from '@tanstack/react-query';
+import type { ComponentType } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { colors } from '../constants/theme';
+import { SessionEffects } from '../screens/auth/SessionEffects';
+import { NotificationEffects } from '../screens/notifications/NotificationEffects';
+import { CrashScreen } from '../screens/shared/CrashScreen';
+import { OverlayHost } from '../screens/shared/OverlayHost';
+import '../stores/language';
+import { AccessGate } from './AccessGate';
+import { linking } from './linking';
+import { stackScreens, type StackParamList } from './routes';
+import { SessionRejectionHandler } from './SessionRejectionHandler';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.primary, background: colors.background, card: colors.barBackground },
+};
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }) {
+  if (useIsRestoring()) return null;
+
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen}>
+      <NavigationContainer theme={theme} linking={linking} initialState={initialState} documentTitle={{ enabled: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(stackScreens).map(([name, { component, access, options }]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof StackParamList}
+              component={component as ComponentType}
+              options={options}
+              layout={({ children }) => <AccessGate access={access}>{children}</AccessGate>}
+            />
+          ))}
+        </Stack.Navigator>
+        <SessionRejectionHandler />
+        <SessionEffects />
+        <NotificationEffects />
+        <OverlayHost />
+      </NavigationContainer>
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,3 @@
+export function SessionEffects() {
+  return null;
+}

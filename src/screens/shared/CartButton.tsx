@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { useCartItemCount } from '../../stores/cart';
+
+export function CartButton({ variant }: { variant?: 'overlay' }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const itemCount = useCartItemCount();
+
+  return (
+    <IconButton icon="bag-handle-outline" label={t('cart.openCart', { count: itemCount })} variant={variant} badgeCount={itemCount} onPress={() => navigation.navigate('Cart')} />
+  );
+}

@@ -1,0 +1,3 @@
+import type { MapServices } from '../MapServices';
+
+export const nativeMapServices: MapServices = {};

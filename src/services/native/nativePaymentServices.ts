@@ -1,0 +1,3 @@
+import type { PaymentServices } from '../PaymentServices';
+
+export const nativePaymentServices: PaymentServices = {};

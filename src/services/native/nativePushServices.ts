@@ -1,0 +1,3 @@
+import type { PushServices } from '../PushServices';
+
+export const nativePushServices: PushServices = {};

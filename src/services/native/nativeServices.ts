@@ -1,0 +1,45 @@
+import NetInfo from '@react-native-community/netinfo';
+import { File, Paths } from 'expo-file-system';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Share } from 'react-native';
+import type { AppServices } from '../AppServices';
+import { NativeDatePicker } from './NativeDatePicker';
+import { nativeMapServices } from './nativeMapServices';
+import { nativePaymentServices } from './nativePaymentServices';
+import { nativePushServices } from './nativePushServices';
+
+const TOKEN_KEY = 'sessionToken';
+
+export function createNativeServices(apiUrl: string): AppServices {
+  // The default reachability check calls a third party; the API client's own requests show reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    ...nativeMapServices,
+    ...nativePaymentServices,
+    ...nativePushServices,
+    apiUrl: apiUrl.replace(/\/+$/, ''),
+    DatePicker: NativeDatePicker,
+    tokenStorage: {
+      read: () => SecureStore.getItemAsync(TOKEN_KEY),
+      write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+      clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+    },
+    subscribeToConnectivity: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    openSettings: () => Linking.openSettings(),
+    async shareText(message) {
+      await Share.share({ message });
+    },
+    async shareFile({ name, mimeType, content }) {
+      const file = new File(Paths.cache, name);
+      file.write(content);
+      await shareAsync(file.uri, { mimeType });
+    },
+    appendFile(formData, fieldName, { uri, name, mimeType }) {
+      // React Native's FormData streams a file from `{ uri, name, type }`, which the DOM types do not describe.
+      formData.append(fieldName, { uri, name, type: mimeType } as unknown as Blob);
+      return Promise.resolve();
+    },
+  };
+}

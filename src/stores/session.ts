@@ -1,0 +1,22 @@
+import { create } from 'zustand';
+import { createPersistedStore } from './createPersistedStore';
+
+interface SessionState {
+  /** Null for a guest. */
+  token: string | null;
+  /** Counts the 401 responses that call for Sign In. */
+  rejectionCount: number;
+  /** What the guest was about to do; Sign In runs it on success. */
+  pendingAction: (() => void) | null;
+}
+
+export const useSessionStore = create<SessionState>(() => ({ token: null, rejectionCount: 0, pendingAction: null }));
+
+export const useIsSignedIn = () => useSessionStore((state) => state.token !== null);
+
+/** Whose data the `user` stores hold. It outlives a rejected token, so signing in again keeps the cart and drafts. */
+export const useStoreOwnerStore = createPersistedStore<{ userId: string | null }>({
+  name: 'storeOwner',
+  scope: 'user',
+  initialState: { userId: null },
+});

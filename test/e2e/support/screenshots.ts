@@ -1,0 +1,50 @@
+import AxeBuilder from '@axe-core/playwright';
+import { createInstance } from 'i18next';
+import { resources } from '../../../src/i18n/resources.ts';
+import { test as flowTest, expect } from './fixtures.ts';
+
+const SAFE_AREA_INSETS_BY_WIDTH = { 390: { top: 54, bottom: 34 }, 360: { top: 24, bottom: 16 } };
+// Scrolling a region by keyboard does not apply to a phone.
+const INAPPLICABLE_AXE_RULES = ['scrollable-region-focusable'];
+
+async function waitForImages(page) {
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete || !image.checkVisibility() || image.loading === 'lazy'));
+  // expo-image fades a loaded image in.
+  await page.waitForTimeout(400);
+}
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().disableRules(INAPPLICABLE_AXE_RULES).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`));
+}
+
+export const test = flowTest.extend({
+  /** Translates a key into the project's language. */
+  t: async ({ locale }, use) => use(await createInstance().init({ resources, lng: locale, interpolation: { escapeValue: false } })),
+
+  /** As in the flows, with a phone's safe-area insets and without the preview's banners. */
+  openApp: ({ openApp, viewport }, use) =>
+    use(async (path, options) => {
+      const page = await openApp('about:blank', options);
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS_BY_WIDTH[viewport.width] });
+      await page.addInitScript(() => {
+        const styleSheet = new CSSStyleSheet();
+        styleSheet.replaceSync('.preview-banner { display: none }');
+        document.adoptedStyleSheets = [styleSheet];
+      });
+      await page.goto(path ?? '/');
+      return page;
+    }),
+});
+
+/** Saves screenshots/<language>-<width>/<name>.png, and fails the test on a serious accessibility violation. */
+export async function saveScreenshot(page, name) {
+  await waitForImages(page);
+  await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
+  expect.soft(await findSeriousViolations(page), `accessibility violations on ${name}`).toEqual([]);
+}
+
+export { expect };
