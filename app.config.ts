@@ -36,8 +36,14 @@ const config: ExpoConfig = {
     'expo-video',
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: '#FF7A5C', defaultChannel: 'orders' }],
-    ['expo-splash-screen', { image: './assets/brand/splash-logo.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/brand/notification-icon.png', color: '#FF7A5C', defaultChannel: 'orders' },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/brand/splash-logo.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+    ],
     [
       'expo-location',
       {

@@ -6,7 +6,13 @@ const tseslint = require('typescript-eslint');
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 // A layer imports only from its own row and the rows below it.
-const LAYERS = [['navigation'], ['screens'], ['api', 'stores', 'components'], ['services', 'i18n'], ['lib', 'constants']];
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['api', 'stores', 'components'],
+  ['services', 'i18n'],
+  ['lib', 'constants'],
+];
 const toPaths = (names) => names.map((name) => `./src/${name}`);
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: toPaths(layer),
@@ -18,10 +24,7 @@ const screenAreaZones = readdirSync(`${__dirname}/src/screens`).map((area) => ({
   except: [area, 'shared'],
   message: 'One screen area must not import another; move the shared part to screens/shared or components.',
 }));
-const otherZones = [
-  { target: ['./src', './index.ts'], from: ['./dev', './test', './server'] },
-  { target: './src/components', from: toPaths(['api', 'stores']), message: 'components/ is presentation only.' },
-];
+const otherZones = [{ target: ['./src', './index.ts'], from: ['./dev', './test', './server'] }];
 
 module.exports = defineConfig(
   { ignores: ['server', '**/dist', '**/.expo', 'ios', 'android', 'test-results', 'src/api/schema.d.ts'] },
@@ -45,7 +48,22 @@ module.exports = defineConfig(
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layerZones, ...screenAreaZones, ...otherZones] }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...layerZones, ...screenAreaZones, ...otherZones] },
+      ],
+    },
+  },
+  {
+    files: ['src/components/**'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: '/(api|stores)/', allowTypeImports: true, message: 'components/ is presentation only.' }],
+        },
+      ],
     },
   },
   // Playwright fixtures call a parameter named `use`, and declare no dependencies with an empty pattern.

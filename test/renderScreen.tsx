@@ -17,7 +17,9 @@ export const api = new AxiosMockAdapter(httpClient);
 
 /** The JSON bodies sent to `url`, oldest first. */
 export function getRequestBodies(method, url) {
-  return api.history[method].filter((request) => request.url === url).map((request) => JSON.parse(request.data ?? 'null'));
+  return api.history[method]
+    .filter((request) => request.url === url)
+    .map((request) => JSON.parse(request.data ?? 'null'));
 }
 
 /** Lets pending requests, effects and animations finish. */

@@ -2,7 +2,12 @@
 export function PhoneFrame() {
   return (
     <main className="phone-stage">
-      <iframe className="phone-frame" title="Rampa" src={window.location.href} allow="geolocation; camera; clipboard-write; fullscreen" />
+      <iframe
+        className="phone-frame"
+        title="Rampa"
+        src={window.location.href}
+        allow="geolocation; camera; clipboard-write; fullscreen"
+      />
     </main>
   );
 }

@@ -4,7 +4,10 @@ import { AppText } from './AppText';
 
 function getInitials(name: string): string {
   const words = name.trim().split(/\s+/).slice(0, 2);
-  return words.map((word) => [...word][0]).join('').toLocaleUpperCase('tr');
+  return words
+    .map((word) => [...word][0])
+    .join('')
+    .toLocaleUpperCase('tr');
 }
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
@@ -18,5 +21,10 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full, backgroundColor: colors.accentViolet },
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.accentViolet,
+  },
 });

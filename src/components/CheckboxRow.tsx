@@ -13,7 +13,13 @@ interface CheckboxRowProps {
 
 export function CheckboxRow({ label, isChecked, onChange, hasError }: CheckboxRowProps) {
   return (
-    <AnimatedPressable role="checkbox" aria-label={label} aria-checked={isChecked} onPress={() => onChange(!isChecked)} style={styles.row}>
+    <AnimatedPressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      style={styles.row}
+    >
       <View style={[styles.box, hasError && styles.errorBox, isChecked && styles.checkedBox]}>
         {isChecked && <Icon name="checkmark" size={17} color="onAccent" />}
       </View>

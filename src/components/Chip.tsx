@@ -17,7 +17,15 @@ interface ChipProps {
   count?: number | string;
 }
 
-export function Chip({ label, onPress, isSelected = false, role = 'radio', icon, accent = 'textSecondary', count }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  role = 'radio',
+  icon,
+  accent = 'textSecondary',
+  count,
+}: ChipProps) {
   function handlePress() {
     triggerHaptic('selection');
     onPress();

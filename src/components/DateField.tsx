@@ -29,7 +29,12 @@ export function DateField({ day, onChange, ...fieldProps }: DateFieldProps) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <DatePicker title={fieldProps.label} day={day ?? toShopDay(new Date())} onSelect={selectDay} onDismiss={() => setIsOpen(false)} />
+        <DatePicker
+          title={fieldProps.label}
+          day={day ?? toShopDay(new Date())}
+          onSelect={selectDay}
+          onDismiss={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -23,7 +23,11 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
   return (
     <ScrollView contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled">
       <Entrance style={styles.content}>
-        <Image source={ILLUSTRATIONS[illustration]} accessibilityLabel="" style={[styles.image, { width: imageWidth }]} />
+        <Image
+          source={ILLUSTRATIONS[illustration]}
+          accessibilityLabel=""
+          style={[styles.image, { width: imageWidth }]}
+        />
         <AppText role="heading" variant="title1" align="center">
           {title}
         </AppText>

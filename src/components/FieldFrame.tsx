@@ -25,7 +25,14 @@ export function FieldError({ message }: { message?: string }) {
 }
 
 /** The label above a form control, and its error or hint below. */
-export function FieldFrame({ label, hint, error, counter, containerStyle, children }: FieldProps & { counter?: string; children: ReactNode }) {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  counter,
+  containerStyle,
+  children,
+}: FieldProps & { counter?: string; children: ReactNode }) {
   return (
     <View style={[styles.frame, containerStyle]}>
       <Row>

@@ -24,7 +24,12 @@ export function Header({ title, isOverlay, onBack, children }: HeaderProps) {
 
   return (
     <View style={[styles.header, isOverlay && [styles.overlay, { top: topInset }]]}>
-      <IconButton icon="chevron-back" label={t('common.back')} variant={isOverlay ? 'overlay' : 'surface'} onPress={onBack ?? (() => navigation.goBack())} />
+      <IconButton
+        icon="chevron-back"
+        label={t('common.back')}
+        variant={isOverlay ? 'overlay' : 'surface'}
+        onPress={onBack ?? (() => navigation.goBack())}
+      />
       <View style={styles.title}>
         {title ? (
           <AppText role="heading" variant="title2" numberOfLines={1} adjustsFontSizeToFit style={styles.stackTitle}>
@@ -56,7 +61,13 @@ export function TabHeader({ title, children }: { title: ReactNode; children?: Re
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.screen },
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
   overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   title: { flex: 1, pointerEvents: 'none' },
   stackTitle: { marginLeft: spacing.xs },

@@ -16,9 +16,23 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'surface', color, badgeCount = 0, isDisabled, style }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'surface',
+  color,
+  badgeCount = 0,
+  isDisabled,
+  style,
+}: IconButtonProps) {
   return (
-    <AnimatedPressable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={[styles.button, styles[variant], style]}>
+    <AnimatedPressable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant], style]}
+    >
       <Icon name={icon} size={21} color={isDisabled ? 'borderStrong' : color} />
       <CountBadge count={badgeCount} style={styles.badge} />
     </AnimatedPressable>

@@ -38,7 +38,12 @@ export function OptionCard({ isSelected, onPress, isDisabled, children }: Option
   );
 }
 
-export function OptionRow({ isSelected, onPress, isDisabled, ...contentProps }: Omit<OptionCardProps, 'children'> & RowContentProps) {
+export function OptionRow({
+  isSelected,
+  onPress,
+  isDisabled,
+  ...contentProps
+}: Omit<OptionCardProps, 'children'> & RowContentProps) {
   return (
     <OptionCard isSelected={isSelected} onPress={onPress} isDisabled={isDisabled}>
       <RowContent {...contentProps} />

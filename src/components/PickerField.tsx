@@ -14,14 +14,31 @@ interface PickerFieldProps extends FieldProps {
 }
 
 /** A form field that opens a picker instead of the keyboard. */
-export function PickerField({ valueText, placeholder, icon = 'chevron-down', isDisabled, onPress, ...fieldProps }: PickerFieldProps) {
+export function PickerField({
+  valueText,
+  placeholder,
+  icon = 'chevron-down',
+  isDisabled,
+  onPress,
+  ...fieldProps
+}: PickerFieldProps) {
   const { t } = useTranslation();
   const text = valueText ?? placeholder ?? t('common.select');
 
   return (
     <FieldFrame {...fieldProps}>
-      <AnimatedPressable aria-label={`${fieldProps.label}: ${text}`} disabled={isDisabled} onPress={onPress} style={getFieldBoxStyle(Boolean(fieldProps.error))}>
-        <AppText variant="bodyLarge" color={valueText ? 'textPrimary' : 'textMuted'} numberOfLines={1} style={styles.value}>
+      <AnimatedPressable
+        aria-label={`${fieldProps.label}: ${text}`}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={getFieldBoxStyle(Boolean(fieldProps.error))}
+      >
+        <AppText
+          variant="bodyLarge"
+          color={valueText ? 'textPrimary' : 'textMuted'}
+          numberOfLines={1}
+          style={styles.value}
+        >
           {text}
         </AppText>
         <Icon name={icon} size={17} color={isDisabled ? 'track' : 'textSecondary'} />

@@ -14,7 +14,15 @@ export function ProgressBar({ progress, label, accent = 'accentLime' }: Progress
   const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
 
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <Animated.View style={[styles.fill, { backgroundColor: colors[accent] }, fillStyle]} />
     </View>
   );

@@ -13,6 +13,12 @@ interface RetryNoticeProps {
 export function RetryNotice({ error, onRetry, style }: RetryNoticeProps) {
   const { t } = useTranslation();
   return (
-    <Notice tone="error" title={t('common.loadFailed')} message={getErrorMessage(error)} action={{ label: t('common.retry'), onPress: onRetry }} style={style} />
+    <Notice
+      tone="error"
+      title={t('common.loadFailed')}
+      message={getErrorMessage(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+      style={style}
+    />
   );
 }

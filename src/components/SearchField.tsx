@@ -49,7 +49,14 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
         style={styles.input}
       />
       {inputProps.value !== '' && (
-        <IconButton icon="close-circle" variant="plain" color="textMuted" label={t('common.clearSearch')} onPress={() => inputProps.onChangeText('')} style={styles.clear} />
+        <IconButton
+          icon="close-circle"
+          variant="plain"
+          color="textMuted"
+          label={t('common.clearSearch')}
+          onPress={() => inputProps.onChangeText('')}
+          style={styles.clear}
+        />
       )}
     </View>
   );

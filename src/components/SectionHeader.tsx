@@ -22,7 +22,11 @@ export function SectionHeader({ title, action, children, style }: SectionHeaderP
       </AppText>
       {children}
       {action && (
-        <AnimatedPressable aria-label={`${title}: ${action.label}`} onPress={() => action.onPress()} style={styles.action}>
+        <AnimatedPressable
+          aria-label={`${title}: ${action.label}`}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
           <AppText variant="chipLabel" color="textSecondary">
             {action.label}
           </AppText>

@@ -10,7 +10,11 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string | number>({ segments, value, onChange }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string | number>({
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
   return (
     <View role="tablist" style={styles.track}>
       {segments.map((segment) => {
@@ -24,7 +28,12 @@ export function SegmentedControl<Value extends string | number>({ segments, valu
             onPress={() => onChange(segment.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <AppText variant="chipLabel" color={isSelected ? 'textPrimary' : 'textSecondary'} numberOfLines={1} style={styles.label}>
+            <AppText
+              variant="chipLabel"
+              color={isSelected ? 'textPrimary' : 'textSecondary'}
+              numberOfLines={1}
+              style={styles.label}
+            >
               {segment.label}
             </AppText>
             <CountBadge count={segment.badgeCount ?? 0} />

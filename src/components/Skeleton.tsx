@@ -25,7 +25,12 @@ export function SkeletonGroup({ children, style }: { children: ReactNode; style?
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.group, style, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.group, style, pulseStyle]}
+    >
       {children}
     </Animated.View>
   );

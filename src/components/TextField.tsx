@@ -20,7 +20,16 @@ export const textInputTheme = {
   maxFontSizeMultiplier: 1.6,
 } satisfies TextInputProps;
 
-export function TextField({ label, hint, error, containerStyle, hasCounter, leading, trailing, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  hint,
+  error,
+  containerStyle,
+  hasCounter,
+  leading,
+  trailing,
+  ...inputProps
+}: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const counter = hasCounter ? `${inputProps.value?.length ?? 0} / ${inputProps.maxLength}` : undefined;
 

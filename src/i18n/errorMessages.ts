@@ -19,7 +19,10 @@ export function getErrorMessage(error: unknown): string {
 }
 
 /** Shows the server's field problems beside the form's fields of the same name. */
-export function setFieldErrors<Values extends FieldValues>(form: Pick<UseFormReturn<Values>, 'setError'>, error: unknown) {
+export function setFieldErrors<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'setError'>,
+  error: unknown,
+) {
   if (!(error instanceof ApiError)) return;
   error.fieldProblems.forEach(({ path, reason }, index) => {
     const message = translateErrorCode(isKnownCode(reason) ? reason : 'invalid_format');

@@ -23,7 +23,30 @@ import { videos } from './texts/videos';
 
 export type Language = 'tr' | 'en';
 
-const AREAS = { auth, builder, cart, catalog, checkout, common, favourites, home, media, notifications, orders, points, profile, spots, staff, staffBanners, staffOrders, staffProducts, staffSettings, staffSpots, staffVideos, videos };
+const AREAS = {
+  auth,
+  builder,
+  cart,
+  catalog,
+  checkout,
+  common,
+  favourites,
+  home,
+  media,
+  notifications,
+  orders,
+  points,
+  profile,
+  spots,
+  staff,
+  staffBanners,
+  staffOrders,
+  staffProducts,
+  staffSettings,
+  staffSpots,
+  staffVideos,
+  videos,
+};
 
 type Areas = typeof AREAS;
 type AreaErrors = Areas[keyof Areas]['en']['errors'];

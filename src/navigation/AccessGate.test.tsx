@@ -17,5 +17,11 @@ it('refuses a shopper on a staff screen', async () => {
 it('hides the Staff tab from a shopper', async () => {
   await renderScreen('Profile', { user: buildUser() });
 
-  expect(screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel)).toEqual(['Home', 'Shop', 'Spots', 'Videos', 'Profile']);
+  expect(screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel)).toEqual([
+    'Home',
+    'Shop',
+    'Spots',
+    'Videos',
+    'Profile',
+  ]);
 });

@@ -27,7 +27,12 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
 
   return (
     <ErrorBoundary FallbackComponent={CrashScreen}>
-      <NavigationContainer theme={theme} linking={linking} initialState={initialState} documentTitle={{ enabled: false }}>
+      <NavigationContainer
+        theme={theme}
+        linking={linking}
+        initialState={initialState}
+        documentTitle={{ enabled: false }}
+      >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {Object.entries(stackScreens).map(([name, { component, access, options }]) => (

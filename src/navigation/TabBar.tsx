@@ -35,7 +35,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const color = isActive ? 'primary' : 'textMuted';
         const label = t(`common.tabs.${name}`);
         return (
-          <AnimatedPressable key={route.key} role="tab" aria-label={label} aria-selected={isActive} style={styles.tab} onPress={() => selectTab(route)}>
+          <AnimatedPressable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isActive}
+            style={styles.tab}
+            onPress={() => selectTab(route)}
+          >
             <Icon name={isActive ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} color={color} />
             <AppText variant="tabLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {label}
@@ -48,6 +55,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.barBackground },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.barBackground,
+  },
   tab: { flex: 1, height: 49, paddingTop: spacing.xs, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

@@ -2,7 +2,14 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { DEEP_LINK_PREFIX } from '../lib/navigation';
 import { stackScreens, type StackParamList } from './routes';
 
-const TAB_PATHS = { Home: '', Catalog: 'catalog', Spots: 'spots', Videos: 'videos', Profile: 'profile', Staff: 'staff' };
+const TAB_PATHS = {
+  Home: '',
+  Catalog: 'catalog',
+  Spots: 'spots',
+  Videos: 'videos',
+  Profile: 'profile',
+  Staff: 'staff',
+};
 
 export const linking: LinkingOptions<StackParamList> = {
   prefixes: [DEEP_LINK_PREFIX],

@@ -28,26 +28,44 @@ export type TabParamList = {
   Staff: undefined;
 };
 
-export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & AuthParamList & CatalogParamList & CartParamList & CheckoutParamList & OrdersParamList & PointsParamList & SpotsParamList & VideosParamList & NotificationsParamList & ProfileParamList & BuilderParamList & FavouritesParamList & StaffParamList & StaffOrdersParamList & StaffProductsParamList & StaffBannersParamList & StaffSpotsParamList & StaffVideosParamList & StaffSettingsParamList;
+export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & AuthParamList &
+  CatalogParamList &
+  CartParamList &
+  CheckoutParamList &
+  OrdersParamList &
+  PointsParamList &
+  SpotsParamList &
+  VideosParamList &
+  NotificationsParamList &
+  ProfileParamList &
+  BuilderParamList &
+  FavouritesParamList &
+  StaffParamList &
+  StaffOrdersParamList &
+  StaffProductsParamList &
+  StaffBannersParamList &
+  StaffSpotsParamList &
+  StaffVideosParamList &
+  StaffSettingsParamList;
 
 export const stackScreens = {
-...authScreens,
-...catalogScreens,
-...cartScreens,
-...checkoutScreens,
-...ordersScreens,
-...pointsScreens,
-...spotsScreens,
-...videosScreens,
-...notificationsScreens,
-...profileScreens,
-...builderScreens,
-...favouritesScreens,
-...staffScreens,
-...staffOrdersScreens,
-...staffProductsScreens,
-...staffBannersScreens,
-...staffSpotsScreens,
-...staffVideosScreens,
-...staffSettingsScreens,
+  ...authScreens,
+  ...catalogScreens,
+  ...cartScreens,
+  ...checkoutScreens,
+  ...ordersScreens,
+  ...pointsScreens,
+  ...spotsScreens,
+  ...videosScreens,
+  ...notificationsScreens,
+  ...profileScreens,
+  ...builderScreens,
+  ...favouritesScreens,
+  ...staffScreens,
+  ...staffOrdersScreens,
+  ...staffProductsScreens,
+  ...staffBannersScreens,
+  ...staffSpotsScreens,
+  ...staffVideosScreens,
+  ...staffSettingsScreens,
 };

@@ -2,6 +2,7 @@ import { deleteExpiredRateLimits } from '../http/rateLimit.ts';
 import { accountTasks } from '../modules/account/jobs.ts';
 import { authTasks } from '../modules/auth/jobs.ts';
 import { catalogTasks } from '../modules/catalog/jobs.ts';
+import { favouritesTasks } from '../modules/favourites/jobs.ts';
 import { mediaTasks } from '../modules/media/jobs.ts';
 import { notificationsTasks } from '../modules/notifications/jobs.ts';
 import { ordersTasks } from '../modules/orders/jobs.ts';
@@ -14,6 +15,7 @@ const moduleTasks: BackgroundTasks[] = [
   paymentsTasks,
   ordersTasks,
   catalogTasks,
+  favouritesTasks,
   mediaTasks,
   authTasks,
   videosTasks,

@@ -96,7 +96,14 @@ const tr: typeof en = {
   keepEditing: 'Düzenlemeye devam et',
   crashTitle: 'Bir şeyler ters gitti',
   crashBody: 'Sepetin ve siparişlerin güvende. Uygulamayı yeniden açmayı dene.',
-  tabs: { Home: 'Ana Sayfa', Catalog: 'Mağaza', Spots: 'Spotlar', Videos: 'Videolar', Profile: 'Profil', Staff: 'Yönetim' },
+  tabs: {
+    Home: 'Ana Sayfa',
+    Catalog: 'Mağaza',
+    Spots: 'Spotlar',
+    Videos: 'Videolar',
+    Profile: 'Profil',
+    Staff: 'Yönetim',
+  },
   errors: {
     offline: 'Çevrimdışısın',
     unknown: 'Bir şeyler ters gitti. Lütfen tekrar dene.',

@@ -1,9 +1,9 @@
 const en = {
-errors: {},
+  errors: {},
 };
 
 const tr: typeof en = {
-errors: {},
+  errors: {},
 };
 
 export const favourites = { en, tr };

@@ -2,9 +2,9 @@ import { SignInScreen } from '../../screens/auth/SignInScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type AuthParamList = {
-SignIn: undefined;
+  SignIn: undefined;
 };
 
 export const authScreens: ScreenDefinitions<AuthParamList> = {
-SignIn: { component: SignInScreen, path: 'sign-in', access: 'public' },
+  SignIn: { component: SignInScreen, path: 'sign-in', access: 'public' },
 };

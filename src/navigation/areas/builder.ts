@@ -3,11 +3,11 @@ import { HelpMeChooseScreen } from '../../screens/builder/HelpMeChooseScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type BuilderParamList = {
-Builder: { variantIds?: string } | undefined;
-HelpMeChoose: undefined;
+  Builder: { variantIds?: string } | undefined;
+  HelpMeChoose: undefined;
 };
 
 export const builderScreens: ScreenDefinitions<BuilderParamList> = {
-Builder: { component: BuilderScreen, path: 'builder', access: 'public' },
-HelpMeChoose: { component: HelpMeChooseScreen, path: 'help-me-choose', access: 'public' },
+  Builder: { component: BuilderScreen, path: 'builder', access: 'public' },
+  HelpMeChoose: { component: HelpMeChooseScreen, path: 'help-me-choose', access: 'public' },
 };

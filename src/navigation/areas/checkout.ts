@@ -2,9 +2,9 @@ import { CheckoutScreen } from '../../screens/checkout/CheckoutScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type CheckoutParamList = {
-Checkout: undefined;
+  Checkout: undefined;
 };
 
 export const checkoutScreens: ScreenDefinitions<CheckoutParamList> = {
-Checkout: { component: CheckoutScreen, path: 'checkout', access: 'user' },
+  Checkout: { component: CheckoutScreen, path: 'checkout', access: 'user' },
 };

@@ -2,9 +2,9 @@ import { NotificationsScreen } from '../../screens/notifications/NotificationsSc
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type NotificationsParamList = {
-Notifications: undefined;
+  Notifications: undefined;
 };
 
 export const notificationsScreens: ScreenDefinitions<NotificationsParamList> = {
-Notifications: { component: NotificationsScreen, path: 'notifications', access: 'user' },
+  Notifications: { component: NotificationsScreen, path: 'notifications', access: 'user' },
 };

@@ -3,11 +3,11 @@ import { OrdersScreen } from '../../screens/orders/OrdersScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type OrdersParamList = {
-Orders: undefined;
-OrderDetail: { orderId: string };
+  Orders: undefined;
+  OrderDetail: { orderId: string };
 };
 
 export const ordersScreens: ScreenDefinitions<OrdersParamList> = {
-Orders: { component: OrdersScreen, path: 'orders', access: 'user' },
-OrderDetail: { component: OrderDetailScreen, path: 'orders/:orderId', access: 'user' },
+  Orders: { component: OrdersScreen, path: 'orders', access: 'user' },
+  OrderDetail: { component: OrderDetailScreen, path: 'orders/:orderId', access: 'user' },
 };

@@ -2,9 +2,9 @@ import { PointsScreen } from '../../screens/points/PointsScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type PointsParamList = {
-Points: undefined;
+  Points: undefined;
 };
 
 export const pointsScreens: ScreenDefinitions<PointsParamList> = {
-Points: { component: PointsScreen, path: 'points', access: 'user' },
+  Points: { component: PointsScreen, path: 'points', access: 'user' },
 };

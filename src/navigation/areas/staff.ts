@@ -2,9 +2,9 @@ import { StaffCampaignsScreen } from '../../screens/staff/StaffCampaignsScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type StaffParamList = {
-StaffCampaigns: undefined;
+  StaffCampaigns: undefined;
 };
 
 export const staffScreens: ScreenDefinitions<StaffParamList> = {
-StaffCampaigns: { component: StaffCampaignsScreen, path: 'staff/campaigns', access: 'staff' },
+  StaffCampaigns: { component: StaffCampaignsScreen, path: 'staff/campaigns', access: 'staff' },
 };

@@ -2,9 +2,9 @@ import { StaffBannersScreen } from '../../screens/staffBanners/StaffBannersScree
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type StaffBannersParamList = {
-StaffBanners: undefined;
+  StaffBanners: undefined;
 };
 
 export const staffBannersScreens: ScreenDefinitions<StaffBannersParamList> = {
-StaffBanners: { component: StaffBannersScreen, path: 'staff/banners', access: 'staff' },
+  StaffBanners: { component: StaffBannersScreen, path: 'staff/banners', access: 'staff' },
 };

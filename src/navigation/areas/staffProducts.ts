@@ -2,9 +2,9 @@ import { StaffProductsScreen } from '../../screens/staffProducts/StaffProductsSc
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type StaffProductsParamList = {
-StaffProducts: { filter?: string } | undefined;
+  StaffProducts: { filter?: string } | undefined;
 };
 
 export const staffProductsScreens: ScreenDefinitions<StaffProductsParamList> = {
-StaffProducts: { component: StaffProductsScreen, path: 'staff/products', access: 'staff' },
+  StaffProducts: { component: StaffProductsScreen, path: 'staff/products', access: 'staff' },
 };

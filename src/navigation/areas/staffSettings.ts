@@ -2,9 +2,9 @@ import { StaffSettingsScreen } from '../../screens/staffSettings/StaffSettingsSc
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type StaffSettingsParamList = {
-StaffSettings: undefined;
+  StaffSettings: undefined;
 };
 
 export const staffSettingsScreens: ScreenDefinitions<StaffSettingsParamList> = {
-StaffSettings: { component: StaffSettingsScreen, path: 'staff/settings', access: 'staff' },
+  StaffSettings: { component: StaffSettingsScreen, path: 'staff/settings', access: 'staff' },
 };

@@ -2,9 +2,9 @@ import { StaffSpotsScreen } from '../../screens/staffSpots/StaffSpotsScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type StaffSpotsParamList = {
-StaffSpots: { filter?: string } | undefined;
+  StaffSpots: { filter?: string } | undefined;
 };
 
 export const staffSpotsScreens: ScreenDefinitions<StaffSpotsParamList> = {
-StaffSpots: { component: StaffSpotsScreen, path: 'staff/spots', access: 'staff' },
+  StaffSpots: { component: StaffSpotsScreen, path: 'staff/spots', access: 'staff' },
 };

@@ -2,9 +2,9 @@ import { StaffVideosScreen } from '../../screens/staffVideos/StaffVideosScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type StaffVideosParamList = {
-StaffVideos: undefined;
+  StaffVideos: undefined;
 };
 
 export const staffVideosScreens: ScreenDefinitions<StaffVideosParamList> = {
-StaffVideos: { component: StaffVideosScreen, path: 'staff/videos', access: 'staff' },
+  StaffVideos: { component: StaffVideosScreen, path: 'staff/videos', access: 'staff' },
 };

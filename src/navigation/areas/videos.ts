@@ -2,9 +2,9 @@ import { VideoPlayerScreen } from '../../screens/videos/VideoPlayerScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type VideosParamList = {
-VideoPlayer: { videoId: string };
+  VideoPlayer: { videoId: string };
 };
 
 export const videosScreens: ScreenDefinitions<VideosParamList> = {
-VideoPlayer: { component: VideoPlayerScreen, path: 'videos/:videoId', access: 'public' },
+  VideoPlayer: { component: VideoPlayerScreen, path: 'videos/:videoId', access: 'public' },
 };

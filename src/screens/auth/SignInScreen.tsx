@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function SignInScreen() {
-  return <Screen><Header title="SignIn" /></Screen>;
+  return (
+    <Screen>
+      <Header title="SignIn" />
+    </Screen>
+  );
 }

@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function BuilderScreen() {
-  return <Screen><Header title="Builder" /></Screen>;
+  return (
+    <Screen>
+      <Header title="Builder" />
+    </Screen>
+  );
 }

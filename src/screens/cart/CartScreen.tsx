@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function CartScreen() {
-  return <Screen><Header title="Cart" /></Screen>;
+  return (
+    <Screen>
+      <Header title="Cart" />
+    </Screen>
+  );
 }

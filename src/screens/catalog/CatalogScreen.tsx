@@ -3,5 +3,11 @@ import { Screen } from '../../components/Screen';
 import { HeaderActions } from '../shared/HeaderActions';
 
 export function CatalogScreen() {
-  return <Screen><TabHeader title="Catalog"><HeaderActions /></TabHeader></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="Catalog">
+        <HeaderActions />
+      </TabHeader>
+    </Screen>
+  );
 }

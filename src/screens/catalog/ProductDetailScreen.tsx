@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function ProductDetailScreen() {
-  return <Screen><Header title="ProductDetail" /></Screen>;
+  return (
+    <Screen>
+      <Header title="ProductDetail" />
+    </Screen>
+  );
 }

@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function CheckoutScreen() {
-  return <Screen><Header title="Checkout" /></Screen>;
+  return (
+    <Screen>
+      <Header title="Checkout" />
+    </Screen>
+  );
 }

@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function FavouritesScreen() {
-  return <Screen><Header title="Favourites" /></Screen>;
+  return (
+    <Screen>
+      <Header title="Favourites" />
+    </Screen>
+  );
 }

@@ -3,5 +3,11 @@ import { Screen } from '../../components/Screen';
 import { HeaderActions } from '../shared/HeaderActions';
 
 export function HomeScreen() {
-  return <Screen><TabHeader title="Home"><HeaderActions /></TabHeader></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="Home">
+        <HeaderActions />
+      </TabHeader>
+    </Screen>
+  );
 }

@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function NotificationsScreen() {
-  return <Screen><Header title="Notifications" /></Screen>;
+  return (
+    <Screen>
+      <Header title="Notifications" />
+    </Screen>
+  );
 }

@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function OrdersScreen() {
-  return <Screen><Header title="Orders" /></Screen>;
+  return (
+    <Screen>
+      <Header title="Orders" />
+    </Screen>
+  );
 }

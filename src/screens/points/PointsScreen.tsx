@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function PointsScreen() {
-  return <Screen><Header title="Points" /></Screen>;
+  return (
+    <Screen>
+      <Header title="Points" />
+    </Screen>
+  );
 }

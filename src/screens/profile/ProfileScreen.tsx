@@ -3,5 +3,11 @@ import { Screen } from '../../components/Screen';
 import { HeaderActions } from '../shared/HeaderActions';
 
 export function ProfileScreen() {
-  return <Screen><TabHeader title="Profile"><HeaderActions /></TabHeader></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="Profile">
+        <HeaderActions />
+      </TabHeader>
+    </Screen>
+  );
 }

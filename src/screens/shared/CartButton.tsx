@@ -9,6 +9,12 @@ export function CartButton({ variant }: { variant?: 'overlay' }) {
   const itemCount = useCartItemCount();
 
   return (
-    <IconButton icon="bag-handle-outline" label={t('cart.openCart', { count: itemCount })} variant={variant} badgeCount={itemCount} onPress={() => navigation.navigate('Cart')} />
+    <IconButton
+      icon="bag-handle-outline"
+      label={t('cart.openCart', { count: itemCount })}
+      variant={variant}
+      badgeCount={itemCount}
+      onPress={() => navigation.navigate('Cart')}
+    />
   );
 }

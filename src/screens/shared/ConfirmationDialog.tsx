@@ -32,7 +32,11 @@ export function ConfirmationDialog({ confirmation }: { confirmation: Confirmatio
           </AppText>
           {message ? <AppText color="textSecondary">{message}</AppText> : null}
           <View style={styles.actions}>
-            <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={() => answerConfirmation(true)} />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              onPress={() => answerConfirmation(true)}
+            />
             <Button label={cancelLabel} variant="secondary" onPress={() => answerConfirmation(false)} />
           </View>
         </Card>

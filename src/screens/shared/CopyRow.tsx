@@ -31,7 +31,13 @@ export function CopyRow({ label, value, clipboardText = value }: CopyRowProps) {
           {value}
         </AppText>
       </View>
-      <IconButton icon="copy-outline" variant="plain" color="textSecondary" label={t('common.copyValue', { label })} onPress={() => void copyValue()} />
+      <IconButton
+        icon="copy-outline"
+        variant="plain"
+        color="textSecondary"
+        label={t('common.copyValue', { label })}
+        onPress={() => void copyValue()}
+      />
     </View>
   );
 }

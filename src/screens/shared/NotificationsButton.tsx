@@ -3,5 +3,11 @@ import { IconButton } from '../../components/IconButton';
 
 export function NotificationsButton() {
   const navigation = useNavigation();
-  return <IconButton icon="notifications-outline" label="Notifications" onPress={() => navigation.navigate('Notifications')} />;
+  return (
+    <IconButton
+      icon="notifications-outline"
+      label="Notifications"
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
 }

@@ -25,7 +25,14 @@ interface OptionSheetProps<Value> {
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 12;
 
 /** Picks one option and closes. A long list gets a search field. */
-export function OptionSheet<Value extends string>({ isOpen, title, options, value, onSelect, onClose }: OptionSheetProps<Value>) {
+export function OptionSheet<Value extends string>({
+  isOpen,
+  title,
+  options,
+  value,
+  onSelect,
+  onClose,
+}: OptionSheetProps<Value>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const matchingOptions = options.filter((option) => foldText(option.title).includes(foldText(searchText)));
@@ -52,7 +59,13 @@ export function OptionSheet<Value extends string>({ isOpen, title, options, valu
       ) : (
         <RowGroup>
           {matchingOptions.map(({ value: optionValue, ...contentProps }) => (
-            <AnimatedPressable key={optionValue} role="radio" aria-checked={optionValue === value} onPress={() => selectOption(optionValue)} style={rowStyle}>
+            <AnimatedPressable
+              key={optionValue}
+              role="radio"
+              aria-checked={optionValue === value}
+              onPress={() => selectOption(optionValue)}
+              style={rowStyle}
+            >
               <RowContent {...contentProps} />
               <RadioMark isSelected={optionValue === value} />
             </AnimatedPressable>

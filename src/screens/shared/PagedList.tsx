@@ -22,7 +22,13 @@ function ItemGap() {
 }
 
 /** A virtualized list of a cursor-paged query, with its loading, error, empty, refresh and next-page states. */
-export function PagedList<Item extends { id: string }>({ query, skeleton, emptyState, contentContainerStyle, ...listProps }: PagedListProps<Item>) {
+export function PagedList<Item extends { id: string }>({
+  query,
+  skeleton,
+  emptyState,
+  contentContainerStyle,
+  ...listProps
+}: PagedListProps<Item>) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);

@@ -22,7 +22,11 @@ export function QueryFallback({ query: { error, refetch }, skeleton = <CardsSkel
 
   const isOffline = hasErrorCode(error, 'offline');
   return (
-    <EmptyState illustration="offline" title={isOffline ? message : t('common.loadFailed')} message={isOffline ? t('common.offlineHint') : message}>
+    <EmptyState
+      illustration="offline"
+      title={isOffline ? message : t('common.loadFailed')}
+      message={isOffline ? t('common.offlineHint') : message}
+    >
       <Button label={t('common.retry')} icon="refresh" onPress={() => void refetch()} />
     </EmptyState>
   );

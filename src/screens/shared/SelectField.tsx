@@ -12,7 +12,12 @@ interface SelectFieldProps<Value> extends FieldProps {
   isDisabled?: boolean;
 }
 
-export function SelectField<Value extends string>({ options, value, onChange, ...fieldProps }: SelectFieldProps<Value>) {
+export function SelectField<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: SelectFieldProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
 
   function openSheet() {
@@ -22,8 +27,19 @@ export function SelectField<Value extends string>({ options, value, onChange, ..
 
   return (
     <>
-      <PickerField {...fieldProps} valueText={options.find((option) => option.value === value)?.title} onPress={openSheet} />
-      <OptionSheet isOpen={isOpen} title={fieldProps.label} options={options} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
+      <PickerField
+        {...fieldProps}
+        valueText={options.find((option) => option.value === value)?.title}
+        onPress={openSheet}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        title={fieldProps.label}
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -29,11 +29,23 @@ export function Toast({ toast }: { toast: ToastContent }) {
   return (
     <Entrance style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }, !action && styles.passive]}>
       <View role={kind === 'error' ? 'alert' : 'status'} style={styles.toast}>
-        <Icon name={kind === 'error' ? 'alert-circle' : 'checkmark-circle'} color={kind === 'error' ? 'accentCoral' : 'accentLime'} />
+        <Icon
+          name={kind === 'error' ? 'alert-circle' : 'checkmark-circle'}
+          color={kind === 'error' ? 'accentCoral' : 'accentLime'}
+        />
         <AppText variant="label" style={styles.message}>
           {message}
         </AppText>
-        {action && <Button isCompact variant="plain" label={action.label} trailingIcon="chevron-forward" onPress={handleActionPress} style={styles.action} />}
+        {action && (
+          <Button
+            isCompact
+            variant="plain"
+            label={action.label}
+            trailingIcon="chevron-forward"
+            onPress={handleActionPress}
+            style={styles.action}
+          />
+        )}
       </View>
     </Entrance>
   );

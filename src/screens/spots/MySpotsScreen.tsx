@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function MySpotsScreen() {
-  return <Screen><Header title="MySpots" /></Screen>;
+  return (
+    <Screen>
+      <Header title="MySpots" />
+    </Screen>
+  );
 }

@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function SpotDetailScreen() {
-  return <Screen><Header title="SpotDetail" /></Screen>;
+  return (
+    <Screen>
+      <Header title="SpotDetail" />
+    </Screen>
+  );
 }

@@ -3,5 +3,11 @@ import { Screen } from '../../components/Screen';
 import { HeaderActions } from '../shared/HeaderActions';
 
 export function SpotMapScreen() {
-  return <Screen><TabHeader title="SpotMap"><HeaderActions /></TabHeader></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="SpotMap">
+        <HeaderActions />
+      </TabHeader>
+    </Screen>
+  );
 }

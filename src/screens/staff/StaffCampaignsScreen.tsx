@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function StaffCampaignsScreen() {
-  return <Screen><Header title="StaffCampaigns" /></Screen>;
+  return (
+    <Screen>
+      <Header title="StaffCampaigns" />
+    </Screen>
+  );
 }

@@ -3,5 +3,11 @@ import { Screen } from '../../components/Screen';
 import { HeaderActions } from '../shared/HeaderActions';
 
 export function StaffOverviewScreen() {
-  return <Screen><TabHeader title="StaffOverview"><HeaderActions /></TabHeader></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="StaffOverview">
+        <HeaderActions />
+      </TabHeader>
+    </Screen>
+  );
 }

@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function StaffOrderDetailScreen() {
-  return <Screen><Header title="StaffOrderDetail" /></Screen>;
+  return (
+    <Screen>
+      <Header title="StaffOrderDetail" />
+    </Screen>
+  );
 }

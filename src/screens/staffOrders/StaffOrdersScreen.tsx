@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function StaffOrdersScreen() {
-  return <Screen><Header title="StaffOrders" /></Screen>;
+  return (
+    <Screen>
+      <Header title="StaffOrders" />
+    </Screen>
+  );
 }

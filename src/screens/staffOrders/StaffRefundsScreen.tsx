@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function StaffRefundsScreen() {
-  return <Screen><Header title="StaffRefunds" /></Screen>;
+  return (
+    <Screen>
+      <Header title="StaffRefunds" />
+    </Screen>
+  );
 }

@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function StaffReturnsScreen() {
-  return <Screen><Header title="StaffReturns" /></Screen>;
+  return (
+    <Screen>
+      <Header title="StaffReturns" />
+    </Screen>
+  );
 }

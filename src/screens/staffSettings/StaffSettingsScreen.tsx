@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function StaffSettingsScreen() {
-  return <Screen><Header title="StaffSettings" /></Screen>;
+  return (
+    <Screen>
+      <Header title="StaffSettings" />
+    </Screen>
+  );
 }

@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function StaffVideosScreen() {
-  return <Screen><Header title="StaffVideos" /></Screen>;
+  return (
+    <Screen>
+      <Header title="StaffVideos" />
+    </Screen>
+  );
 }

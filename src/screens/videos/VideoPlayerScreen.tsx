@@ -2,5 +2,9 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 
 export function VideoPlayerScreen() {
-  return <Screen><Header title="VideoPlayer" /></Screen>;
+  return (
+    <Screen>
+      <Header title="VideoPlayer" />
+    </Screen>
+  );
 }

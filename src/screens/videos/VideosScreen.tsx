@@ -3,5 +3,11 @@ import { Screen } from '../../components/Screen';
 import { HeaderActions } from '../shared/HeaderActions';
 
 export function VideosScreen() {
-  return <Screen><TabHeader title="Videos"><HeaderActions /></TabHeader></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="Videos">
+        <HeaderActions />
+      </TabHeader>
+    </Screen>
+  );
 }

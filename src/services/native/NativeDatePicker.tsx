@@ -19,7 +19,12 @@ export function NativeDatePicker({ title, day, onSelect, onDismiss }: DatePicker
   return (
     <Modal transparent animationType="fade" onRequestClose={onDismiss}>
       <View style={styles.backdrop}>
-        <Pressable role="button" aria-label={t('common.done')} style={StyleSheet.absoluteFill} onPress={() => onSelect(day)} />
+        <Pressable
+          role="button"
+          aria-label={t('common.done')}
+          style={StyleSheet.absoluteFill}
+          onPress={() => onSelect(day)}
+        />
         <View style={styles.calendar}>
           <DateTimePicker
             aria-label={title}

@@ -50,7 +50,12 @@ export class ShopServer {
       env: { ...this.#environment, PORT: new URL(this.url).port, PUBLIC_URL: this.url },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
-    const isSettled = async () => this.#process.exitCode !== null || (await fetch(`${this.url}/health`).then((response) => response.ok, () => false));
+    const isSettled = async () =>
+      this.#process.exitCode !== null ||
+      (await fetch(`${this.url}/health`).then(
+        (response) => response.ok,
+        () => false,
+      ));
     await expect.poll(isSettled, { timeout: START_TIMEOUT_MS, intervals: [100] }).toBe(true);
     expect(this.#process.exitCode, 'exit code of the server').toBeNull();
   }

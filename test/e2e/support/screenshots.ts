@@ -8,7 +8,9 @@ const SAFE_AREA_INSETS_BY_WIDTH = { 390: { top: 54, bottom: 34 }, 360: { top: 24
 const INAPPLICABLE_AXE_RULES = ['scrollable-region-focusable'];
 
 async function waitForImages(page) {
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete || !image.checkVisibility() || image.loading === 'lazy'));
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || !image.checkVisibility() || image.loading === 'lazy'),
+  );
   // expo-image fades a loaded image in.
   await page.waitForTimeout(400);
 }
@@ -17,12 +19,15 @@ async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().disableRules(INAPPLICABLE_AXE_RULES).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
+    );
 }
 
 export const test = flowTest.extend({
   /** Translates a key into the project's language. */
-  t: async ({ locale }, use) => use(await createInstance().init({ resources, lng: locale, interpolation: { escapeValue: false } })),
+  t: async ({ locale }, use) =>
+    use(await createInstance().init({ resources, lng: locale, interpolation: { escapeValue: false } })),
 
   /** As in the flows, with a phone's safe-area insets and without the preview's banners. */
   openApp: ({ openApp, viewport }, use) =>
