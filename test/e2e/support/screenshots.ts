@@ -1,7 +1,10 @@
+import { createRequire } from 'node:module';
 import AxeBuilder from '@axe-core/playwright';
 import { createInstance } from 'i18next';
-import { resources } from '../../../src/i18n/resources.ts';
 import { test as flowTest, expect } from './fixtures.ts';
+
+// The app's package is CommonJS, so its named exports are not visible to `import`.
+const { resources } = createRequire(import.meta.url)('../../../src/i18n/resources.ts');
 
 const SAFE_AREA_INSETS_BY_WIDTH = { 390: { top: 54, bottom: 34 }, 360: { top: 24, bottom: 16 } };
 // Scrolling a region by keyboard does not apply to a phone.
