@@ -21,7 +21,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const screenAreaZones = readdirSync(`${__dirname}/src/screens`).map((area) => ({
   target: `./src/screens/${area}`,
   from: './src/screens',
-  except: [area, 'shared'],
+  except: [...new Set([area, 'shared'])],
   message: 'One screen area must not import another; move the shared part to screens/shared or components.',
 }));
 const otherZones = [{ target: ['./src', './index.ts'], from: ['./dev', './test', './server'] }];
