@@ -40,7 +40,7 @@ export const videoSummarySchema = z
     id: idField,
     title: z.string(),
     tags: z.array(z.string()),
-    poster: imageSchema.nullable(),
+    poster: z.union([imageSchema, z.null()]),
     videoUrl: z.string().meta({ description: 'An MP4 with byte ranges, relative to the API address' }),
     durationMs: z.int(),
     width: z.int(),
@@ -51,7 +51,11 @@ export const videoSummarySchema = z
   .meta({ id: 'VideoSummary' });
 
 export const videoSchema = z
-  .object({ ...videoSummarySchema.shape, spot: spotSummarySchema.nullable(), products: z.array(productSummarySchema) })
+  .object({
+    ...videoSummarySchema.shape,
+    spot: z.union([spotSummarySchema, z.null()]),
+    products: z.array(productSummarySchema),
+  })
   .meta({ id: 'Video' });
 
 export const staffVideoSchema = z
