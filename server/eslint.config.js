@@ -24,6 +24,13 @@ export default defineConfig(
     files: ['src/**/*.ts'],
     rules: {
       ...restrictImports(NON_PRODUCTION_IMPORT),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[object.name=/Schema$/][property.name=/^null(able|ish)$/]',
+          message: 'Use z.union([schema, z.null()]): nullable() on a named schema generates a wrong OpenAPI type.',
+        },
+      ],
       'no-restricted-properties': ['error', { object: 'process', property: 'env', message: 'Use config.ts.' }],
     },
   },

@@ -7,6 +7,7 @@ export interface OutboxMessage {
   text: string;
   title?: string;
   deepLink?: string;
+  notificationId?: string;
 }
 
 const POLL_INTERVAL_MS = 1000;

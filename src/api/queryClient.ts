@@ -45,7 +45,10 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {
     // A query whose refetch failed still has its data, and stays readable offline.
-    shouldDehydrateQuery: (query) => query.meta?.isPersisted === true && query.state.data !== undefined,
+    shouldDehydrateQuery: (query) =>
+      query.meta?.isPersisted === true &&
+      query.state.data !== undefined &&
+      Date.now() - query.state.dataUpdatedAt < CACHE_LIFETIME_MS,
     shouldDehydrateMutation: () => false,
   },
 };

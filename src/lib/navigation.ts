@@ -9,7 +9,7 @@ export interface ScreenProps<Name extends keyof RouteParams> {
 }
 
 export interface TabScreenProps<Name extends keyof TabRouteParams> {
-  route: { params: TabRouteParams[Name] };
+  route: { params?: TabRouteParams[Name] };
 }
 
 export const DEEP_LINK_PREFIX = 'rampa://';

@@ -21,7 +21,7 @@ import { videosScreens, type VideosParamList } from './areas/videos';
 
 export type TabParamList = {
   Home: undefined;
-  Catalog: { category?: string; query?: string; focus?: 'search' } | undefined;
+  Catalog: { category?: string; query?: string; onSale?: 'true'; focus?: 'search' } | undefined;
   Spots: { spotId?: string } | undefined;
   Videos: { tag?: string } | undefined;
   Profile: undefined;

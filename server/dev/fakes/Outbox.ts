@@ -7,6 +7,7 @@ export interface OutboxMessage {
   /** An email's subject or a push's title. */
   title?: string;
   deepLink?: string;
+  notificationId?: string;
 }
 
 /** Records what the fake senders would have delivered. */
