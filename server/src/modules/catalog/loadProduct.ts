@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Database } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/database.ts';
+import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { FREE_SHIPPING_THRESHOLD_KURUS } from '../cart/calculateTotals.ts';
 import { calculateEarnedPoints } from '../points/pointsRules.ts';
@@ -38,13 +39,17 @@ const getProductQuery = definePreparedQuery((database) =>
 );
 
 /** Throws 404 for an unknown or unpublished product. */
-export async function loadProduct(database: Database, productId: string, now: Date): Promise<ProductDetail> {
-  const rows = await getProductQuery(database).execute({ productId, now });
+export async function loadProduct(
+  { database, clock, config }: ServerDependencies,
+  productId: string,
+): Promise<ProductDetail> {
+  const rows = await getProductQuery(database).execute({ productId, now: clock.now() });
   if (!rows[0]) throw createNotFoundError('product', productId);
 
   const { startsAt, endsAt } = rows.find((row) => row.variant.previousPriceKurus !== null)?.sale ?? {};
   return {
     ...rows[0].product,
+    shareUrl: `${config.publicUrl}/share/products/${productId}`,
     sale: startsAt && endsAt ? { startsAt, endsAt } : null,
     variants: rows.map(({ variant, dimensions }) => ({
       ...variant,

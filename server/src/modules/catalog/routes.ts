@@ -33,7 +33,7 @@ export const catalogRoutes = [
     access: 'public',
     params: idParams,
     response: productDetailSchema,
-    handle: ({ params }, { database, clock }) => loadProduct(database, params.id, clock.now()),
+    handle: ({ params }, dependencies) => loadProduct(dependencies, params.id),
   }),
   defineRoute({
     method: 'get',

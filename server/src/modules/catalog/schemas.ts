@@ -40,6 +40,7 @@ export const productDetailSchema = productSummarySchema
     description: z.string(),
     images: z.array(imageSchema),
     variants: z.array(productVariantSchema),
+    shareUrl: z.string(),
     sale: z.object({ startsAt: timestampField, endsAt: timestampField }).nullable(),
   })
   .meta({ id: 'ProductDetail' });
