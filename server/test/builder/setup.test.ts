@@ -118,7 +118,7 @@ describe('GET /builder/options', () => {
 
     const { items } = await readOptions({ slot: 'deck' });
 
-    expect(items).toMatchObject([{ productId: product.id, variants: [{ variantId: product.variants[1].id }] }]);
+    expect(items).toMatchObject([{ id: product.id, variants: [{ variantId: product.variants[1].id }] }]);
   });
 
   it('pages through products of one price without a repeat or a gap', async () => {
@@ -127,7 +127,7 @@ describe('GET /builder/options', () => {
     const firstPage = await readOptions({ slot: 'wheels' });
     const secondPage = await readOptions({ slot: 'wheels', cursor: firstPage.nextCursor });
 
-    const productIds = [...firstPage.items, ...secondPage.items].map((option) => option.productId);
+    const productIds = [...firstPage.items, ...secondPage.items].map((option) => option.id);
     expect([productIds.length, new Set(productIds).size, secondPage.nextCursor]).toEqual([23, 23, null]);
   });
 });

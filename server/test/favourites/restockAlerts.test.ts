@@ -25,7 +25,7 @@ it('lists the variant that the user is waiting for', async () => {
 
   const { body } = await user.api.get('/me/restock-alerts').expect(200);
 
-  expect(body.items).toMatchObject([{ variantId: variant.id, title: 'Kilim Tahta', label: '8.25"' }]);
+  expect(body.items).toMatchObject([{ id: variant.id, title: 'Kilim Tahta', label: '8.25"' }]);
 });
 
 it('notifies under the products topic when the variant is restocked', async () => {

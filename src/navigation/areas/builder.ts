@@ -3,7 +3,7 @@ import { HelpMeChooseScreen } from '../../screens/builder/HelpMeChooseScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type BuilderParamList = {
-  Builder: { variantIds?: string } | undefined;
+  Builder: { variantIds?: string; omittedHardware?: string } | undefined;
   HelpMeChoose: undefined;
 };
 

@@ -59,7 +59,7 @@ export async function listOptions(
   const items = productIds.flatMap((productId) => {
     const productParts = parts.filter((part) => part.productId === productId).map((part) => fitPart(board, slot, part));
     const bestVariant = findBestVariant(board, productParts);
-    return bestVariant ? { productId, bestVariant, variants: productParts } : [];
+    return bestVariant ? { id: productId, bestVariant, variants: productParts } : [];
   });
   return { items, nextCursor };
 }

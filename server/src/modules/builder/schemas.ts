@@ -47,8 +47,8 @@ const partSchema = z.object({
   priceKurus: z.int(),
   previousPriceKurus: z.int().nullable(),
   stock: z.int(),
-  image: imageSchema.nullable(),
-  undersideImage: imageSchema.nullable(),
+  image: z.union([imageSchema, z.null()]),
+  undersideImage: z.union([imageSchema, z.null()]),
   dimensions: dimensionsSchema,
 });
 
@@ -56,7 +56,7 @@ const boardPartSchema = partSchema.extend({ slot: slotSchema, fit: fitSchema }).
 
 export const builderOptionSchema = z
   .object({
-    productId: z.string(),
+    id: z.string().meta({ description: 'The product' }),
     bestVariant: boardPartSchema.meta({ description: 'The variant that fits the other parts best' }),
     variants: z.array(boardPartSchema).meta({ description: "The product's variants that are in stock" }),
   })
@@ -66,7 +66,7 @@ const hardwareSchema = z
   .object({
     kind: hardwareKindSchema,
     minSizeMils: z.int().meta({ description: 'The bolt length or riser height that the board needs' }),
-    part: partSchema.nullable().meta({ description: 'Null when no such size is in stock' }),
+    part: z.union([partSchema, z.null()]).meta({ description: 'Null when no such size is in stock' }),
     isIncluded: z.boolean(),
   })
   .meta({ id: 'SetupHardware' });
@@ -83,17 +83,19 @@ export const setupSchema = z
   })
   .meta({ id: 'Setup' });
 
+const suggestionSchema = z
+  .object({
+    setup: setupSchema,
+    terrain: terrainSchema,
+    isDeckIdeal: z.boolean().meta({ description: 'False when the nearest width in stock was used' }),
+    areWheelsIdeal: z.boolean().meta({ description: 'False when stock or the budget forced other wheels' }),
+    overBudgetKurus: z.int().meta({ description: '0 when the set-up is within the budget' }),
+  })
+  .meta({ id: 'Suggestion' });
+
 export const suggestionResponseSchema = z.object({
   suggestion: z
-    .object({
-      setup: setupSchema,
-      terrain: terrainSchema,
-      isDeckIdeal: z.boolean().meta({ description: 'False when the nearest width in stock was used' }),
-      areWheelsIdeal: z.boolean().meta({ description: 'False when stock or the budget forced other wheels' }),
-      overBudgetKurus: z.int().meta({ description: '0 when the set-up is within the budget' }),
-    })
-    .meta({ id: 'Suggestion' })
-    .nullable()
+    .union([suggestionSchema, z.null()])
     .meta({ description: 'Null when the stock holds no complete, compatible set-up' }),
 });
 

@@ -15,7 +15,7 @@ export async function listRestockAlerts(
 ): Promise<Page<RestockAlert>> {
   const { variantId, createdAt } = restockAlerts;
   const rows = await database
-    .select({ ...getVariantColumns(clock.now()), variantId, createdAt })
+    .select({ ...getVariantColumns(clock.now()), createdAt })
     .from(restockAlerts)
     .innerJoin(variants, eq(variants.id, variantId))
     .innerJoin(products, eq(products.id, variants.productId))
@@ -29,7 +29,7 @@ export async function listRestockAlerts(
     )
     .orderBy(desc(createdAt), desc(variantId))
     .limit(PAGE_SIZE + 1);
-  return createPage(rows, (row) => [row.createdAt, row.variantId]);
+  return createPage(rows, (row) => [row.createdAt, row.id]);
 }
 
 export async function addRestockAlert({ database, clock }: ServerDependencies, userId: string, variantId: string) {

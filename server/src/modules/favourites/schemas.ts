@@ -11,12 +11,12 @@ export const favouriteIdsSchema = z
 
 export const restockAlertSchema = z
   .object({
-    variantId: z.string(),
+    id: z.string().meta({ description: 'The variant' }),
     productId: z.string(),
     title: z.string(),
     brand: z.string(),
     label: z.string(),
-    image: imageSchema.nullable(),
+    image: z.union([imageSchema, z.null()]),
     priceKurus: z.int(),
   })
   .meta({ id: 'RestockAlert' });
