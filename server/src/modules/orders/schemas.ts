@@ -116,7 +116,7 @@ export const orderSchema = z
     bankAccount: z.union([bankAccountSchema, z.null()]).meta({ description: 'Set while a transfer is awaited' }),
     lastPayment: z.union([paymentAttemptSchema, z.null()]),
     returnDeadline: timestampField.nullable(),
-    isRefundIbanRequired: z.boolean().meta({ description: 'Cancelling or returning this order needs an IBAN' }),
+    isRefundIbanRequired: z.boolean().meta({ description: 'A refund of this order is sent to an IBAN' }),
     returns: z.array(returnSchema),
     refunds: z.array(refundSchema),
     allowedActions: z.array(z.enum(['pay', 'cancel', 'request_return', 'provide_iban'])),

@@ -6,7 +6,7 @@ import { carrierIdField } from '../settings/schemas.ts';
 import { orderEventSchema, orderSchema, orderSummarySchema } from './schemas.ts';
 import { ACTOR_ROLES, ORDER_STATUSES } from './tables.ts';
 
-/** `returns`: a return request awaits a decision. `refunds`: a refund failed, or awaits a bank transfer. */
+/** `returns`: a return request awaits a decision. `refunds`: a refund is not completed. */
 const BOARD_FILTERS = ['open', ...ORDER_STATUSES, 'returns', 'refunds', 'all'] as const;
 
 export const boardQuery = pageQuery.extend({
@@ -47,7 +47,7 @@ const staffFields = {
   customerName: z.string(),
   isUnderFraudReview: z.boolean(),
   hasOpenReturn: z.boolean(),
-  hasRefundTask: z.boolean(),
+  hasOpenRefund: z.boolean(),
   allowedActions: z.array(
     z.enum(['confirm_transfer', 'ship', 'deliver', 'correct_tracking', 'cancel', 'return_parcel', 'refund']),
   ),

@@ -114,7 +114,9 @@ export const orders = pgTable(
     index().on(table.status, table.createdAt, table.id),
     index().on(table.createdAt, table.id),
     index('orders_open_index').on(table.createdAt, table.id).where(isOneOf(table.status, OPEN_ORDER_STATUSES)),
-    index('orders_open_user_index').on(table.userId, table.status).where(isOneOf(table.status, OPEN_ORDER_STATUSES)),
+    index('orders_unpaid_index')
+      .on(table.userId, table.paymentMethod)
+      .where(sql`${table.paidAt} is null and ${isOneOf(table.status, OPEN_ORDER_STATUSES)}`),
     index('orders_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
@@ -182,3 +184,4 @@ export const orderDocuments = pgTable('order_documents', {
 
 export type Order = typeof orders.$inferSelect;
 export type OrderLine = typeof orderLines.$inferSelect;
+export type OrderEvent = typeof orderEvents.$inferSelect;

@@ -1,3 +1,87 @@
-import type { Route } from '../../http/defineRoute.ts';
+import { defineRawRoute, defineRoute } from '../../http/defineRoute.ts';
+import { idField, idParams } from '../../http/fields.ts';
+import { loadOwnOrder, loadStaffOrder } from '../orders/loadOrders.ts';
+import { orderSchema } from '../orders/schemas.ts';
+import { staffOrderSchema } from '../orders/staffSchemas.ts';
+import { handleCallback } from './handleCallback.ts';
+import { completeRefund, provideRefundIban, retryRefund } from './resolveRefund.ts';
+import { cardPaymentSchema, paymentCallbackSchema, paymentChallengeSchema, refundAccountSchema } from './schemas.ts';
+import { sendResultPage } from './sendResultPage.ts';
+import { CALLBACK_PATH, RESULT_PATH, startPayment } from './startPayment.ts';
 
-export const paymentsRoutes: Route[] = [];
+const refundParams = idParams.extend({ refundId: idField });
+
+export const paymentsRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/orders/{id}/payments',
+    summary: 'Start a card payment and return its 3D Secure page',
+    access: 'user',
+    params: idParams,
+    body: cardPaymentSchema,
+    status: 201,
+    response: paymentChallengeSchema,
+    handle: ({ user, params, body, request }, dependencies) =>
+      startPayment(dependencies, user, params.id, body, request.ip ?? ''),
+  }),
+  defineRawRoute({
+    method: 'post',
+    path: CALLBACK_PATH,
+    summary: "Receive the signed result of 3D Secure from the shopper's web view, and charge the card",
+    access: 'public',
+    body: paymentCallbackSchema,
+    bodyEncoding: 'form',
+    status: 303,
+    contentType: 'text/plain',
+    async handle({ body, response }, dependencies) {
+      await handleCallback(dependencies, body);
+      response.redirect(303, RESULT_PATH);
+    },
+  }),
+  defineRawRoute({
+    method: 'get',
+    path: RESULT_PATH,
+    summary: 'The page that ends 3D Secure',
+    access: 'public',
+    contentType: 'text/html',
+    handle: ({ response, language }) => sendResultPage(response, language),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/orders/{id}/refund-account',
+    summary: 'Give the IBAN for the refund of a transfer or cash order',
+    access: 'user',
+    params: idParams,
+    body: refundAccountSchema,
+    response: orderSchema,
+    async handle({ user, params, body }, dependencies) {
+      await provideRefundIban(dependencies, user.id, params.id, body.iban);
+      return loadOwnOrder(dependencies, user.id, params.id);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/staff/orders/{id}/refunds/{refundId}/complete',
+    summary: "Record a refund made by bank transfer or in the payment provider's panel",
+    access: 'staff',
+    params: refundParams,
+    body: refundAccountSchema.partial(),
+    response: staffOrderSchema,
+    async handle({ user, params, body }, dependencies) {
+      await completeRefund(dependencies, user.id, { id: params.refundId, orderId: params.id }, body.iban);
+      return loadStaffOrder(dependencies, params.id);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/staff/orders/{id}/refunds/{refundId}/retry',
+    summary: 'Submit a failed card refund again',
+    access: 'staff',
+    params: refundParams,
+    response: staffOrderSchema,
+    async handle({ user, params }, dependencies) {
+      await retryRefund(dependencies, user.id, { id: params.refundId, orderId: params.id });
+      return loadStaffOrder(dependencies, params.id);
+    },
+  }),
+];

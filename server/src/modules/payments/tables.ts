@@ -27,7 +27,6 @@ export const paymentAttempts = pgTable(
     providerPaymentId: text(),
     failureReason: text({ enum: PAYMENT_FAILURE_REASONS }),
     createdAt: createTimestampColumn().notNull(),
-    authorizationStartedAt: createTimestampColumn(),
     /** When a sweep next reads this payment from the provider: an unknown result, or a fraud review. */
     reconcileAt: createTimestampColumn(),
   },

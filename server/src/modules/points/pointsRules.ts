@@ -12,3 +12,7 @@ export const REWARDS: Record<CouponKind, { costPoints: number; amountKurus: numb
 export function calculateEarnedPoints(goodsKurus: number): number {
   return Math.floor(goodsKurus / KURUS_PER_POINT);
 }
+
+export function calculateOrderPoints(totals: { subtotalKurus: number; discountKurus: number }): number {
+  return calculateEarnedPoints(totals.subtotalKurus - totals.discountKurus);
+}

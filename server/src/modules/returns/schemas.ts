@@ -23,7 +23,7 @@ export const returnQuoteSchema = z
 export const returnRequestSchema = returnQuoteRequestSchema.extend({
   reason: z.enum(RETURN_REASONS),
   comment: createTextField(0, 500).optional(),
-  iban: ibanField.optional().meta({ description: 'Required when the order has isRefundIbanRequired' }),
+  iban: ibanField.optional().meta({ description: 'For an order with isRefundIbanRequired' }),
 });
 
 export const returnDecisionSchema = z.discriminatedUnion('status', [

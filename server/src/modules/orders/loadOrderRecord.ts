@@ -1,0 +1,76 @@
+import { desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import type { Database, QueryExecutor, Transaction } from '../../db/database.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import { selectCoverImage } from '../catalog/loadVariants.ts';
+import { products } from '../catalog/tables.ts';
+import type { Image } from '../media/schemas.ts';
+import { paymentAttempts, refunds, type PaymentAttempt, type Refund } from '../payments/tables.ts';
+import { listReturns, type ReturnWithLines } from '../returns/listReturns.ts';
+import { loadShopSettings } from '../settings/loadShopSettings.ts';
+import type { ShopSettings } from '../settings/schemas.ts';
+import { users } from '../users/tables.ts';
+import { orderEvents, orderLines, orders, type Order, type OrderEvent, type OrderLine } from './tables.ts';
+
+export type OrderLineWithImage = OrderLine & { image: Image | null };
+
+/** Every row that the shopper's and the staff's view of one order derive from. */
+export interface OrderRecord {
+  order: Order;
+  lines: OrderLineWithImage[];
+  events: (OrderEvent & { actorName: string | null })[];
+  lastPayment: PaymentAttempt | null;
+  returns: ReturnWithLines[];
+  refunds: Refund[];
+  settings: ShopSettings;
+}
+
+export function listLinesWithImages(executor: QueryExecutor, orderIds: string[]): Promise<OrderLineWithImage[]> {
+  return executor
+    .select({ ...getTableColumns(orderLines), image: selectCoverImage() })
+    .from(orderLines)
+    .leftJoin(products, eq(products.id, orderLines.productId))
+    .where(inArray(orderLines.orderId, orderIds))
+    .orderBy(orderLines.position);
+}
+
+/** An attempt that charges or has charged the card takes precedence over a newer one. */
+async function findLastPayment(transaction: Transaction, order: Order): Promise<PaymentAttempt | null> {
+  if (order.paymentMethod !== 'card') return null;
+  const [attempt] = await transaction
+    .select()
+    .from(paymentAttempts)
+    .where(eq(paymentAttempts.orderId, order.id))
+    .orderBy(desc(sql`${paymentAttempts.status} in ('authorizing', 'succeeded')`), desc(paymentAttempts.createdAt))
+    .limit(1);
+  return attempt ?? null;
+}
+
+/** With `ownerId`, another user's order is not found. */
+export async function loadOrderRecord(transaction: Transaction, orderId: string, ownerId?: string): Promise<OrderRecord> {
+  const [order] = await transaction.select().from(orders).where(eq(orders.id, orderId));
+  if (!order || (ownerId && order.userId !== ownerId)) throw createNotFoundError('order', orderId);
+  return {
+    order,
+    lines: await listLinesWithImages(transaction, [orderId]),
+    events: await transaction
+      .select({ ...getTableColumns(orderEvents), actorName: users.displayName })
+      .from(orderEvents)
+      .leftJoin(users, eq(users.id, orderEvents.actorId))
+      .where(eq(orderEvents.orderId, orderId))
+      .orderBy(orderEvents.id),
+    lastPayment: await findLastPayment(transaction, order),
+    returns: order.deliveredAt ? await listReturns(transaction, orderId) : [],
+    refunds: order.paidAt
+      ? await transaction.select().from(refunds).where(eq(refunds.orderId, orderId)).orderBy(refunds.createdAt)
+      : [],
+    settings: await loadShopSettings(transaction),
+  };
+}
+
+/** Reads from one snapshot, so that the rows agree with each other while the order is being changed. */
+export function readOrderRecord(database: Database, orderId: string, ownerId?: string): Promise<OrderRecord> {
+  return database.transaction((transaction) => loadOrderRecord(transaction, orderId, ownerId), {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
+}

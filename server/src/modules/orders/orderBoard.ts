@@ -1,0 +1,59 @@
+import { and, count, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { getFirstRow, type Database } from '../../db/database.ts';
+import type { ServerDependencies } from '../../dependencies.ts';
+import type { Page } from '../../http/pagination.ts';
+import { refunds } from '../payments/tables.ts';
+import { returns } from '../returns/tables.ts';
+import { listOrders } from './loadOrders.ts';
+import { isOpenOrder, isOpenRefund, isRequestedReturn } from './orderConditions.ts';
+import type { BoardCounts, BoardQuery, StaffOrderSummary } from './staffSchemas.ts';
+import { orders } from './tables.ts';
+
+const MAX_COUNT = 1000;
+const PHONE_QUERY = /^[\d\s()+-]+$/;
+
+function buildFilterCondition(filter: BoardQuery['filter']): SQL | undefined {
+  switch (filter) {
+    case 'all':
+      return undefined;
+    case 'open':
+      return isOpenOrder;
+    case 'returns':
+      return inArray(orders.id, sql`(select ${returns.orderId} from ${returns} where ${isRequestedReturn})`);
+    case 'refunds':
+      return inArray(orders.id, sql`(select ${refunds.orderId} from ${refunds} where ${isOpenRefund})`);
+    default:
+      return eq(orders.status, filter);
+  }
+}
+
+/** Every word must occur in the reference, name or phone number. A number may be typed with any separators. */
+function buildSearchCondition(query = ''): SQL | undefined {
+  const words = PHONE_QUERY.test(query) ? [query.replaceAll(/\D/g, '')] : query.normalize('NFKD').split(/\s+/);
+  const patterns = words.filter(Boolean).map((word) => `%${word.replaceAll(/[\\%_]/g, '\\$&')}%`);
+  return and(...patterns.map((pattern) => sql`${orders.searchText} like normalize_search_text(${pattern})`));
+}
+
+export function listBoardOrders(
+  { database }: ServerDependencies,
+  { filter, query, cursor }: BoardQuery,
+): Promise<Page<StaffOrderSummary>> {
+  return listOrders(database, and(buildFilterCondition(filter), buildSearchCondition(query)), cursor);
+}
+
+/** Each count stops at MAX_COUNT, so that its cost does not grow with the table. */
+export async function countBoardOrders(database: Database): Promise<BoardCounts> {
+  async function countOrders(filter: keyof BoardCounts): Promise<number> {
+    const matches = database.select({ id: orders.id }).from(orders).where(buildFilterCondition(filter)).limit(MAX_COUNT);
+    return getFirstRow(await database.select({ value: count() }).from(matches.as('matches'))).value;
+  }
+  const [pendingPayment, preparing, shipped, returnCount, refundCount] = await Promise.all([
+    countOrders('pending_payment'),
+    countOrders('preparing'),
+    countOrders('shipped'),
+    countOrders('returns'),
+    countOrders('refunds'),
+  ]);
+  const open = Math.min(MAX_COUNT, pendingPayment + preparing + shipped);
+  return { open, pending_payment: pendingPayment, preparing, shipped, returns: returnCount, refunds: refundCount };
+}

@@ -1,0 +1,23 @@
+import { sql } from 'drizzle-orm';
+import { isOneOf } from '../../db/columns.ts';
+import { refunds } from '../payments/tables.ts';
+import { returns } from '../returns/tables.ts';
+import { OPEN_ORDER_STATUSES, orders } from './tables.ts';
+
+// These conditions hold literals instead of parameters, so that prepared statements can use the partial indexes.
+
+export const isOpenOrder = isOneOf(orders.status, OPEN_ORDER_STATUSES);
+
+export const isOpenUnpaidOrder = sql`(${orders.paidAt} is null and ${isOpenOrder})`;
+
+/** An unpaid card order, which its owner's next order cancels. A user has at most one. */
+export const isReplaceableOrder = sql`(${isOpenUnpaidOrder} and ${orders.paymentMethod} = 'card')`;
+
+export const isRequestedReturn = sql`${returns.status} = 'requested'`;
+export const isOpenRefund = sql`${refunds.status} <> 'succeeded'`;
+
+const isReturnOfOrder = sql`${returns.orderId} = ${orders.id}`;
+const isRefundOfOrder = sql`${refunds.orderId} = ${orders.id}`;
+
+export const hasOpenReturn = sql<boolean>`exists (select from ${returns} where ${isReturnOfOrder} and ${isRequestedReturn})`;
+export const hasOpenRefund = sql<boolean>`exists (select from ${refunds} where ${isRefundOfOrder} and ${isOpenRefund})`;

@@ -1,0 +1,84 @@
+import { addMinutes } from 'date-fns';
+import { and, inArray, lte } from 'drizzle-orm';
+import type { PaymentState } from '../../adapters/payment/PaymentProvider.ts';
+import type { ServerDependencies } from '../../dependencies.ts';
+import type { Sweep } from '../../jobs/defineJob.ts';
+import { changeOrderStatus } from '../orders/changeOrderStatus.ts';
+import { updateOrder, type OrderContext } from '../orders/lockOrder.ts';
+import { notifyStaffOfOrder } from '../orders/orderNotifications.ts';
+import type { Order } from '../orders/tables.ts';
+import {
+  getPaymentProvider,
+  RECONCILE_DELAY_MINUTES,
+  toPaymentReference,
+  updateAttempt,
+  withLockedAttempt,
+} from './paymentAttempts.ts';
+import { FRAUD_POLL_INTERVAL_MINUTES, recordCharge, recordFailure } from './recordPaymentResult.ts';
+import { paymentAttempts, type PaymentAttempt } from './tables.ts';
+
+/** iyzico allows 50 retrievals a minute, and callbacks need some of them. */
+const BATCH_SIZE = 20;
+const LATE_CHARGE_CHECK_MINUTES = 60;
+
+async function applyFraudReview(context: OrderContext, order: Order, attempt: PaymentAttempt, payment: PaymentState) {
+  const fraudStatus = payment.state === 'charged' ? payment.fraudStatus : 'under_review';
+  const isRejected = fraudStatus === 'rejected' || payment.state === 'failed';
+  const isPending = order.isUnderFraudReview && fraudStatus === 'under_review' && !isRejected;
+  const reconcileAt = isPending ? addMinutes(context.now, FRAUD_POLL_INTERVAL_MINUTES) : null;
+  await updateAttempt(context.transaction, attempt.id, { reconcileAt });
+  if (isPending || !order.isUnderFraudReview) return;
+
+  if (isRejected) {
+    await changeOrderStatus(context, order, { status: 'cancelled', reason: 'payment_rejected' });
+    return;
+  }
+  await updateOrder(context, order, { isUnderFraudReview: false });
+  await notifyStaffOfOrder(context, order, { tr: 'Ödeme onaylandı, kargolanabilir', en: 'Payment approved; ready to ship' });
+}
+
+async function applyPaymentState(context: OrderContext, order: Order, attempt: PaymentAttempt, payment: PaymentState) {
+  if (attempt.status === 'succeeded') return applyFraudReview(context, order, attempt, payment);
+  if (payment.state === 'charged') return recordCharge(context, order, attempt, payment.fraudStatus);
+
+  const reason = payment.state === 'failed' ? 'card_declined' : 'bank_unreachable';
+  await recordFailure(context, order, attempt, { reason });
+  // A charge request that timed out can still reach the provider, so an uncharged payment is read once more.
+  const needsSecondCheck = attempt.status === 'authorizing' && payment.state === 'uncharged';
+  const reconcileAt = needsSecondCheck ? addMinutes(context.now, LATE_CHARGE_CHECK_MINUTES) : null;
+  await updateAttempt(context.transaction, attempt.id, { reconcileAt });
+}
+
+async function reconcileAttempt(dependencies: ServerDependencies, attempt: PaymentAttempt): Promise<void> {
+  const reference = await withLockedAttempt(dependencies, attempt, (_context, order) =>
+    Promise.resolve(toPaymentReference(order, attempt)),
+  );
+  const result = await getPaymentProvider(dependencies).retrieve(reference);
+  if (result.outcome !== 'succeeded') {
+    dependencies.logger.warn({ attemptId: attempt.id, outcome: result.outcome }, 'payment retrieval failed');
+    return;
+  }
+  await withLockedAttempt(dependencies, attempt, (...locked) => applyPaymentState(...locked, result));
+}
+
+/** Reads from the provider each charge whose result is unknown, and each payment under fraud review. */
+export const reconcilePayments: Sweep = async (dependencies) => {
+  const { database, clock, paymentProvider } = dependencies;
+  if (!paymentProvider) return;
+  const now = clock.now();
+  const isDue = lte(paymentAttempts.reconcileAt, now);
+  const dueIds = database
+    .select({ id: paymentAttempts.id })
+    .from(paymentAttempts)
+    .where(isDue)
+    .orderBy(paymentAttempts.reconcileAt)
+    .limit(BATCH_SIZE)
+    .for('no key update', { skipLocked: true });
+  // Postponing the rows claims them, so that concurrent sweeps do not read the same payment.
+  const attempts = await database
+    .update(paymentAttempts)
+    .set({ reconcileAt: addMinutes(now, RECONCILE_DELAY_MINUTES) })
+    .where(and(inArray(paymentAttempts.id, dueIds), isDue))
+    .returning();
+  await Promise.all(attempts.map((attempt) => reconcileAttempt(dependencies, attempt)));
+};

@@ -1,0 +1,77 @@
+import { addMinutes } from 'date-fns';
+import type { FraudStatus } from '../../adapters/payment/PaymentProvider.ts';
+import { enqueueJob } from '../../jobs/defineJob.ts';
+import { changeOrderStatus } from '../orders/changeOrderStatus.ts';
+import { updateOrder, type OrderContext } from '../orders/lockOrder.ts';
+import { notifyStaffOfOrder } from '../orders/orderNotifications.ts';
+import { reserveOrderStock } from '../orders/orderStock.ts';
+import { sendOrderConfirmationJob } from '../orders/sendOrderConfirmation.ts';
+import type { Order } from '../orders/tables.ts';
+import { createRefund } from './createRefund.ts';
+import { updateAttempt } from './paymentAttempts.ts';
+import type { PaymentAttempt, PaymentFailureReason } from './tables.ts';
+
+export const FRAUD_POLL_INTERVAL_MINUTES = 5;
+
+/** After these, the card was not refused, so the order's paymentStatus stays as it was. */
+const NON_PAYMENT_FAILURES: PaymentFailureReason[] = ['bank_unreachable', 'order_not_payable'];
+
+/** Does nothing when the attempt already has a result. */
+export async function recordFailure(
+  context: OrderContext,
+  order: Order,
+  attempt: PaymentAttempt,
+  { reason, errorCode }: { reason: PaymentFailureReason; errorCode?: string },
+): Promise<void> {
+  if (attempt.status === 'succeeded' || attempt.status === 'failed') return;
+  await updateAttempt(context.transaction, attempt.id, { status: 'failed', failureReason: reason, reconcileAt: null });
+  if (order.status === 'pending_payment' && !NON_PAYMENT_FAILURES.includes(reason)) {
+    await updateOrder(context, order, { paymentStatus: 'failed' });
+  }
+  if (reason === 'merchant_error') {
+    context.logger.error({ orderId: order.id, errorCode }, 'payment provider refused the merchant account or request');
+    await notifyStaffOfOrder(context, order, {
+      tr: `iyzico ödemeyi mağaza hatasıyla reddetti (kod ${errorCode})`,
+      en: `iyzico refused a payment with a merchant error (code ${errorCode})`,
+    });
+  }
+}
+
+/** Moves a charged order to `preparing`, or refunds the charge when the order cannot be filled with it. */
+export async function recordCharge(
+  context: OrderContext,
+  order: Order,
+  attempt: PaymentAttempt,
+  fraudStatus: FraudStatus,
+): Promise<void> {
+  const { transaction, now } = context;
+  if (attempt.status === 'succeeded') return;
+  await updateAttempt(transaction, attempt.id, { status: 'succeeded', failureReason: null, reconcileAt: null });
+  const amountKurus = order.totalKurus;
+  if (order.paidAt) {
+    await createRefund(context, order, { reason: 'duplicate_payment', amountKurus, paymentAttemptId: attempt.id });
+    return;
+  }
+
+  const paidOrder = await updateOrder(context, order, { paymentStatus: 'paid', paidAt: now });
+  if (paidOrder.status === 'cancelled') {
+    await createRefund(context, paidOrder, { reason: 'cancellation', amountKurus });
+    return;
+  }
+  if (fraudStatus === 'rejected') {
+    await changeOrderStatus(context, paidOrder, { status: 'cancelled', reason: 'payment_rejected' });
+    return;
+  }
+  const reservedOrder = await reserveOrderStock(context, paidOrder);
+  if (!reservedOrder) {
+    await changeOrderStatus(context, paidOrder, { status: 'cancelled', reason: 'unavailable' });
+    return;
+  }
+
+  await changeOrderStatus(context, reservedOrder, { status: 'preparing' });
+  await enqueueJob(transaction, sendOrderConfirmationJob, { orderId: order.id });
+  if (fraudStatus === 'under_review') {
+    await updateOrder(context, order, { isUnderFraudReview: true });
+    await updateAttempt(transaction, attempt.id, { reconcileAt: addMinutes(now, FRAUD_POLL_INTERVAL_MINUTES) });
+  }
+}
