@@ -288,7 +288,6 @@ CREATE TABLE "payment_attempts" (
 	"provider_payment_id" text,
 	"failure_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"authorization_started_at" timestamp (3) with time zone,
 	"reconcile_at" timestamp (3) with time zone,
 	CONSTRAINT "payment_attempts_status_check" CHECK ("payment_attempts"."status" in ('awaiting_bank', 'authorizing', 'succeeded', 'failed'))
 );
@@ -581,7 +580,7 @@ CREATE INDEX "orders_user_id_created_at_id_index" ON "orders" USING btree ("user
 CREATE INDEX "orders_status_created_at_id_index" ON "orders" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_created_at_id_index" ON "orders" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_open_index" ON "orders" USING btree ("created_at","id") WHERE "orders"."status" in ('pending_payment', 'preparing', 'shipped');--> statement-breakpoint
-CREATE INDEX "orders_open_user_index" ON "orders" USING btree ("user_id","status") WHERE "orders"."status" in ('pending_payment', 'preparing', 'shipped');--> statement-breakpoint
+CREATE INDEX "orders_unpaid_index" ON "orders" USING btree ("user_id","payment_method") WHERE "orders"."paid_at" is null and "orders"."status" in ('pending_payment', 'preparing', 'shipped');--> statement-breakpoint
 CREATE INDEX "orders_search_index" ON "orders" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "payment_attempts_order_id_created_at_index" ON "payment_attempts" USING btree ("order_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_attempts_authorizing_index" ON "payment_attempts" USING btree ("order_id") WHERE "payment_attempts"."status" = 'authorizing';--> statement-breakpoint

@@ -12,7 +12,7 @@ import type { OrderContext } from './lockOrder.ts';
 import { orderDocuments, orderLines, orders } from './tables.ts';
 
 const createPlaceholders = <Name extends string>(...names: Name[]) =>
-  Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])) as Record<Name, Placeholder>;
+  Object.fromEntries(names.map((name) => [name, sql.placeholder<string>(name)])) as Record<Name, Placeholder>;
 
 const insertOrderWithDocuments = definePreparedStatement((database) => {
   const documentsInsert = database.insert(orderDocuments).values({

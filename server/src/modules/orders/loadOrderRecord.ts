@@ -46,7 +46,11 @@ async function findLastPayment(transaction: Transaction, order: Order): Promise<
 }
 
 /** With `ownerId`, another user's order is not found. */
-export async function loadOrderRecord(transaction: Transaction, orderId: string, ownerId?: string): Promise<OrderRecord> {
+export async function loadOrderRecord(
+  transaction: Transaction,
+  orderId: string,
+  ownerId?: string,
+): Promise<OrderRecord> {
   const [order] = await transaction.select().from(orders).where(eq(orders.id, orderId));
   if (!order || (ownerId && order.userId !== ownerId)) throw createNotFoundError('order', orderId);
   return {

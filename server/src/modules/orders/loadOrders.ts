@@ -32,19 +32,34 @@ export async function listOrders(
   return { ...page, items };
 }
 
-export function listOwnOrders({ database }: ServerDependencies, userId: string, cursor?: string): Promise<Page<OrderSummary>> {
+export function listOwnOrders(
+  { database }: ServerDependencies,
+  userId: string,
+  cursor?: string,
+): Promise<Page<OrderSummary>> {
   return listOrders(database, eq(orders.userId, userId), cursor);
 }
 
-export async function loadOwnOrder({ database, clock }: ServerDependencies, userId: string, orderId: string): Promise<OrderDetail> {
+export async function loadOwnOrder(
+  { database, clock }: ServerDependencies,
+  userId: string,
+  orderId: string,
+): Promise<OrderDetail> {
   return toOrderDetail(await readOrderRecord(database, orderId, userId), clock.now());
 }
 
-export async function loadStaffOrder({ database, clock }: ServerDependencies, orderId: string): Promise<StaffOrderDetail> {
+export async function loadStaffOrder(
+  { database, clock }: ServerDependencies,
+  orderId: string,
+): Promise<StaffOrderDetail> {
   return toStaffOrderDetail(await readOrderRecord(database, orderId), clock.now());
 }
 
-export async function loadOrderDocuments({ database }: ServerDependencies, userId: string, orderId: string): Promise<OrderDocuments> {
+export async function loadOrderDocuments(
+  { database }: ServerDependencies,
+  userId: string,
+  orderId: string,
+): Promise<OrderDocuments> {
   const [row] = await database
     .select({ documents: orderDocuments })
     .from(orderDocuments)

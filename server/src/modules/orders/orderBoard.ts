@@ -44,7 +44,11 @@ export function listBoardOrders(
 /** Each count stops at MAX_COUNT, so that its cost does not grow with the table. */
 export async function countBoardOrders(database: Database): Promise<BoardCounts> {
   async function countOrders(filter: keyof BoardCounts): Promise<number> {
-    const matches = database.select({ id: orders.id }).from(orders).where(buildFilterCondition(filter)).limit(MAX_COUNT);
+    const matches = database
+      .select({ id: orders.id })
+      .from(orders)
+      .where(buildFilterCondition(filter))
+      .limit(MAX_COUNT);
     return getFirstRow(await database.select({ value: count() }).from(matches.as('matches'))).value;
   }
   const [pendingPayment, preparing, shipped, returnCount, refundCount] = await Promise.all([

@@ -29,8 +29,14 @@ const SHOPPER_CANCELLATION_TITLE: LocalizedText = { tr: 'Müşteri siparişi ipt
 const CANCELLATION_CAUSES: Partial<Record<CancellationReason, LocalizedText>> = {
   by_staff: { tr: 'mağaza tarafından iptal edildi', en: 'was cancelled by the shop' },
   expired: { tr: 'süresinde ödenmediği için iptal edildi', en: 'was cancelled because it was not paid in time' },
-  payment_rejected: { tr: 'ödeme onaylanmadığı için iptal edildi', en: 'was cancelled because its payment was rejected' },
-  unavailable: { tr: 'fiyat veya stok değiştiği için iptal edildi', en: 'was cancelled because its price or stock changed' },
+  payment_rejected: {
+    tr: 'ödeme onaylanmadığı için iptal edildi',
+    en: 'was cancelled because its payment was rejected',
+  },
+  unavailable: {
+    tr: 'fiyat veya stok değiştiği için iptal edildi',
+    en: 'was cancelled because its price or stock changed',
+  },
 };
 
 function describeCancellation({ reference, cancellationReason, paidAt }: Order): OrderNotification | null {

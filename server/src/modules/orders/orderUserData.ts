@@ -1,7 +1,7 @@
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
 import { paymentAttempts, refunds } from '../payments/tables.ts';
-import { lockUser } from '../points/pointsLedger.ts';
+import { lockOrderOwner } from '../points/pointsLedger.ts';
 import { coupons, pointsEntries } from '../points/tables.ts';
 import { returns } from '../returns/tables.ts';
 import { hasOpenRefund, hasOpenReturn, isOpenOrder } from './orderConditions.ts';
@@ -21,13 +21,17 @@ export async function hasOpenOrders(executor: QueryExecutor, userId: string): Pr
  * province stay for the accounts. The IBAN of a refund that is still owed stays until that refund is completed.
  */
 export async function anonymizeOrders(transaction: Transaction, userId: string): Promise<void> {
-  await lockUser(transaction, userId);
+  await lockOrderOwner(transaction, userId);
   const orderIds = selectOrderIds(transaction, userId);
   await transaction.delete(orderDocuments).where(inArray(orderDocuments.orderId, orderIds));
   await transaction.update(orderEvents).set({ note: null }).where(inArray(orderEvents.orderId, orderIds));
   await transaction
     .update(returns)
-    .set({ comment: null, refusalReason: null, iban: sql`case when ${returns.status} = 'requested' then ${returns.iban} end` })
+    .set({
+      comment: null,
+      refusalReason: null,
+      iban: sql`case when ${returns.status} = 'requested' then ${returns.iban} end`,
+    })
     .where(inArray(returns.orderId, orderIds));
   await transaction
     .update(refunds)
@@ -47,7 +51,10 @@ export async function exportOrderData(executor: QueryExecutor, userId: string) {
   return {
     orders: orderRows.map(({ idempotencyKey, requestHash, searchText, ...order }) => order),
     orderLines: await executor.select().from(orderLines).where(inArray(orderLines.orderId, orderIds)),
-    orderEvents: await executor.select({ orderId, type, status, note, at }).from(orderEvents).where(inArray(orderId, orderIds)),
+    orderEvents: await executor
+      .select({ orderId, type, status, note, at })
+      .from(orderEvents)
+      .where(inArray(orderId, orderIds)),
     orderDocuments: await executor.select().from(orderDocuments).where(inArray(orderDocuments.orderId, orderIds)),
     paymentAttempts: await executor.select().from(paymentAttempts).where(inArray(paymentAttempts.orderId, orderIds)),
     returns: await executor.select().from(returns).where(inArray(returns.orderId, orderIds)),

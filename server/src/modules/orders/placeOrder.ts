@@ -11,8 +11,8 @@ import type { CartLine, Quote } from '../cart/schemas.ts';
 import { changeStock, type StockChange } from '../catalog/changeStock.ts';
 import { lockVariants } from '../catalog/loadVariants.ts';
 import { markCouponUsed } from '../points/couponUsage.ts';
-import { lockUser } from '../points/pointsLedger.ts';
 import { listUsableCoupons } from '../points/usableCoupons.ts';
+import { lockUser } from '../users/lockUser.ts';
 import type { User } from '../users/tables.ts';
 import { changeOrderStatus } from './changeOrderStatus.ts';
 import { loadCheckoutTerms } from './checkoutTerms.ts';
@@ -101,7 +101,9 @@ export function placeOrder(
     const { retainedOrderCount, replaceableOrderId } = await loadUnpaidOrders(transaction, userId);
     const maxCount = config.limits.openUnpaidOrders;
     if (retainedOrderCount >= maxCount) {
-      throw new ApiError(409, 'too_many_open_orders', `The limit of ${maxCount} open unpaid orders is reached`, { maxCount });
+      throw new ApiError(409, 'too_many_open_orders', `The limit of ${maxCount} open unpaid orders is reached`, {
+        maxCount,
+      });
     }
 
     const reservedLines = replaceableOrderId ? await listReplaceableLines(transaction, userId) : [];
@@ -110,7 +112,14 @@ export function placeOrder(
       await cancelReplacedOrder(context, replaceableOrderId, listExcessChanges(reservedLines, quote.lines, 1));
     }
 
-    const { order, lines } = await insertOrder(context, { userId, idempotencyKey, requestHash, language, terms, quote });
+    const { order, lines } = await insertOrder(context, {
+      userId,
+      idempotencyKey,
+      requestHash,
+      language,
+      terms,
+      quote,
+    });
     const reservations = listExcessChanges(quote.lines, reservedLines, -1);
     await changeStock(transaction, reservations, { reason: 'order', orderId: order.id }, now);
     if (order.couponId) await markCouponUsed(transaction, order.couponId, order.id);

@@ -38,7 +38,13 @@ const TEXTS = {
 
 const selectConfirmation = definePreparedStatement((database) =>
   database
-    .select({ order: orders, documents: orderDocuments, email: users.email, phone: users.phone, language: users.language })
+    .select({
+      order: orders,
+      documents: orderDocuments,
+      email: users.email,
+      phone: users.phone,
+      language: users.language,
+    })
     .from(orders)
     .innerJoin(orderDocuments, eq(orderDocuments.orderId, orders.id))
     .innerJoin(users, eq(users.id, orders.userId))

@@ -49,7 +49,10 @@ export async function transitionOrder(
     if (order.isUnderFraudReview && transition.status === 'shipped') {
       throw new ApiError(409, 'payment_under_review', `The payment of order ${orderId} is under fraud review`);
     }
-    const openReturnCount = await context.transaction.$count(returns, and(eq(returns.orderId, orderId), isRequestedReturn));
+    const openReturnCount = await context.transaction.$count(
+      returns,
+      and(eq(returns.orderId, orderId), isRequestedReturn),
+    );
     const actions = listStaffActions(order, openReturnCount > 0);
     if (!actions.some((action) => STATUS_BY_STAFF_ACTION[action] === transition.status)) {
       throw createStaleOrderError(order, transition.status);

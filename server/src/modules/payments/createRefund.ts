@@ -14,11 +14,19 @@ async function findPayingAttemptId(transaction: Transaction, orderId: string): P
   const duplicateRefund = transaction
     .select()
     .from(refunds)
-    .where(and(eq(refunds.orderId, orderId), eq(refunds.paymentAttemptId, paymentAttempts.id), eq(refunds.reason, 'duplicate_payment')));
+    .where(
+      and(
+        eq(refunds.orderId, orderId),
+        eq(refunds.paymentAttemptId, paymentAttempts.id),
+        eq(refunds.reason, 'duplicate_payment'),
+      ),
+    );
   const rows = await transaction
     .select({ id: paymentAttempts.id })
     .from(paymentAttempts)
-    .where(and(eq(paymentAttempts.orderId, orderId), eq(paymentAttempts.status, 'succeeded'), notExists(duplicateRefund)));
+    .where(
+      and(eq(paymentAttempts.orderId, orderId), eq(paymentAttempts.status, 'succeeded'), notExists(duplicateRefund)),
+    );
   return getFirstRow(rows).id;
 }
 

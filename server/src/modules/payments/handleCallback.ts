@@ -84,7 +84,8 @@ export async function handleCallback(dependencies: ServerDependencies, fields: R
   const result = await chargeCard(provider, payment);
   await withLockedAttempt(dependencies, attempt, async (...locked) => {
     if (result.outcome === 'declined') return recordFailure(...locked, result);
-    if (result.outcome === 'succeeded' && result.state === 'charged') return recordCharge(...locked, result.fraudStatus);
+    if (result.outcome === 'succeeded' && result.state === 'charged')
+      return recordCharge(...locked, result.fraudStatus);
     if (result.outcome === 'succeeded' && result.state === 'failed') {
       return recordFailure(...locked, { reason: 'card_declined' });
     }

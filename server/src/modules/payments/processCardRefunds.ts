@@ -23,7 +23,11 @@ interface ClaimedRefund extends RefundRequest {
 }
 
 /** Commits `submitted` before any provider call. One refund of a charge is submitted at a time. */
-async function claimRefund({ transaction, now }: OrderContext, order: Order, refund: Refund): Promise<ClaimedRefund | null> {
+async function claimRefund(
+  { transaction, now }: OrderContext,
+  order: Order,
+  refund: Refund,
+): Promise<ClaimedRefund | null> {
   if (!refund.paymentAttemptId || !refund.processAt) return null;
   if (refund.status === 'submitted' && refund.processAt > now) return null;
   const orderRefunds = await transaction.select().from(refunds).where(eq(refunds.orderId, order.id));
@@ -44,7 +48,10 @@ async function claimRefund({ transaction, now }: OrderContext, order: Order, ref
     amountKurus: refund.amountKurus,
     wasSubmitted: refund.status === 'submitted',
     chargedKurus: order.totalKurus,
-    earlierRefundsKurus: otherRefunds.reduce((sum, other) => sum + (other.status === 'succeeded' ? other.amountKurus : 0), 0),
+    earlierRefundsKurus: otherRefunds.reduce(
+      (sum, other) => sum + (other.status === 'succeeded' ? other.amountKurus : 0),
+      0,
+    ),
   };
 }
 

@@ -34,7 +34,10 @@ async function applyFraudReview(context: OrderContext, order: Order, attempt: Pa
     return;
   }
   await updateOrder(context, order, { isUnderFraudReview: false });
-  await notifyStaffOfOrder(context, order, { tr: 'Ödeme onaylandı, kargolanabilir', en: 'Payment approved; ready to ship' });
+  await notifyStaffOfOrder(context, order, {
+    tr: 'Ödeme onaylandı, kargolanabilir',
+    en: 'Payment approved; ready to ship',
+  });
 }
 
 async function applyPaymentState(context: OrderContext, order: Order, attempt: PaymentAttempt, payment: PaymentState) {

@@ -13,7 +13,12 @@ import { refunds, type Refund } from './tables.ts';
 type RefundKey = Pick<Refund, 'id' | 'orderId'>;
 
 /** A stored IBAN cannot be replaced, because staff may already be sending the money to it. */
-export async function provideRefundIban(dependencies: ServerDependencies, userId: string, orderId: string, iban: string) {
+export async function provideRefundIban(
+  dependencies: ServerDependencies,
+  userId: string,
+  orderId: string,
+  iban: string,
+) {
   await withLockedOrder(dependencies, orderId, { role: 'shopper', userId }, async (context, order) => {
     const orderRefunds = await context.transaction.select().from(refunds).where(eq(refunds.orderId, orderId));
     const awaitingRefunds = orderRefunds.filter(isAwaitingIban);
@@ -31,7 +36,8 @@ export async function completeRefund(dependencies: ServerDependencies, staffId: 
     if (refund.method === 'card') return recordRefundSuccess(context, order, refund);
 
     const recipientIban = iban ?? refund.iban;
-    if (!recipientIban) throw new ApiError(400, 'iban_required', `iban is required because refund ${refund.id} has none`);
+    if (!recipientIban)
+      throw new ApiError(400, 'iban_required', `iban is required because refund ${refund.id} has none`);
     await recordRefundSuccess(context, order, { ...refund, iban: recipientIban });
   });
 }
@@ -39,7 +45,11 @@ export async function completeRefund(dependencies: ServerDependencies, staffId: 
 export async function retryRefund(dependencies: ServerDependencies, staffId: string, key: RefundKey) {
   await withLockedRefund(dependencies, key, { role: 'staff', userId: staffId }, async (context, order, refund) => {
     if (refund.status !== 'failed') throw createStaleOrderError(order, `retrying a ${refund.status} refund`);
-    await updateRefund(context.transaction, refund.id, { status: 'pending', failureCode: null, processAt: context.now });
+    await updateRefund(context.transaction, refund.id, {
+      status: 'pending',
+      failureCode: null,
+      processAt: context.now,
+    });
     await enqueueJob(context.transaction, processCardRefundJob, { refundId: refund.id });
   });
 }

@@ -19,5 +19,8 @@ export function sendResultPage(response: Response, language: Language): void {
       </body>
     </html>`;
   response.removeHeader('X-Frame-Options');
-  response.set('Content-Security-Policy', "default-src 'none'; style-src 'unsafe-inline'").type('html').send(page.markup);
+  response
+    .set('Content-Security-Policy', "default-src 'none'; style-src 'unsafe-inline'")
+    .type('html')
+    .send(page.markup);
 }

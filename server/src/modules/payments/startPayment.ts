@@ -27,7 +27,10 @@ async function createAttempt(context: OrderContext, order: Order) {
   const changedLines = await findUnreservableLines(context, order);
   if (changedLines.length > 0) throw createCartChangedError(changedLines);
   const attempt = getFirstRow(
-    await transaction.insert(paymentAttempts).values({ orderId: order.id, status: 'awaiting_bank', createdAt: now }).returning(),
+    await transaction
+      .insert(paymentAttempts)
+      .values({ orderId: order.id, status: 'awaiting_bank', createdAt: now })
+      .returning(),
   );
   return { order, attempt, lines: await listOrderLines(transaction, order.id) };
 }
@@ -38,7 +41,9 @@ function listBasketItems(order: Order, lines: OrderLine[]): PaymentRequest['item
     name: `${line.titleSnapshot} (${line.variantLabel})`,
     priceKurus: line.unitPriceKurus * line.qty,
   }));
-  return order.shippingKurus > 0 ? [...items, { id: 'shipping', name: 'Kargo', priceKurus: order.shippingKurus }] : items;
+  return order.shippingKurus > 0
+    ? [...items, { id: 'shipping', name: 'Kargo', priceKurus: order.shippingKurus }]
+    : items;
 }
 
 /** Starts 3D Secure for a new attempt. The card fields go to the provider and nowhere else. */

@@ -10,20 +10,23 @@ const selectBalanceForUpdate = definePreparedStatement((database) =>
     .from(users)
     .where(eq(users.id, sql.placeholder('userId')))
     .for('no key update')
-    .prepare('lock_user'),
+    .prepare('lock_order_owner'),
 );
 
 /**
  * Serializes every change to one user's orders, coupons and points, and returns the points balance. To prevent
  * deadlocks, a transaction locks the user first, then the order, then the variants.
  */
-export async function lockUser(transaction: Transaction, userId: string): Promise<{ pointsBalance: number }> {
+export async function lockOrderOwner(transaction: Transaction, userId: string): Promise<{ pointsBalance: number }> {
   const [user] = await selectBalanceForUpdate(transaction).execute({ userId });
   return user ?? { pointsBalance: 0 };
 }
 
 /** The only writer of `pointsBalance`, so the history always sums to it. A `delta` of 0 writes nothing. */
-export async function addPointsEntry(transaction: Transaction, entry: typeof pointsEntries.$inferInsert): Promise<void> {
+export async function addPointsEntry(
+  transaction: Transaction,
+  entry: typeof pointsEntries.$inferInsert,
+): Promise<void> {
   if (entry.delta === 0) return;
   await transaction.insert(pointsEntries).values(entry);
   await transaction

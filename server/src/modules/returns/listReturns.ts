@@ -6,7 +6,9 @@ import { returnLines, returns, type Return } from './tables.ts';
 export type ReturnWithLines = Return & { lines: ReturnLine[] };
 
 export function listReturns(executor: QueryExecutor, orderId: string): Promise<ReturnWithLines[]> {
-  const lines = sql<ReturnLine[]>`json_agg(json_build_object('orderLineId', ${returnLines.orderLineId}, 'qty', ${returnLines.qty}))`;
+  const lines = sql<
+    ReturnLine[]
+  >`json_agg(json_build_object('orderLineId', ${returnLines.orderLineId}, 'qty', ${returnLines.qty}))`;
   return executor
     .select({ ...getTableColumns(returns), lines })
     .from(returns)

@@ -21,7 +21,11 @@ function assertReturnable(record: OrderRecord, requestedLines: ReturnLine[], now
     const line = record.lines.find(({ id }) => id === orderLineId);
     const returnableQty = line ? getReturnableQty(line, record.returns) : 0;
     if (qty > returnableQty) {
-      throw new ApiError(409, 'return_qty_exceeded', `Line ${orderLineId} has returnableQty ${returnableQty}; received ${qty}`);
+      throw new ApiError(
+        409,
+        'return_qty_exceeded',
+        `Line ${orderLineId} has returnableQty ${returnableQty}; received ${qty}`,
+      );
     }
   }
 }

@@ -38,7 +38,9 @@ function describeBuyer({ address, email }: CheckoutTerms, { labels }: DocumentTe
 
 function describeGoods(quote: Quote, { labels }: DocumentTexts): string {
   return joinLines([
-    ...quote.lines.map((line) => `${line.title} (${line.variantLabel}): ${line.qty} × ${formatKurus(line.unitPriceKurus)}`),
+    ...quote.lines.map(
+      (line) => `${line.title} (${line.variantLabel}): ${line.qty} × ${formatKurus(line.unitPriceKurus)}`,
+    ),
     `${labels.subtotal}: ${formatKurus(quote.subtotalKurus)}`,
     quote.discountKurus > 0 && `${labels.discount}: −${formatKurus(quote.discountKurus)}`,
     `${labels.shipping}: ${formatKurus(quote.shippingKurus)}`,
@@ -60,6 +62,12 @@ export function renderOrderDocuments(terms: CheckoutTerms, quote: Quote, languag
   ];
   return {
     preInformationForm: joinSections([...sharedSections, texts.disputes]),
-    distanceSalesContract: joinSections([texts.subject, ...sharedSections, texts.defects, texts.disputes, texts.formation]),
+    distanceSalesContract: joinSections([
+      texts.subject,
+      ...sharedSections,
+      texts.defects,
+      texts.disputes,
+      texts.formation,
+    ]),
   };
 }
