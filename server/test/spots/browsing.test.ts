@@ -14,7 +14,7 @@ describe.each(['pending', 'rejected'])('a %s spot', (status) => {
     expect(response.text).not.toContain(spot.id);
   });
 
-  it.each(['/spots/ID', '/spots/ID/thumbnail?revision=1', '/spots/ID/setup', '/share/spots/ID'])(
+  it.each(['/spots/ID', '/spots/ID/thumbnails/1', '/spots/ID/setup', '/share/spots/ID'])(
     'is a 404 for another user at GET %s',
     async (path) => {
       const [spot, user] = [await createTestSpot(server, { status }), await createTestUser(server)];
@@ -42,11 +42,11 @@ describe('GET /spots/{id}', () => {
   });
 });
 
-describe('GET /spots/{id}/thumbnail', () => {
+describe('GET /spots/{id}/thumbnails/{revision}', () => {
   it('serves the small cover photo', async () => {
     const spot = await createTestSpot(server);
 
-    const response = await server.guest.get(`/spots/${spot.id}/thumbnail?revision=1`);
+    const response = await server.guest.get(`/spots/${spot.id}/thumbnails/1`);
 
     expect(response.body).toEqual((await server.guest.get(`${spot.photo.url}?size=small`)).body);
   });

@@ -45,11 +45,10 @@ export const spotsRoutes = [
   }),
   defineRawRoute({
     method: 'get',
-    path: '/spots/{id}/thumbnail',
+    path: '/spots/{id}/thumbnails/{revision}',
     summary: 'Download the small cover photo of an approved spot',
     access: 'public',
-    params: idParams,
-    query: z.object({
+    params: idParams.extend({
       revision: z.string().max(10).meta({ description: "The pin's revision, which makes the URL immutable" }),
     }),
     contentType: 'image/webp',

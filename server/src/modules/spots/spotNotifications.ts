@@ -15,7 +15,7 @@ export function notifyStaffOfSubmission(transaction: Transaction, now: Date): Pr
 export function notifyStaffOfReport(transaction: Transaction, now: Date): Promise<void> {
   const title = { tr: 'Bir spot şikâyet edildi', en: 'A spot was reported' };
   const body = { tr: 'Şikâyeti 24 saat içinde incele.', en: 'Review the report within 24 hours.' };
-  return notifyStaff(transaction, { title, body, deepLink: `${STAFF_DEEP_LINK}?tab=reports` }, now);
+  return notifyStaff(transaction, { title, body, deepLink: `${STAFF_DEEP_LINK}?filter=reports` }, now);
 }
 
 function describeReview({ id, name, status: previousStatus }: SpotRow, review: SpotReview) {

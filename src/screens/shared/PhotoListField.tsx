@@ -1,0 +1,151 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { AnimatedPressable } from '../../components/AnimatedPressable';
+import { AppText } from '../../components/AppText';
+import { FieldFrame, type FieldProps } from '../../components/FieldFrame';
+import { Icon, type IconName } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { colors, spacing } from '../../constants/theme';
+import type { PhotoItem, UploadedImage } from '../../lib/photoItems';
+import type { PhotoFormat } from '../../services/MapServices';
+import { useServices } from '../../services/ServicesContext';
+import { showErrorToast } from '../../stores/overlays';
+import { CameraModal } from './photos/CameraModal';
+import { PhotoTile, photoTileStyle } from './photos/PhotoTile';
+
+interface PhotoListFieldProps extends FieldProps {
+  photos: PhotoItem[];
+  onChange: (photos: PhotoItem[]) => void;
+  maxCount: number;
+  /** `png` keeps transparency. */
+  format?: PhotoFormat;
+}
+
+function AddTile({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
+  return (
+    <AnimatedPressable onPress={onPress} style={[photoTileStyle, styles.addTile]}>
+      <Icon name={icon} size={24} color="textSecondary" />
+      <AppText variant="chipLabel" color="textSecondary" align="center">
+        {label}
+      </AppText>
+    </AnimatedPressable>
+  );
+}
+
+function swapWithPrevious(photos: PhotoItem[], index: number): PhotoItem[] {
+  return [...photos.slice(0, index - 1), ...photos.slice(index - 1, index + 1).reverse(), ...photos.slice(index + 1)];
+}
+
+/** Picks or takes photos, resizes them and uploads each on its own. Submit only when `arePhotosUploaded`. */
+export function PhotoListField({ photos, onChange, maxCount, format = 'jpeg', ...fieldProps }: PhotoListFieldProps) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [isResizing, setIsResizing] = useState(false);
+  const [deniedSource, setDeniedSource] = useState<'camera' | 'library' | null>(null);
+
+  // Two uploads can finish before the parent renders again; each change builds on the previous one.
+  const latestPhotosRef = useRef(photos);
+  useEffect(() => {
+    latestPhotosRef.current = photos;
+  }, [photos]);
+  function updatePhotos(update: (current: PhotoItem[]) => PhotoItem[]) {
+    latestPhotosRef.current = update(latestPhotosRef.current);
+    onChange(latestPhotosRef.current);
+  }
+
+  async function addPhotos(uris: string[]) {
+    setIsCameraOpen(false);
+    setIsResizing(true);
+    // One at a time, because each decoded photo takes tens of megabytes.
+    for (const uri of uris.slice(0, maxCount - photos.length)) {
+      try {
+        const localUri = await services.resizePhoto(uri, format);
+        updatePhotos((current) => [...current, { key: randomUUID(), localUri }]);
+      } catch {
+        showErrorToast(t('errors.image_unreadable'));
+      }
+    }
+    setIsResizing(false);
+  }
+
+  async function openSource(source: 'camera' | 'library') {
+    Keyboard.dismiss();
+    const isGranted = await (source === 'camera'
+      ? services.requestCameraPermission()
+      : services.requestLibraryPermission());
+    setDeniedSource(isGranted ? null : source);
+    if (!isGranted) return;
+    if (source === 'camera') setIsCameraOpen(true);
+    else await addPhotos(await services.pickLibraryPhotos(maxCount - photos.length));
+  }
+
+  const setImage = (key: string, image: UploadedImage) =>
+    updatePhotos((current) => current.map((photo) => (photo.key === key ? { ...photo, image } : photo)));
+
+  return (
+    <FieldFrame {...fieldProps} counter={maxCount > 1 ? `${photos.length} / ${maxCount}` : undefined}>
+      <View role="group" aria-label={fieldProps.label} style={styles.grid}>
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.key}
+            photo={photo}
+            number={index + 1}
+            format={format}
+            isCover={index === 0 && photos.length > 1}
+            onUploaded={(image) => setImage(photo.key, image)}
+            onRemove={() => updatePhotos((current) => current.filter(({ key }) => key !== photo.key))}
+            onMoveEarlier={index > 0 ? () => updatePhotos((current) => swapWithPrevious(current, index)) : undefined}
+          />
+        ))}
+        {isResizing && (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.textMuted}
+            style={[photoTileStyle, styles.addTile]}
+          />
+        )}
+        {!isResizing && photos.length < maxCount && (
+          <>
+            <AddTile
+              icon="images-outline"
+              label={t('media.library')}
+              onPress={() => void openSource('library').catch(showErrorToast)}
+            />
+            <AddTile
+              icon="camera-outline"
+              label={t('media.camera')}
+              onPress={() => void openSource('camera').catch(showErrorToast)}
+            />
+          </>
+        )}
+      </View>
+      {deniedSource && (
+        <Notice
+          tone="warning"
+          title={t(`media.denied.${deniedSource}`)}
+          message={t('media.deniedHint')}
+          action={{ label: t('common.openSettings'), onPress: () => void services.openSettings() }}
+        />
+      )}
+      {isCameraOpen && (
+        <CameraModal onCapture={(uri) => void addPhotos([uri])} onClose={() => setIsCameraOpen(false)} />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  addTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+});
