@@ -1,3 +1,4 @@
 import type { PaymentServices } from '../../src/services/PaymentServices';
+import { PreviewBankPage } from './PreviewBankPage';
 
-export const previewPaymentServices: PaymentServices = {};
+export const previewPaymentServices: PaymentServices = { BankPage: PreviewBankPage };

@@ -1,3 +1,4 @@
 import type { PaymentServices } from '../PaymentServices';
+import { NativeBankPage } from './NativeBankPage';
 
-export const nativePaymentServices: PaymentServices = {};
+export const nativePaymentServices: PaymentServices = { BankPage: NativeBankPage };
