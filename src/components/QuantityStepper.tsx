@@ -42,7 +42,12 @@ export function QuantityStepper({ itemName, qty, maxQty, onChange, onRemove }: Q
   return (
     <View style={styles.stepper}>
       {onRemove && qty === 1 ? (
-        <StepButton icon="trash-outline" label={t('cart.removeItem', { itemName })} isDisabled={false} onPress={onRemove} />
+        <StepButton
+          icon="trash-outline"
+          label={t('cart.removeItem', { itemName })}
+          isDisabled={false}
+          onPress={onRemove}
+        />
       ) : (
         <StepButton
           icon="remove"
@@ -65,7 +70,12 @@ export function QuantityStepper({ itemName, qty, maxQty, onChange, onRemove }: Q
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.full, backgroundColor: colors.surfaceRaised },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceRaised,
+  },
   button: { width: 40, height: 36, alignItems: 'center', justifyContent: 'center' },
   quantity: { minWidth: 28 },
 });

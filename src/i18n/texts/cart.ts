@@ -8,7 +8,7 @@ const en = {
   browseCatalog: 'Browse the shop',
   openBuilder: 'Build your board',
   checkout: 'Checkout',
-  offlineBody: "Connect to see your total and check out",
+  offlineBody: 'Connect to see your total and check out',
   shippingProgress: 'Progress to free shipping',
   shippingRemaining: '<amount>{{amount}}</amount> to free shipping',
   shippingReached: 'Shipping is <amount>free</amount>',

@@ -147,7 +147,8 @@ const en = {
     sent: 'Return requested',
     instructionsTitle: 'Send it back free of charge',
     instructions: 'Put {{reference}} on the parcel and send it within 14 days to: {{address}}',
-    instructionsWithCarrier: 'Put {{reference}} on the parcel and hand it to {{carrier}} within 14 days, addressed to: {{address}}',
+    instructionsWithCarrier:
+      'Put {{reference}} on the parcel and hand it to {{carrier}} within 14 days, addressed to: {{address}}',
     refusalReason: 'Why it was refused',
     closedTitle: 'Nothing to return',
     closedBody: 'Items can be returned for 14 days after delivery.',
@@ -309,7 +310,8 @@ const tr: typeof en = {
     sent: 'İade talebin alındı',
     instructionsTitle: 'Ücretsiz geri gönder',
     instructions: 'Paketin üzerine {{reference}} yaz ve 14 gün içinde şu adrese gönder: {{address}}',
-    instructionsWithCarrier: 'Paketin üzerine {{reference}} yaz ve 14 gün içinde {{carrier}} ile şu adrese gönder: {{address}}',
+    instructionsWithCarrier:
+      'Paketin üzerine {{reference}} yaz ve 14 gün içinde {{carrier}} ile şu adrese gönder: {{address}}',
     refusalReason: 'Ret nedeni',
     closedTitle: 'İade edilecek ürün yok',
     closedBody: 'Ürünleri teslimattan sonraki 14 gün içinde iade edebilirsin.',
