@@ -6,9 +6,16 @@ import type { Outbox } from './Outbox.ts';
 export class FakePushGateway extends DevicePushGateway {
   constructor(outbox: Outbox, dependencies: PushGatewayDependencies) {
     const transport: PushTransport = {
-      send(token, { title, body, deepLink }) {
+      send(token, { notificationId, title, body, deepLink }) {
         const text = `${title}: ${body}`;
-        outbox.record({ channel: 'push', recipient: token, text, title, deepLink: deepLink ?? undefined });
+        outbox.record({
+          channel: 'push',
+          recipient: token,
+          text,
+          title,
+          notificationId,
+          deepLink: deepLink ?? undefined,
+        });
         return Promise.resolve({ status: 'accepted' });
       },
     };

@@ -32,8 +32,8 @@ export const newCampaignSchema = z.object({
   topic: z.enum(MARKETING_TOPICS),
   deepLink: z
     .string()
-    .max(200)
-    .regex(/^rampa:\/\/[\w/?=&,-]+$/, 'must be a rampa:// link')
+    .max(400)
+    .regex(/^rampa:\/\/[\w/?=&,%.'()!~*-]+$/, 'must be a rampa:// link')
     .nullish(),
 });
 

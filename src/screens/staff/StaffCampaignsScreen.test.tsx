@@ -1,0 +1,112 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildCampaign } from '../../../test/builders/notifications';
+import { buildStaff } from '../../../test/builders/users';
+import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+
+const stubCampaigns = (items) => api.onGet('/staff/campaigns').reply(200, { items, nextCursor: null });
+
+async function renderForm({ title = 'Free shipping', body = 'This weekend only.' } = {}) {
+  stubCampaigns([]);
+  api.onGet('/staff/campaigns/audience').reply(200, { products: 1, discounts: 20, campaigns: 1284 });
+  const { actor } = await renderScreen('StaffCampaignForm', { user: buildStaff(), parentScreen: 'StaffCampaigns' });
+  fireEvent.changeText(screen.getByLabelText('Title'), title);
+  fireEvent.changeText(screen.getByLabelText('Message'), body);
+
+  return async function pressButton(name, role = 'button') {
+    await actor.press(screen.getByRole(role, { name }));
+    await advanceTimers();
+  };
+}
+
+describe('the list', () => {
+  it('has an empty state', async () => {
+    stubCampaigns([]);
+    await renderScreen('StaffCampaigns', { user: buildStaff() });
+
+    expect(screen.getByRole('heading', { name: 'No campaigns yet' })).toBeOnTheScreen();
+  });
+
+  it('follows a campaign until it is sent', async () => {
+    stubCampaigns([buildCampaign({ status: 'sending', recipientCount: 1000 })]);
+    await renderScreen('StaffCampaigns', { user: buildStaff() });
+    expect(screen.getByText('Sending, 1.000 people so far')).toBeOnTheScreen();
+
+    stubCampaigns([buildCampaign()]);
+    await advanceTimers(2100);
+
+    expect(screen.getByText('Sent to 1.284 people')).toBeOnTheScreen();
+  });
+});
+
+describe('the form', () => {
+  it('previews the text as it is typed', async () => {
+    await renderForm();
+
+    expect(screen.getByText('This weekend only.')).toBeOnTheScreen();
+  });
+
+  it('refuses a blank title', async () => {
+    const pressButton = await renderForm({ title: '  ' });
+
+    await pressButton('Send');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('This field is required.');
+  });
+
+  it("confirms with the chosen topic's audience", async () => {
+    const pressButton = await renderForm();
+    await pressButton('Topic: Campaigns');
+    await pressButton(/Discounts/, 'radio');
+
+    await pressButton('Send');
+
+    expect(screen.getByRole('heading', { name: 'Send to 20 people?' })).toBeOnTheScreen();
+  });
+
+  it('sends nothing when the confirmation is cancelled', async () => {
+    const pressButton = await renderForm();
+
+    await pressButton('Send');
+    await pressButton('Cancel');
+
+    expect(getRequestBodies('post', '/staff/campaigns')).toEqual([]);
+  });
+
+  it('sends once after a double tap, with its link', async () => {
+    api.onPost('/staff/campaigns').reply(201, buildCampaign());
+    const pressButton = await renderForm();
+    fireEvent(screen.getByRole('switch', { name: 'Add a link' }), 'valueChange', true);
+
+    const sendButton = screen.getByRole('button', { name: 'Send' });
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+    await advanceTimers();
+    await pressButton('Send now');
+
+    expect(getRequestBodies('post', '/staff/campaigns')).toEqual([
+      { topic: 'campaigns', title: 'Free shipping', body: 'This weekend only.', deepLink: 'rampa://catalog?query=' },
+    ]);
+  });
+
+  it('returns to the list, which shows the new campaign', async () => {
+    api.onPost('/staff/campaigns').reply(201, buildCampaign());
+    const pressButton = await renderForm();
+    stubCampaigns([buildCampaign()]);
+
+    await pressButton('Send');
+    await pressButton('Send now');
+
+    expect(await screen.findByText('Sent to 1.284 people')).toBeOnTheScreen();
+  });
+
+  it('keeps the text when sending fails', async () => {
+    api.onPost('/staff/campaigns').networkError();
+    const pressButton = await renderForm();
+
+    await pressButton('Send');
+    await pressButton('Send now');
+
+    expect(screen.getByText('You are offline')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Free shipping');
+  });
+});
