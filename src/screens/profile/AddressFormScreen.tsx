@@ -1,10 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useAddressesQuery, useProvincesQuery } from '../../api/addresses';
+import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { CardsSkeleton } from '../../components/Skeleton';
+import type { ScreenProps } from '../../lib/navigation';
+import { QueryFallback } from '../shared/QueryFallback';
+import { AddressForm } from './AddressForm';
 
-export function AddressFormScreen() {
+const SKELETON = <CardsSkeleton heights={[72, 72, 72, 128, 72]} />;
+
+export function AddressFormScreen({ route }: ScreenProps<'AddressForm'>) {
+  const { t } = useTranslation();
+  const addressId = route.params?.addressId;
+  const provincesQuery = useProvincesQuery();
+  const addressesQuery = useAddressesQuery();
+  const address = addressesQuery.data?.find(({ id }) => id === addressId);
+
+  function renderContent() {
+    if (!provincesQuery.data) return <QueryFallback query={provincesQuery} skeleton={SKELETON} />;
+    if (address || !addressId) return <AddressForm address={address} provinces={provincesQuery.data} />;
+    if (!addressesQuery.data) return <QueryFallback query={addressesQuery} skeleton={SKELETON} />;
+    return <EmptyState illustration="emptySearch" title={t('common.notFoundTitle')} message={t('errors.not_found')} />;
+  }
+
   return (
     <Screen>
-      <Header title="AddressForm" />
+      <Header title={t(addressId ? 'profile.address.editTitle' : 'profile.address.newTitle')} />
+      {renderContent()}
     </Screen>
   );
 }

@@ -1,13 +1,75 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUserQuery } from '../../api/session';
+import { AppText } from '../../components/AppText';
 import { TabHeader } from '../../components/Header';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { radii } from '../../constants/theme';
+import { useIsSignedIn } from '../../stores/session';
 import { HeaderActions } from '../shared/HeaderActions';
+import { OfflineBanner } from '../shared/OfflineBanner';
+import { AccountSection } from './AccountSection';
+import { GuestCard } from './GuestCard';
+import { LanguageRow } from './LanguageRow';
+import { ProfileHeader } from './ProfileHeader';
+import { ProfileLinkRow } from './ProfileLinkRow';
+import { ProfileSection } from './ProfileSection';
 
 export function ProfileScreen() {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const userQuery = useCurrentUserQuery();
+
+  function renderHeader() {
+    if (!isSignedIn) return <GuestCard />;
+    if (userQuery.data) return <ProfileHeader user={userQuery.data} />;
+    if (userQuery.error) return <RetryNotice error={userQuery.error} onRetry={() => void userQuery.refetch()} />;
+    return (
+      <SkeletonGroup>
+        <Skeleton height={192} radius={radii.card} />
+      </SkeletonGroup>
+    );
+  }
+
   return (
     <Screen>
-      <TabHeader title="Profile">
+      <TabHeader title={t('common.tabs.Profile')}>
         <HeaderActions />
       </TabHeader>
+      {userQuery.data && <OfflineBanner />}
+      {/* The key resets the scroll position on sign-in and sign-out. */}
+      <ScrollBody key={String(isSignedIn)} onRefresh={isSignedIn ? userQuery.refetch : undefined}>
+        {renderHeader()}
+        {isSignedIn && (
+          <>
+            <ProfileSection title={t('profile.shoppingSection')}>
+              <ProfileLinkRow screen="Orders" />
+              <ProfileLinkRow screen="Favourites" />
+              <ProfileLinkRow screen="Addresses" />
+            </ProfileSection>
+            <ProfileSection title={t('profile.communitySection')}>
+              <ProfileLinkRow screen="MySpots" />
+              <ProfileLinkRow screen="BlockedUsers" />
+            </ProfileSection>
+          </>
+        )}
+        <ProfileSection title={t('profile.settingsSection')}>
+          {isSignedIn && <ProfileLinkRow screen="Notifications" />}
+          <LanguageRow />
+        </ProfileSection>
+        <ProfileSection title={t('profile.helpSection')}>
+          <ProfileLinkRow screen="Contact" />
+          <ProfileLinkRow screen="TransactionGuide" />
+          <ProfileLinkRow screen="PrivacyNotice" />
+        </ProfileSection>
+        {isSignedIn && <AccountSection />}
+        <AppText variant="caption" color="textMuted" align="center">
+          Rampa {Constants.expoConfig?.version}
+        </AppText>
+      </ScrollBody>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
 import type { BackgroundTasks } from '../../jobs/defineJob.ts';
+import { purgeDueAccounts } from './purgeAccount.ts';
 
-export const accountTasks: BackgroundTasks = {};
+export const accountTasks: BackgroundTasks = { sweeps: [purgeDueAccounts] };

@@ -1,0 +1,43 @@
+import { subHours } from 'date-fns';
+import { eq, isNotNull } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
+import type { ServerDependencies } from '../../dependencies.ts';
+import type { Sweep } from '../../jobs/defineJob.ts';
+import { anonymizeOrders, hasOpenOrders } from '../orders/orderUserData.ts';
+import { deleteSpotData } from '../spots/spotUserData.ts';
+import { users } from '../users/tables.ts';
+import { deleteUserLikes } from '../videos/userLikes.ts';
+import { sendDeletionConfirmation } from './sendDeletionConfirmation.ts';
+
+// One hour short of the promised 30 days, so that a delayed sweep still meets them.
+const MAX_PENDING_HOURS = 30 * 24 - 1;
+
+/** Requires the user's row lock. Foreign keys cascade to the tables that are not named here. */
+export async function purgeAccount(transaction: Transaction, userId: string): Promise<void> {
+  await anonymizeOrders(transaction, userId);
+  await deleteUserLikes(transaction, userId);
+  await deleteSpotData(transaction, userId);
+  await transaction.delete(users).where(eq(users.id, userId));
+}
+
+async function purgeAccountIfDue(dependencies: ServerDependencies, userId: string): Promise<void> {
+  const overdueBefore = subHours(dependencies.clock.now(), MAX_PENDING_HOURS);
+  const purgedUser = await dependencies.database.transaction(async (transaction) => {
+    const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
+    if (!user?.deletionRequestedAt) return null;
+    if (user.deletionRequestedAt > overdueBefore && (await hasOpenOrders(transaction, userId))) return null;
+    await purgeAccount(transaction, userId);
+    return user;
+  });
+  if (purgedUser) await sendDeletionConfirmation(dependencies, purgedUser);
+}
+
+export const purgeDueAccounts: Sweep = async (dependencies) => {
+  const { database, logger } = dependencies;
+  const pendingUsers = await database.select({ id: users.id }).from(users).where(isNotNull(users.deletionRequestedAt));
+  for (const { id } of pendingUsers) {
+    await purgeAccountIfDue(dependencies, id).catch((error: unknown) => {
+      logger.error({ err: error, userId: id }, 'account purge failed');
+    });
+  }
+};

@@ -1,0 +1,69 @@
+const en = {
+  title: 'Transaction guide',
+  sections: [
+    {
+      heading: 'Placing an order',
+      body: '1. Choose a product and its size, and add it to your cart.\n2. In the cart, check the quantities and apply a coupon if you have one.\n3. Sign in with the code that we send you.\n4. Choose a delivery address and a payment method.\n5. Read and accept the pre-information form and the distance sales contract, then place the order.',
+    },
+    {
+      heading: 'Correcting a mistake',
+      body: 'Until you place the order, you can go back and change anything; the total with every charge is shown first. Afterwards you can cancel it under Orders until it ships.',
+    },
+    {
+      heading: 'Payment',
+      body: 'Prices include VAT. Checkout lists the methods on offer. Cards are verified with 3D Secure through iyzico. A bank transfer must arrive within 72 hours, with the order reference. Cash on delivery has a fee, which is shown beside it.',
+    },
+    {
+      heading: 'Delivery',
+      body: 'We deliver within Türkiye, in 30 days at the latest. Once your order ships, you can track it under Orders.',
+    },
+    {
+      heading: 'Returns',
+      body: 'You can withdraw within 14 days of delivery without giving a reason. Request the return from the order. Card payments are refunded to the card, and other payments to your IBAN.',
+    },
+    {
+      heading: 'Your contract',
+      body: 'We store the form and contract that you accepted with your order, where you can read them at any time, and confirm the order by email or SMS. The privacy notice explains how your data is used.',
+    },
+    {
+      heading: 'Complaints',
+      body: 'Please contact us first. You can also apply to the consumer arbitration committee or, after mediation, the consumer court where you live.',
+    },
+  ],
+};
+
+const tr: typeof en = {
+  title: 'İşlem rehberi',
+  sections: [
+    {
+      heading: 'Sipariş vermek',
+      body: '1. Ürünü ve ölçüsünü seçip sepete ekle.\n2. Sepette adetleri kontrol et, varsa kuponunu uygula.\n3. Gönderdiğimiz kodla giriş yap.\n4. Teslimat adresini ve ödeme yöntemini seç.\n5. Ön bilgilendirme formunu ve mesafeli satış sözleşmesini okuyup onayla, ardından siparişi ver.',
+    },
+    {
+      heading: 'Bir hatayı düzeltmek',
+      body: 'Siparişi verene kadar geri dönüp her şeyi değiştirebilirsin; tüm ücretlerle birlikte toplam tutar önceden gösterilir. Sonrasında, kargoya verilene kadar Siparişlerim’den iptal edebilirsin.',
+    },
+    {
+      heading: 'Ödeme',
+      body: 'Fiyatlara KDV dahildir. Sunulan yöntemler ödeme adımında listelenir. Kartlar iyzico üzerinden 3D Secure ile doğrulanır. Havale ya da EFT, sipariş numarasıyla birlikte 72 saat içinde ulaşmalıdır. Kapıda ödemenin ücreti seçeneğin yanında yazar.',
+    },
+    {
+      heading: 'Teslimat',
+      body: 'Türkiye içine, en geç 30 günde teslim ediyoruz. Siparişin kargoya verilince Siparişlerim’den takip edebilirsin.',
+    },
+    {
+      heading: 'İade',
+      body: 'Teslimattan sonraki 14 gün içinde gerekçe göstermeden cayabilirsin. İade talebini siparişin içinden oluştur. Kartla yapılan ödemeler karta, diğerleri IBAN’ına iade edilir.',
+    },
+    {
+      heading: 'Sözleşmen',
+      body: 'Onayladığın formu ve sözleşmeyi siparişinle birlikte saklarız; oradan istediğin zaman okuyabilirsin. Siparişini e-posta ya da SMS ile teyit ederiz. Verilerinin nasıl kullanıldığı aydınlatma metninde yazar.',
+    },
+    {
+      heading: 'Şikâyetler',
+      body: 'Lütfen önce bize ulaş. Yerleşim yerindeki tüketici hakem heyetine ya da arabuluculuğun ardından tüketici mahkemesine de başvurabilirsin.',
+    },
+  ],
+};
+
+export const transactionGuide = { en, tr };

@@ -1,0 +1,92 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRequestCodeMutation, type CodeRequestPath, type SentCode, type Verification } from '../../api/account';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldFrame';
+import { Row } from '../../components/Row';
+import { spacing } from '../../constants/theme';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { hasErrorCode } from '../../lib/ApiError';
+import { triggerHaptic } from '../../lib/haptics';
+import { formatPhone } from '../../lib/phone';
+import { showErrorToast, showToast } from '../../stores/overlays';
+import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { ResendButton } from './ResendButton';
+import { StepHeading } from './StepHeading';
+import { TextButton } from './TextButton';
+
+interface CodeStepProps {
+  sentCode: SentCode;
+  requestPath: CodeRequestPath;
+  submitLabel: string;
+  /** Rejects with the reason why the code was refused. */
+  onVerify: (verification: Verification) => Promise<void>;
+  onChangeRecipient: () => void;
+}
+
+export function CodeStep({ sentCode, requestPath, submitLabel, onVerify, onChangeRecipient }: CodeStepProps) {
+  const { t } = useTranslation();
+  const { kind, recipient } = sentCode;
+  const [code, setCode] = useState('');
+  const [resendAt, setResendAt] = useState(sentCode.resendAt);
+  const resend = useRequestCodeMutation(requestPath);
+  const verify = useMutation({
+    mutationFn: (enteredCode: string) => onVerify({ [kind]: recipient, code: enteredCode }),
+    onError(error) {
+      triggerHaptic('error');
+      if (hasErrorCode(error, 'code_incorrect')) setCode('');
+    },
+    meta: { hasInlineError: true },
+  });
+
+  function changeCode(newCode: string) {
+    if (verify.isPending || newCode === code) return;
+    setCode(newCode);
+    if (newCode.length === CODE_LENGTH) verify.mutate(newCode);
+    else verify.reset();
+  }
+
+  function handleResent(newSentCode: SentCode) {
+    setResendAt(newSentCode.resendAt);
+    changeCode('');
+    verify.reset();
+    showToast(t('auth.codeResent'));
+  }
+
+  return (
+    <>
+      <StepHeading title={t('auth.codeTitle')}>
+        {t('auth.codeSentPrefix')}
+        <AppText variant="label">{formatPhone(recipient)}</AppText>
+        {t(`auth.${kind}.codeSentSuffix`)}
+      </StepHeading>
+      <View style={styles.code}>
+        <CodeInput code={code} hasError={verify.isError} onChange={changeCode} />
+        {verify.error && <FieldError message={getErrorMessage(verify.error)} />}
+        <Row style={styles.actions}>
+          <ResendButton
+            key={resendAt}
+            resendAt={resendAt}
+            isSending={resend.isPending}
+            onPress={() => resend.mutate(sentCode, { onSuccess: handleResent, onError: showErrorToast })}
+          />
+          <TextButton label={t(`auth.${kind}.change`)} onPress={onChangeRecipient} />
+        </Row>
+      </View>
+      <Button
+        label={submitLabel}
+        isDisabled={code.length < CODE_LENGTH}
+        isLoading={verify.isPending}
+        onPress={() => verify.mutate(code)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { gap: spacing.sm },
+  actions: { justifyContent: 'space-between', flexWrap: 'wrap' },
+});

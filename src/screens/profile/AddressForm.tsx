@@ -1,0 +1,83 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSaveAddressMutation, type Address, type Province } from '../../api/addresses';
+import { useCurrentUser } from '../../api/session';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { ScrollBody } from '../../components/ScrollBody';
+import { FormTextField } from '../../components/TextField';
+import { PHONE_INPUT_PROPS } from '../../constants/inputProps';
+import { createRequiredRules } from '../../i18n/textRules';
+import { showToast } from '../../stores/overlays';
+import { showFormError } from '../shared/showFormError';
+import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { createAddressValues } from './addressValues';
+import { ProvinceFields } from './ProvinceFields';
+
+export function AddressForm({ address, provinces }: { address: Address | undefined; provinces: Province[] }) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: createAddressValues(address, useCurrentUser()) });
+  const { control } = form;
+  const saveAddress = useSaveAddressMutation(address?.id);
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+
+  const submitForm = form.handleSubmit((values) =>
+    saveAddress.mutate(values, {
+      onSuccess() {
+        showToast(t('profile.address.saved'));
+        leaveScreen();
+      },
+      onError: (error) => showFormError(form, error),
+    }),
+  );
+
+  return (
+    <>
+      <ScrollBody>
+        <FormTextField
+          control={control}
+          name="fullName"
+          rules={createRequiredRules(2)}
+          label={t('profile.address.fullName')}
+          maxLength={80}
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('phone')}
+        />
+        <FormTextField
+          {...PHONE_INPUT_PROPS}
+          control={control}
+          name="phone"
+          rules={createRequiredRules()}
+          label={t('auth.phone.label')}
+          hint={t('profile.address.phoneHint')}
+        />
+        <ProvinceFields control={control} provinces={provinces} />
+        <FormTextField
+          control={control}
+          name="line"
+          rules={createRequiredRules(5)}
+          label={t('profile.address.line')}
+          placeholder={t('profile.address.linePlaceholder')}
+          maxLength={250}
+          multiline
+          autoComplete="street-address"
+          autoCapitalize="words"
+        />
+        <FormTextField
+          control={control}
+          name="postalCode"
+          label={t('profile.address.postalCode')}
+          formatText={(text) => text.replace(/\D/g, '').slice(0, 5)}
+          inputMode="numeric"
+          autoComplete="postal-code"
+        />
+      </ScrollBody>
+      <ActionBar>
+        <Button label={t('profile.address.save')} isLoading={saveAddress.isPending} onPress={() => void submitForm()} />
+      </ActionBar>
+    </>
+  );
+}
