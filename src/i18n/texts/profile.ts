@@ -33,7 +33,6 @@ const en = {
     editTitle: 'Edit address',
     add: 'Add address',
     save: 'Save address',
-    saved: 'Address saved',
     fullName: 'Full name',
     phoneHint: 'The carrier uses it to reach you.',
     city: 'Province',
@@ -76,6 +75,8 @@ const en = {
   seller: {
     tradeName: 'Trade name',
     address: 'Address',
+    phone: 'Phone',
+    email: 'Email',
     taxOffice: 'Tax office',
     taxNumber: 'Tax number',
     mersisNumber: 'MERSİS number',
@@ -124,7 +125,6 @@ const tr: typeof en = {
     editTitle: 'Adresi düzenle',
     add: 'Adres ekle',
     save: 'Adresi kaydet',
-    saved: 'Adres kaydedildi',
     fullName: 'Ad soyad',
     phoneHint: 'Kargo firması sana bu numaradan ulaşır.',
     city: 'İl',
@@ -167,6 +167,8 @@ const tr: typeof en = {
   seller: {
     tradeName: 'Ticaret unvanı',
     address: 'Adres',
+    phone: 'Telefon',
+    email: 'E-posta',
     taxOffice: 'Vergi dairesi',
     taxNumber: 'Vergi numarası',
     mersisNumber: 'MERSİS numarası',

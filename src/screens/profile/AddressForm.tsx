@@ -8,9 +8,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { FormTextField } from '../../components/TextField';
 import { PHONE_INPUT_PROPS } from '../../constants/inputProps';
 import { createRequiredRules } from '../../i18n/textRules';
-import { showToast } from '../../stores/overlays';
-import { showFormError } from '../shared/showFormError';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useFormSubmit } from '../shared/useFormSubmit';
 import { createAddressValues } from './addressValues';
 import { ProvinceFields } from './ProvinceFields';
 
@@ -19,17 +17,7 @@ export function AddressForm({ address, provinces }: { address: Address | undefin
   const form = useForm({ defaultValues: createAddressValues(address, useCurrentUser()) });
   const { control } = form;
   const saveAddress = useSaveAddressMutation(address?.id);
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
-
-  const submitForm = form.handleSubmit((values) =>
-    saveAddress.mutate(values, {
-      onSuccess() {
-        showToast(t('profile.address.saved'));
-        leaveScreen();
-      },
-      onError: (error) => showFormError(form, error),
-    }),
-  );
+  const { submitForm } = useFormSubmit(form, saveAddress, (values) => values);
 
   return (
     <>
@@ -76,7 +64,7 @@ export function AddressForm({ address, provinces }: { address: Address | undefin
         />
       </ScrollBody>
       <ActionBar>
-        <Button label={t('profile.address.save')} isLoading={saveAddress.isPending} onPress={() => void submitForm()} />
+        <Button label={t('profile.address.save')} isLoading={saveAddress.isPending} onPress={submitForm} />
       </ActionBar>
     </>
   );

@@ -10,10 +10,8 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Tag } from '../../components/Tag';
 import { formatPhone } from '../../lib/phone';
-import { showToast } from '../../stores/overlays';
 import { DisplayNameField } from '../shared/DisplayNameField';
-import { showFormError } from '../shared/showFormError';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useFormSubmit } from '../shared/useFormSubmit';
 import { ProfileSection } from './ProfileSection';
 
 const IDENTIFIER_ICONS = { email: 'mail-outline', phone: 'call-outline' } as const;
@@ -40,18 +38,7 @@ export function EditProfileForm({ user }: { user: User }) {
   const isPhoneOffered = useShopConfigQuery().data?.signInMethods.includes('phone');
   const form = useForm({ defaultValues: { displayName: user.displayName } });
   const updateProfile = useUpdateProfileMutation();
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
-
-  const submitForm = () =>
-    void form.handleSubmit((values) =>
-      updateProfile.mutate(values, {
-        onSuccess() {
-          showToast(t('common.saved'));
-          leaveScreen();
-        },
-        onError: (error) => showFormError(form, error),
-      }),
-    )();
+  const { submitForm } = useFormSubmit(form, updateProfile, (values) => values);
 
   return (
     <>
