@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { RefreshControl, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../constants/theme';
 
@@ -38,13 +38,15 @@ interface ScrollBodyProps {
   children: ReactNode;
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A screen's scrolling content, with the screen padding, a 16 pt gap between children, and keyboard avoidance. */
-export function ScrollBody({ children, onRefresh, contentStyle }: ScrollBodyProps) {
+export function ScrollBody({ children, onRefresh, contentStyle, ref }: ScrollBodyProps) {
   const paddingBottom = useBottomPadding();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={FOCUSED_FIELD_OFFSET}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}

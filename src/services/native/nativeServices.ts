@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
@@ -12,6 +12,7 @@ import { nativePushServices } from './nativePushServices';
 const TOKEN_KEY = 'sessionToken';
 
 export function createNativeServices(apiUrl: string): AppServices {
+  const sharedFilesDirectory = new Directory(Paths.cache, 'shared');
   // The default reachability check calls a third party; the API client's own requests show reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
@@ -24,7 +25,11 @@ export function createNativeServices(apiUrl: string): AppServices {
     tokenStorage: {
       read: () => SecureStore.getItemAsync(TOKEN_KEY),
       write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
-      clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+      async clear() {
+        await SecureStore.deleteItemAsync(TOKEN_KEY);
+        // Exported files hold the user's data, so they go with the token.
+        if (sharedFilesDirectory.exists) sharedFilesDirectory.delete();
+      },
     },
     subscribeToConnectivity: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     openSettings: () => Linking.openSettings(),
@@ -32,7 +37,8 @@ export function createNativeServices(apiUrl: string): AppServices {
       await Share.share({ message });
     },
     async shareFile({ name, mimeType, content }) {
-      const file = new File(Paths.cache, name);
+      sharedFilesDirectory.create({ idempotent: true });
+      const file = new File(sharedFilesDirectory, name);
       file.write(content);
       await shareAsync(file.uri, { mimeType });
     },
