@@ -7,6 +7,7 @@ import type { paths } from './schema';
 export type ProductSummary = Schemas['ProductSummary'];
 export type ProductDetail = Schemas['ProductDetail'];
 export type ProductVariant = Schemas['ProductVariant'];
+export type ProductCounts = Schemas['ProductCounts'];
 export type FilterOptions = Schemas['FilterOptions'];
 export type ProductCriteria = Omit<NonNullable<paths['/products']['get']['parameters']['query']>, 'cursor'>;
 export type ProductSort = NonNullable<ProductCriteria['sort']>;
@@ -58,6 +59,13 @@ export function useProductQuery(productId: string) {
     queryFn: ({ signal }) => sendRequest('get', '/products/{id}', { path: { id: productId }, signal }),
     staleTime: 0,
     meta: { isPersisted: true },
+  });
+}
+
+export function useRelatedProductsQuery(category: ProductDetail['category']) {
+  return useQuery({
+    queryKey: [...PRODUCTS_KEY, 'related', category],
+    queryFn: ({ signal }) => sendRequest('get', '/products', { query: { category, inStock: 'true' }, signal }),
   });
 }
 

@@ -1,13 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { useProductCountsQuery, useProductsQuery } from '../../api/products';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
+import { HeaderPill } from '../../components/HeaderPill';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { spacing } from '../../constants/theme';
+import type { TabScreenProps } from '../../lib/navigation';
+import { useDebouncedValue } from '../../lib/useDebouncedValue';
+import { EmptyShopState } from '../shared/EmptyShopState';
 import { HeaderActions } from '../shared/HeaderActions';
+import { OfflineBanner } from '../shared/OfflineBanner';
+import { ActiveFilterChips } from './ActiveFilterChips';
+import { CategoryChips } from './CategoryChips';
+import { listActiveFilters } from './filters';
+import { FilterSheet } from './FilterSheet';
+import { ProductGrid } from './ProductGrid';
+import { SortButton } from './SortButton';
+import { useCatalogCriteria } from './useCatalogCriteria';
 
-export function CatalogScreen() {
+export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const searchRef = useRef<TextInput>(null);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const { searchText, category, sort, filters, updateState, selectCategory, resetState } = useCatalogCriteria(params);
+  const query = useDebouncedValue(searchText.trim()) || undefined;
+  const criteria = { ...filters, query, category, sort };
+  const productsQuery = useProductsQuery(criteria);
+  const countsQuery = useProductCountsQuery({ ...filters, query });
+  const activeFilters = listActiveFilters(t, filters);
+  const isNarrowed = Boolean(query ?? category) || activeFilters.length > 0;
+
+  useEffect(() => {
+    if (params?.focus === 'search') searchRef.current?.focus();
+  }, [params]);
+
+  function openFilterSheet() {
+    Keyboard.dismiss();
+    setIsFilterSheetOpen(true);
+  }
+
+  const noMatchesState = (
+    <EmptyState illustration="emptySearch" title={t('catalog.noProducts')} message={t('catalog.noProductsHint')}>
+      {query && countsQuery.data?.total ? (
+        <Button label={t('catalog.searchAllCategories')} onPress={() => selectCategory(undefined)} />
+      ) : (
+        <Button label={t('catalog.showAllProducts')} onPress={resetState} />
+      )}
+    </EmptyState>
+  );
+
   return (
     <Screen>
-      <TabHeader title="Catalog">
+      <TabHeader title={t('catalog.title')}>
+        <HeaderPill
+          icon="construct"
+          iconColor="accentCoral"
+          label={t('catalog.buildBoard')}
+          onPress={() => navigation.navigate('Builder')}
+        />
         <HeaderActions />
       </TabHeader>
+      <Row gap={spacing.sm} style={styles.toolbar}>
+        <SearchField
+          ref={searchRef}
+          value={searchText}
+          onChangeText={(text) => updateState({ searchText: text })}
+          placeholder={t('catalog.search')}
+          style={styles.search}
+        />
+        <SortButton sort={sort} isCompact={searchText !== ''} onChange={(nextSort) => updateState({ sort: nextSort })} />
+        <IconButton
+          icon="options-outline"
+          label={
+            activeFilters.length > 0
+              ? t('catalog.filters.activeButton', { count: activeFilters.length })
+              : t('catalog.filters.title')
+          }
+          badgeCount={activeFilters.length}
+          onPress={openFilterSheet}
+        />
+      </Row>
+      {productsQuery.data && <OfflineBanner message={t('catalog.offlineCached')} />}
+      <CategoryChips
+        counts={countsQuery.data}
+        isLoading={countsQuery.isPending}
+        selectedCategory={category}
+        onSelect={selectCategory}
+      />
+      <ActiveFilterChips activeFilters={activeFilters} onChange={(nextFilters) => updateState({ filters: nextFilters })} />
+      <ProductGrid
+        // A new key returns the list to its top.
+        key={JSON.stringify(criteria)}
+        query={productsQuery}
+        emptyState={isNarrowed ? noMatchesState : <EmptyShopState />}
+      />
+      {isFilterSheetOpen && (
+        <FilterSheet
+          query={query}
+          category={category}
+          initialFilters={filters}
+          onApply={(nextFilters) => updateState({ filters: nextFilters })}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  search: { flex: 1 },
+});

@@ -12,7 +12,7 @@ export const productSummarySchema = z
     title: z.string(),
     brand: z.string(),
     category: categorySchema,
-    image: imageSchema.nullable(),
+    image: z.union([imageSchema, z.null()]),
     priceKurus: z.int().meta({ description: 'The lowest current price among the variants' }),
     previousPriceKurus: z.int().nullable().meta({ description: 'The struck-through price during a sale' }),
     hasPriceRange: z.boolean(),

@@ -88,7 +88,7 @@ export const staffProductSummarySchema = z
     brand: z.string(),
     category: categorySchema,
     status: productStatusSchema,
-    image: imageSchema.nullable(),
+    image: z.union([imageSchema, z.null()]),
     priceKurus: z.int().meta({ description: 'The lowest current price among the variants' }),
     stock: z.int(),
     variantCount: z.int(),
@@ -122,7 +122,7 @@ export const staffProductSchema = z
     active: z.boolean(),
     status: productStatusSchema,
     images: z.array(imageSchema),
-    undersideImage: imageSchema.nullable(),
+    undersideImage: z.union([imageSchema, z.null()]),
     variants: z.array(staffVariantSchema),
     sale: z
       .object({ startsAt: timestampField, endsAt: timestampField, isRunning: z.boolean(), notify: z.boolean() })

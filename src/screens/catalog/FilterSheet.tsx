@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFilterOptionsQuery, useProductCountsQuery, type ProductFilters } from '../../api/products';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { RetryNotice } from '../../components/RetryNotice';
+import { Row } from '../../components/Row';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import type { Category } from '../../constants/categories';
+import { radii, spacing } from '../../constants/theme';
+import { useDebouncedValue } from '../../lib/useDebouncedValue';
+import { Sheet } from '../shared/Sheet';
+import { FilterGroups } from './FilterGroups';
+import { FLAG_FILTERS } from './filters';
+import { PriceRangeFields, usePriceRange } from './PriceRangeFields';
+
+interface FilterSheetProps {
+  query: string | undefined;
+  category: Category | undefined;
+  initialFilters: ProductFilters;
+  onApply: (filters: ProductFilters) => void;
+  onClose: () => void;
+}
+
+/** Edits a copy of the filters, and counts the products that applying it would list. */
+export function FilterSheet({ query, category, initialFilters, onApply, onClose }: FilterSheetProps) {
+  const { t } = useTranslation();
+  const [choices, setChoices] = useState(initialFilters);
+  const priceRange = usePriceRange(initialFilters);
+  const optionsQuery = useFilterOptionsQuery(category);
+  const minPriceKurus = useDebouncedValue(priceRange.bounds.minPriceKurus);
+  const maxPriceKurus = useDebouncedValue(priceRange.bounds.maxPriceKurus);
+  const counts = useProductCountsQuery({ ...choices, minPriceKurus, maxPriceKurus, query }).data;
+  const matchCount =
+    counts && (category ? (counts.categories.find((entry) => entry.category === category)?.count ?? 0) : counts.total);
+
+  function clearFilters() {
+    setChoices({});
+    priceRange.clearTexts();
+  }
+
+  function applyFilters() {
+    if (!priceRange.validateTexts()) return;
+    onApply({ ...choices, ...priceRange.bounds });
+    onClose();
+  }
+
+  function getApplyLabel() {
+    if (matchCount === undefined) return t('catalog.filters.apply');
+    return matchCount === 0 ? t('catalog.noProducts') : t('catalog.filters.applyCount', { count: matchCount });
+  }
+
+  const footer = (
+    <Row gap={spacing.sm}>
+      <Button variant="secondary" label={t('catalog.filters.clear')} onPress={clearFilters} />
+      <Button label={getApplyLabel()} isDisabled={matchCount === 0} onPress={applyFilters} style={styles.apply} />
+    </Row>
+  );
+
+  return (
+    <Sheet isOpen title={t('catalog.filters.title')} onClose={onClose} footer={footer}>
+      <Row gap={spacing.sm}>
+        {FLAG_FILTERS.map((name) => (
+          <Chip
+            key={name}
+            role="checkbox"
+            icon={name === 'inStock' ? 'cube' : 'flame'}
+            accent={name === 'inStock' ? 'accentLime' : 'accentCoral'}
+            label={t(`catalog.filters.${name}`)}
+            isSelected={choices[name] === 'true'}
+            onPress={() => setChoices({ ...choices, [name]: choices[name] ? undefined : 'true' })}
+          />
+        ))}
+      </Row>
+      <PriceRangeFields priceRange={priceRange} options={optionsQuery.data} />
+      {optionsQuery.data && <FilterGroups options={optionsQuery.data} filters={choices} onChange={setChoices} />}
+      {!optionsQuery.data && optionsQuery.error && (
+        <RetryNotice error={optionsQuery.error} onRetry={() => void optionsQuery.refetch()} />
+      )}
+      {optionsQuery.isPending && (
+        <SkeletonGroup>
+          <Skeleton height={180} radius={radii.card} />
+        </SkeletonGroup>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  apply: { flex: 1, paddingHorizontal: spacing.md },
+});
