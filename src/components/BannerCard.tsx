@@ -45,7 +45,12 @@ export function BannerCard({ image, eyebrow, title, subtitle, children }: Banner
           {title}
         </AppText>
         {subtitle ? (
-          <AppText numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.subtitle}>
+          <AppText
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.subtitle}
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -66,7 +66,12 @@ export function AddToCartBar({ product, selection, onMissingSelection }: AddToCa
           {t(pricedVariant?.hasFreeShipping ? 'catalog.product.freeShipping' : 'catalog.product.vatIncluded')}
         </AppText>
       </View>
-      <Button icon="bag-add-outline" label={t('catalog.product.addToCart')} onPress={addSelectedVariant} style={styles.button} />
+      <Button
+        icon="bag-add-outline"
+        label={t('catalog.product.addToCart')}
+        onPress={addSelectedVariant}
+        style={styles.button}
+      />
     </ActionBar>
   );
 }

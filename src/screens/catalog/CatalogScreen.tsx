@@ -76,7 +76,11 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
           placeholder={t('catalog.search')}
           style={styles.search}
         />
-        <SortButton sort={sort} isCompact={searchText !== ''} onChange={(nextSort) => updateState({ sort: nextSort })} />
+        <SortButton
+          sort={sort}
+          isCompact={searchText !== ''}
+          onChange={(nextSort) => updateState({ sort: nextSort })}
+        />
         <IconButton
           icon="options-outline"
           label={
@@ -95,7 +99,10 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
         selectedCategory={category}
         onSelect={selectCategory}
       />
-      <ActiveFilterChips activeFilters={activeFilters} onChange={(nextFilters) => updateState({ filters: nextFilters })} />
+      <ActiveFilterChips
+        activeFilters={activeFilters}
+        onChange={(nextFilters) => updateState({ filters: nextFilters })}
+      />
       <ProductGrid
         // A new key returns the list to its top.
         key={JSON.stringify(criteria)}

@@ -63,7 +63,9 @@ export function CategoryChips({ counts, isLoading, selectedCategory, onSelect }:
       {categories.map((category) => (
         <View
           key={category}
-          onLayout={({ nativeEvent: { layout } }) => setChipOffsets((offsets) => ({ ...offsets, [category]: layout.x }))}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setChipOffsets((offsets) => ({ ...offsets, [category]: layout.x }))
+          }
         >
           <Chip
             {...CATEGORY_STYLES[category]}

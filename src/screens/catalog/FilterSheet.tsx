@@ -13,7 +13,8 @@ import { useDebouncedValue } from '../../lib/useDebouncedValue';
 import { Sheet } from '../shared/Sheet';
 import { FilterGroups } from './FilterGroups';
 import { FLAG_FILTERS } from './filters';
-import { PriceRangeFields, usePriceRange } from './PriceRangeFields';
+import { PriceRangeFields } from './PriceRangeFields';
+import { usePriceRange } from './usePriceRange';
 
 interface FilterSheetProps {
   query: string | undefined;

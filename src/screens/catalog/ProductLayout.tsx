@@ -57,9 +57,11 @@ export function ProductLayout({ productId, title, images, shareUrl, children, re
         <ProductGallery images={images} width={window.width} height={galleryHeight} />
         <View style={[styles.content, { paddingBottom }]}>{children}</View>
       </ScrollView>
-      {isGalleryHidden && <Animated.View entering={FadeIn.duration(140)} style={[styles.headerBackdrop, { height: headerBottom }]} />}
+      {isGalleryHidden && (
+        <Animated.View entering={FadeIn.duration(140)} style={[styles.headerBackdrop, { height: headerBottom }]} />
+      )}
       <Header isOverlay>
-        <FavouriteButton productId={productId} variant="overlay" />
+        <FavouriteButton kind="product" id={productId} variant="overlay" />
         <IconButton
           icon="share-outline"
           variant="overlay"

@@ -25,7 +25,12 @@ export function SizeGuideSheet({ isOpen, dimensionNames, onClose }: SizeGuideShe
   }
 
   const footer = (
-    <Button variant="secondary" icon="sparkles" label={t('catalog.sizeGuide.helpMeChoose')} onPress={openHelpMeChoose} />
+    <Button
+      variant="secondary"
+      icon="sparkles"
+      label={t('catalog.sizeGuide.helpMeChoose')}
+      onPress={openHelpMeChoose}
+    />
   );
   return (
     <Sheet isOpen={isOpen} title={t('catalog.sizeGuide.title')} onClose={onClose} footer={footer}>

@@ -46,7 +46,8 @@ function StockStatus({ stock }: { stock: number }) {
 
   function describeStock() {
     if (stock === 0) return { color: 'accentCoral', text: t('catalog.soldOut') } as const;
-    if (stock <= LOW_STOCK_COUNT) return { color: 'accentMustard', text: t('catalog.lowStock', { count: stock }) } as const;
+    if (stock <= LOW_STOCK_COUNT)
+      return { color: 'accentMustard', text: t('catalog.lowStock', { count: stock }) } as const;
     return { color: 'accentLime', text: t('catalog.inStock', { count: stock }) } as const;
   }
 

@@ -48,7 +48,13 @@ export function listActiveFilters(t: TFunction, filters: ProductFilters): Active
         remainingFilters: toggleFilterValue(filters, name, value),
       })),
     ),
-    ...describeFilter('minPriceKurus', t('catalog.filters.priceFrom', { price: formatKurus(filters.minPriceKurus ?? 0) })),
-    ...describeFilter('maxPriceKurus', t('catalog.filters.priceUpTo', { price: formatKurus(filters.maxPriceKurus ?? 0) })),
+    ...describeFilter(
+      'minPriceKurus',
+      t('catalog.filters.priceFrom', { price: formatKurus(filters.minPriceKurus ?? 0) }),
+    ),
+    ...describeFilter(
+      'maxPriceKurus',
+      t('catalog.filters.priceUpTo', { price: formatKurus(filters.maxPriceKurus ?? 0) }),
+    ),
   ];
 }

@@ -12,7 +12,12 @@ export const TILE_SIZE = { width: 74, height: 72 };
 export function CategoryTiles({ onSelect }: { onSelect: (category: Category) => void }) {
   const { t } = useTranslation();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.rail} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.rail}
+      contentContainerStyle={styles.content}
+    >
       {CATEGORIES.map((category) => (
         <AnimatedPressable key={category} onPress={() => onSelect(category)} style={[cardStyle, styles.tile]}>
           <IconCircle isFilled size={36} {...CATEGORY_STYLES[category]} />

@@ -13,7 +13,10 @@ export function HelpMeChooseCard({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   return (
     <AnimatedPressable onPress={onPress} style={styles.card}>
-      <LinearGradient colors={[colors.builderBackdropStart, colors.builderBackdropEnd]} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={[colors.builderBackdropStart, colors.builderBackdropEnd]}
+        style={StyleSheet.absoluteFill}
+      />
       <Image source={ILLUSTRATIONS.pointsCardBoard} accessibilityLabel="" contentFit="contain" style={styles.board} />
       <AppText variant="title2" color="onAccent">
         {t('home.builderTitle')}

@@ -31,7 +31,9 @@ export function HomeScreen() {
   return (
     <Screen>
       <TabHeader
-        title={<Image source={wordmark} accessible accessibilityLabel="Rampa" contentFit="contain" style={styles.wordmark} />}
+        title={
+          <Image source={wordmark} accessible accessibilityLabel="Rampa" contentFit="contain" style={styles.wordmark} />
+        }
       >
         {user && (
           <HeaderPill

@@ -1,9 +1,8 @@
 import { and, count, desc, eq, max, min, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import { getFirstRow } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { Category } from './categories.ts';
-import { dimensionColumns, FILTER_DIMENSIONS } from './dimensions.ts';
+import { dimensionColumns, FILTER_DIMENSIONS, type Dimensions } from './dimensions.ts';
 import { isListedAt, isVariantOfListing } from './productSummaries.ts';
 import { productListings, variants } from './tables.ts';
 
@@ -17,9 +16,6 @@ function compareSizes(left: string, right: string): number {
   return getRank(left) - getRank(right) || turkishCollator.compare(left, right);
 }
 
-const selectDistinctValues = (column: PgColumn) =>
-  sql<number[]>`coalesce(array_agg(distinct ${column} order by ${column}) filter (where ${column} is not null), '{}')`;
-
 /** Lists the values that the published products of `category` have. Brands and sizes are the most frequent ones. */
 export async function loadFilterOptions({ database, clock }: ServerDependencies, category?: Category) {
   const isInScope = and(isListedAt(clock.now()), category && eq(productListings.category, category));
@@ -29,7 +25,7 @@ export async function loadFilterOptions({ database, clock }: ServerDependencies,
     sql`, `,
   )}) = 0`;
 
-  const [brandRows, sizeRows, rangeRows] = await Promise.all([
+  const [brandRows, sizeRows, dimensionRows, priceRows] = await Promise.all([
     database
       .select({ brand: productListings.brand })
       .from(productListings)
@@ -46,22 +42,26 @@ export async function loadFilterOptions({ database, clock }: ServerDependencies,
       .orderBy(desc(count()), variants.label)
       .limit(MAX_OPTION_COUNT),
     database
-      .select({
-        minPriceKurus: min(productListings.priceKurus),
-        maxPriceKurus: max(productListings.priceKurus),
-        deckWidthMils: selectDistinctValues(variants.deckWidthMils),
-        axleWidthMils: selectDistinctValues(variants.axleWidthMils),
-        gripWidthMils: selectDistinctValues(variants.gripWidthMils),
-        wheelDiameterMm: selectDistinctValues(variants.wheelDiameterMm),
-        wheelHardnessA: selectDistinctValues(variants.wheelHardnessA),
-      })
+      .selectDistinct(dimensionColumns)
       .from(productListings)
       .innerJoin(variants, isVariantOfListing)
       .where(isInScope),
+    database
+      .select({ minPriceKurus: min(productListings.priceKurus), maxPriceKurus: max(productListings.priceKurus) })
+      .from(productListings)
+      .where(isInScope),
   ]);
+
+  const listValues = (name: keyof Dimensions) =>
+    [...new Set(dimensionRows.flatMap((row) => row[name] ?? []))].sort((left, right) => left - right);
   return {
     brands: brandRows.map((row) => row.brand).sort(turkishCollator.compare),
     sizes: sizeRows.map((row) => row.label).sort(compareSizes),
-    ...getFirstRow(rangeRows),
+    deckWidthMils: listValues('deckWidthMils'),
+    axleWidthMils: listValues('axleWidthMils'),
+    gripWidthMils: listValues('gripWidthMils'),
+    wheelDiameterMm: listValues('wheelDiameterMm'),
+    wheelHardnessA: listValues('wheelHardnessA'),
+    ...getFirstRow(priceRows),
   };
 }

@@ -1,5 +1,7 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
+import { definePreparedStatement } from '../../db/preparedStatements.ts';
 import { selectImage } from '../media/images.ts';
 import { dimensionColumns } from './dimensions.ts';
 import { selectCurrentPrice, selectPreviousPrice, type Instant } from './prices.ts';
@@ -28,22 +30,27 @@ export const getVariantColumns = (instant: Instant) => ({
   ...dimensionColumns,
 });
 
-const selectVariants = (executor: QueryExecutor, variantIds: string[], now: Date) =>
-  executor
-    .select(getVariantColumns(now))
+const selectVariants = (database: NodePgDatabase) =>
+  database
+    .select(getVariantColumns(sql.placeholder('now')))
     .from(variants)
     .innerJoin(products, eq(products.id, variants.productId))
-    .where(inArray(variants.id, variantIds))
+    .where(sql`${variants.id} = any(${sql.placeholder('variantIds')})`)
     .orderBy(variants.id);
+
+const getLoadStatement = definePreparedStatement((database) => selectVariants(database).prepare('load_variants'));
+const getLockStatement = definePreparedStatement((database) =>
+  selectVariants(database).for('no key update', { of: variants }).prepare('lock_variants'),
+);
 
 export type CatalogVariant = Awaited<ReturnType<typeof selectVariants>>[number];
 
 /** Returns the variants in id order, priced at `now`. Unknown ids are omitted. */
 export function loadVariants(executor: QueryExecutor, variantIds: string[], now: Date): Promise<CatalogVariant[]> {
-  return selectVariants(executor, variantIds, now);
+  return getLoadStatement(executor).execute({ variantIds, now });
 }
 
 /** As `loadVariants`, and locks the rows in id order to prevent deadlocks between concurrent orders. */
 export function lockVariants(transaction: Transaction, variantIds: string[], now: Date): Promise<CatalogVariant[]> {
-  return selectVariants(transaction, variantIds, now).for('no key update', { of: variants });
+  return getLockStatement(transaction).execute({ variantIds, now });
 }
