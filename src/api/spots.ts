@@ -57,7 +57,7 @@ export function useSpotQuery(id: string) {
   return {
     data: isGone ? undefined : query.data,
     error: query.error,
-    isFetching: query.isFetching,
+    isFetchedAfterMount: query.isFetchedAfterMount,
     refetch: query.refetch,
   };
 }

@@ -14,7 +14,7 @@ describe.each(['pending', 'rejected'])('a %s spot', (status) => {
     expect(response.text).not.toContain(spot.id);
   });
 
-  it.each(['/spots/ID', '/spots/ID/thumbnails/1', '/spots/ID/setup', '/share/spots/ID'])(
+  it.each(['/spots/ID', '/spots/ID/thumbnails/1', '/spots/ID/suggestion', '/share/spots/ID'])(
     'is a 404 for another user at GET %s',
     async (path) => {
       const [spot, user] = [await createTestSpot(server, { status }), await createTestUser(server)];

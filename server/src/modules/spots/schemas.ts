@@ -22,7 +22,7 @@ export const spotSummarySchema = z
     lat: z.number(),
     lng: z.number(),
     roughness: roughnessField,
-    coverImage: imageSchema.nullable(),
+    coverImage: z.union([imageSchema, z.null()]),
   })
   .meta({ id: 'SpotSummary' });
 

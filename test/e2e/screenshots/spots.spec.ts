@@ -1,0 +1,124 @@
+import { SHOPPER_EMAIL, STAFF_EMAIL } from '../support/fixtures.ts';
+import { expect, saveScreenshot, test } from '../support/screenshots.ts';
+import { longPressMap, pickScenePhotos, waitForMap } from '../support/spotActions.ts';
+
+const IN_BESIKTAS = { permissions: ['geolocation'], geolocation: { latitude: 41.04165, longitude: 29.0066 } };
+
+const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
+
+test('the spot map and a spot', async ({ openApp, t }) => {
+  const page = await openApp('/spots', { email: SHOPPER_EMAIL, permissions: [] });
+  await expect(page.getByText(t('spots.location.deniedTitle'))).toBeVisible();
+  await waitForMap(page, t('spots.map.label'));
+  await saveScreenshot(page, 'spots-map-location-denied');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('spots.map.offlineAdd'))).toBeVisible();
+  await saveScreenshot(page, 'spots-map-offline');
+  await page.context().setOffline(false);
+
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 38.2, longitude: 31 });
+  await page.reload();
+  const map = await waitForMap(page, t('spots.map.label'));
+  await page.getByRole('radio', { name: t('spots.types.park') }).click();
+  await map.getByRole('button', { name: 'Falez Bowl' }).click();
+  await page.getByRole('radio', { name: t('common.all') }).click();
+  await expect(page.getByText(t('spots.surface.smooth'))).toBeVisible();
+  await saveScreenshot(page, 'spots-map-card');
+
+  await pressButton(page, t('spots.surface.smooth'));
+  await expect(page.getByRole('heading', { name: 'Falez Bowl' })).toBeVisible();
+  await saveScreenshot(page, 'spots-detail');
+  await pressButton(page, t('spots.detail.enlargePhoto', { number: 1 }));
+  await saveScreenshot(page, 'spots-photo-viewer');
+  await pressButton(page, t('common.back'));
+  await expect(page.getByText(t('builder.spotTitle'))).toBeVisible();
+  await page.getByRole('button', { name: t('spots.detail.report') }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'spots-detail-end');
+  await pressButton(page, t('spots.detail.report'));
+  await saveScreenshot(page, 'spots-report');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('spots.blocks.block'));
+  await page.getByRole('button', { name: t('spots.blocks.block'), exact: true }).click();
+  await expect(map).toBeVisible();
+
+  await pressButton(page, t('spots.map.showList'));
+  await expect(page.getByText(t('spots.map.nearestFirst'))).toBeVisible();
+  await saveScreenshot(page, 'spots-list');
+  await page.getByPlaceholder(t('spots.searchPlaceholder')).fill('qqq');
+  await saveScreenshot(page, 'spots-list-no-match');
+
+  await page.goto('/blocked-users');
+  await expect(page.getByRole('button', { name: t('spots.blocks.unblock') })).toBeVisible();
+  await saveScreenshot(page, 'spots-blocked-users');
+});
+
+test('adding a spot', async ({ openApp, t }) => {
+  const page = await openApp('/add-spot', { email: SHOPPER_EMAIL, ...IN_BESIKTAS });
+  await pressButton(page, t('spots.form.submit'));
+  await saveScreenshot(page, 'spots-add-errors');
+
+  await pressButton(page, t('spots.form.placePin'));
+  await longPressMap(await waitForMap(page, t('spots.form.pickerMap')), 130);
+  await expect(page.getByText(t('errors.outside_turkiye'))).toBeVisible();
+  await saveScreenshot(page, 'spots-add-outside');
+  await pressButton(page, t('common.back'));
+
+  await pressButton(page, t('media.camera'));
+  await saveScreenshot(page, 'spots-add-camera');
+  await pressButton(page, t('media.takePhoto'));
+  await pickScenePhotos(page, t('media.library'), ['street-fatih-bench']);
+  await expect(page.locator('img[src*="/media/"]:visible')).toHaveCount(2);
+  await page.route('**/media', (route) => route.fulfill({ status: 503, json: { code: 'storage_unavailable' } }));
+  await pickScenePhotos(page, t('media.library'), ['street-izmir-ledge']);
+  await page.getByRole('textbox', { name: t('spots.form.name'), exact: true }).fill('İskele Bankları');
+  await page.getByRole('radio', { name: t('spots.types.street') }).click();
+  await expect(page.getByText(t('errors.storage_unavailable'))).toBeVisible();
+  await saveScreenshot(page, 'spots-add-photos');
+
+  await pressButton(page, t('media.removePhoto', { number: 3 }));
+  await pressButton(page, t('spots.form.useLocation'));
+  await page.getByRole('button', { name: 'Beşiktaş Meydanı' }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'spots-add-duplicate');
+
+  await page.reload();
+  await expect(page.getByText(t('spots.form.draftRestored'))).toBeVisible();
+  await saveScreenshot(page, 'spots-add-draft');
+  await pressButton(page, t('spots.form.submit'));
+  await expect(page.getByRole('heading', { name: t('spots.form.sentTitle') })).toBeVisible();
+  await saveScreenshot(page, 'spots-add-sent');
+
+  await pressButton(page, t('spots.mine.title'));
+  await expect(page.getByText(t('spots.mine.rejectReason'))).toBeVisible();
+  await saveScreenshot(page, 'spots-mine');
+  await pressButton(page, t('spots.mine.fixAndResubmit'));
+  await expect(page.getByRole('button', { name: t('spots.form.resubmit') })).toBeVisible();
+  await saveScreenshot(page, 'spots-edit');
+});
+
+test('spot review', async ({ openApp, t }) => {
+  const page = await openApp('/staff/spots', { email: STAFF_EMAIL });
+  await expect(page.getByRole('heading', { name: 'Karşıyaka İskele Rayı' })).toBeVisible();
+  await saveScreenshot(page, 'staff-spots-queue');
+
+  await pressButton(page, t('staffSpots.rejectNamed', { name: 'Karşıyaka İskele Rayı' }));
+  await pressButton(page, t('staffSpots.reasons.photos.label'));
+  await saveScreenshot(page, 'staff-spots-reject');
+  await page.getByRole('button', { name: t('staffSpots.reject'), exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Karşıyaka İskele Rayı' })).toHaveCount(0);
+  await saveScreenshot(page, 'staff-spots-duplicate');
+  await pressButton(page, '41.04170');
+  await waitForMap(page, t('spots.form.pickerMap'));
+  await saveScreenshot(page, 'staff-spots-position');
+  await pressButton(page, t('common.close'));
+
+  for (const [filter, spotName] of [
+    ['reports', 'Batıpark'],
+    ['approved', 'Falez Bowl'],
+  ]) {
+    await page.getByRole('radio', { name: t(`staffSpots.filters.${filter}`) }).click();
+    await expect(page.getByText(spotName)).toBeVisible();
+    await saveScreenshot(page, `staff-spots-${filter}`);
+  }
+});
