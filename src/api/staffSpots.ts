@@ -9,7 +9,8 @@ export type SpotReport = Schemas['SpotReport'];
 export function useStaffSpotsQuery(status: Schemas['SpotStatus'], query: string) {
   return useInfiniteQuery({
     queryKey: [SPOTS_KEY, 'staff', status, query],
-    queryFn: ({ pageParam: cursor, signal }) => sendRequest('get', '/staff/spots', { query: { status, query, cursor }, signal }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      sendRequest('get', '/staff/spots', { query: { status, query, cursor }, signal }),
     ...cursorPaging,
     placeholderData: keepPreviousData,
     staleTime: 0,
@@ -19,7 +20,8 @@ export function useStaffSpotsQuery(status: Schemas['SpotStatus'], query: string)
 export function useSpotReportsQuery() {
   return useInfiniteQuery({
     queryKey: [SPOTS_KEY, 'staff', 'reports'],
-    queryFn: ({ pageParam: cursor, signal }) => sendRequest('get', '/staff/spot-reports', { query: { cursor }, signal }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      sendRequest('get', '/staff/spot-reports', { query: { cursor }, signal }),
     ...cursorPaging,
     staleTime: 0,
   });

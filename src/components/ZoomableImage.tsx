@@ -23,7 +23,9 @@ export function ZoomableImage({ image, label, onSwipe }: ZoomableImageProps) {
   const panX = useSharedValue(0);
   const panY = useSharedValue(0);
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)));
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) =>
+    scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)),
+  );
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE)));

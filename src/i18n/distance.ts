@@ -6,5 +6,7 @@ const MAX_METERS_WITH_DECIMAL = 9950;
 export function formatDistanceAway(meters: number): string {
   if (Math.round(meters) < 1000) return i18n.t('spots.metersAway', { distance: Math.round(meters) });
   const kilometers = (meters / 1000).toFixed(meters < MAX_METERS_WITH_DECIMAL ? 1 : 0);
-  return i18n.t('spots.kilometersAway', { distance: getLanguage() === 'tr' ? kilometers.replace('.', ',') : kilometers });
+  return i18n.t('spots.kilometersAway', {
+    distance: getLanguage() === 'tr' ? kilometers.replace('.', ',') : kilometers,
+  });
 }

@@ -8,7 +8,13 @@ import { formatDistanceAway } from '../../i18n/distance';
 import { useStackNavigation } from '../../lib/navigation';
 
 /** The approved spots that a new one may duplicate. Renders nothing without any. */
-export function DuplicateWarning({ duplicates, message }: { duplicates: Schemas['DuplicateSpot'][]; message?: string }) {
+export function DuplicateWarning({
+  duplicates,
+  message,
+}: {
+  duplicates: Schemas['DuplicateSpot'][];
+  message?: string;
+}) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   if (duplicates.length === 0) return null;

@@ -28,7 +28,13 @@ export function PhotoViewer({ images, initialIndex, onClose }: PhotoViewerProps)
   const stepIndex = (step: number) => setIndex((index + step + images.length) % images.length);
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={label} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       {/* On Android, a Modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Screen isFullBleed>
@@ -36,9 +42,19 @@ export function PhotoViewer({ images, initialIndex, onClose }: PhotoViewerProps)
           <Header isOverlay onBack={onClose} />
           {images.length > 1 && (
             <Row style={[styles.pager, { bottom }]}>
-              <IconButton icon="arrow-back" variant="plain" label={t('media.previousPhoto')} onPress={() => stepIndex(-1)} />
+              <IconButton
+                icon="arrow-back"
+                variant="plain"
+                label={t('media.previousPhoto')}
+                onPress={() => stepIndex(-1)}
+              />
               <AppText variant="label">{`${index + 1} / ${images.length}`}</AppText>
-              <IconButton icon="arrow-forward" variant="plain" label={t('media.nextPhoto')} onPress={() => stepIndex(1)} />
+              <IconButton
+                icon="arrow-forward"
+                variant="plain"
+                label={t('media.nextPhoto')}
+                onPress={() => stepIndex(1)}
+              />
             </Row>
           )}
         </Screen>

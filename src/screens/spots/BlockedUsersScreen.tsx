@@ -39,7 +39,13 @@ export function BlockedUsersScreen() {
             />
           </RowGroup>
         )}
-        emptyState={<EmptyState illustration="emptyInbox" title={t('spots.blocks.emptyTitle')} message={t('spots.blocks.emptyBody')} />}
+        emptyState={
+          <EmptyState
+            illustration="emptyInbox"
+            title={t('spots.blocks.emptyTitle')}
+            message={t('spots.blocks.emptyBody')}
+          />
+        }
       />
     </Screen>
   );

@@ -6,7 +6,13 @@ import type { Position } from '../../lib/geography';
 import { showErrorToast } from '../../stores/overlays';
 import type { UserLocation } from './useUserPosition';
 
-export function LocateButton({ location, onLocate }: { location: UserLocation; onLocate: (position: Position) => void }) {
+export function LocateButton({
+  location,
+  onLocate,
+}: {
+  location: UserLocation;
+  onLocate: (position: Position) => void;
+}) {
   const { t } = useTranslation();
 
   async function locateUser() {
@@ -18,7 +24,14 @@ export function LocateButton({ location, onLocate }: { location: UserLocation; o
   if (location.isLocating) {
     return <ActivityIndicator aria-label={t('common.loading')} color={colors.textPrimary} style={styles.button} />;
   }
-  return <IconButton icon="locate-outline" label={t('spots.map.locate')} onPress={() => void locateUser()} style={styles.button} />;
+  return (
+    <IconButton
+      icon="locate-outline"
+      label={t('spots.map.locate')}
+      onPress={() => void locateUser()}
+      style={styles.button}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

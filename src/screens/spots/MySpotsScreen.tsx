@@ -25,15 +25,22 @@ function OwnSpotCard({ spot, onDelete }: { spot: Spot; onDelete: () => void }) {
 
   return (
     <Card style={styles.card}>
-<SpotRow
-          spot={spot}
-          image={spot.photos[0]}
-          detail={formatDate(spot.createdAt)}
-          badge={<SpotStatusTag status={status} />}
-          isPlain
-          onPress={() => navigation.navigate('SpotDetail', { spotId })}
-/>
-      {spot.rejectReason ? <Notice tone="warning" icon="chatbubble-outline" title={t('spots.mine.rejectReason')} message={spot.rejectReason} /> : null}
+      <SpotRow
+        spot={spot}
+        image={spot.photos[0]}
+        detail={formatDate(spot.createdAt)}
+        badge={<SpotStatusTag status={status} />}
+        isPlain
+        onPress={() => navigation.navigate('SpotDetail', { spotId })}
+      />
+      {spot.rejectReason ? (
+        <Notice
+          tone="warning"
+          icon="chatbubble-outline"
+          title={t('spots.mine.rejectReason')}
+          message={spot.rejectReason}
+        />
+      ) : null}
       <Row gap={spacing.sm}>
         {status === 'approved' ? (
           <Button
@@ -54,7 +61,13 @@ function OwnSpotCard({ spot, onDelete }: { spot: Spot; onDelete: () => void }) {
             style={styles.wide}
           />
         )}
-            <IconButton icon="trash-outline" label={t('spots.mine.deleteNamed', { name })} variant="raised" color="accentCoral" onPress={onDelete} />
+        <IconButton
+          icon="trash-outline"
+          label={t('spots.mine.deleteNamed', { name })}
+          variant="raised"
+          color="accentCoral"
+          onPress={onDelete}
+        />
       </Row>
     </Card>
   );

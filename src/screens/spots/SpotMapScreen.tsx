@@ -64,14 +64,23 @@ export function SpotMapScreen({ route: { params } }: TabScreenProps<'Spots'>) {
           )}
           <HeaderActions />
         </TabHeader>
-        {(allPins ?? !isList) && <OfflineBanner message={t(allPins ? 'spots.map.offlineCached' : 'common.offlineHint')} />}
+        {(allPins ?? !isList) && (
+          <OfflineBanner message={t(allPins ? 'spots.map.offlineCached' : 'common.offlineHint')} />
+        )}
         <TypeFilter pins={allPins} type={type} onChange={setType} />
-        {hasLoadFailed && <RetryNotice error={pinsQuery.error} onRetry={() => void pinsQuery.refetch()} style={styles.notice} />}
+        {hasLoadFailed && (
+          <RetryNotice error={pinsQuery.error} onRetry={() => void pinsQuery.refetch()} style={styles.notice} />
+        )}
         {!isList && !isOffline && (
           <LocationNotice location={location} deniedMessage={t('spots.location.deniedOnMap')} style={styles.notice} />
         )}
       </View>
-      {isList && (allPins ? <SpotList pins={pins} location={location} onRefresh={pinsQuery.refetch} /> : <QueryFallback query={pinsQuery} />)}
+      {isList &&
+        (allPins ? (
+          <SpotList pins={pins} location={location} onRefresh={pinsQuery.refetch} />
+        ) : (
+          <QueryFallback query={pinsQuery} />
+        ))}
     </Screen>
   );
 }

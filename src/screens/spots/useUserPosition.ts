@@ -8,7 +8,10 @@ const POSITION_KEY = ['location', 'position'];
 
 function rejectAfterTimeout(request: Promise<Position>): Promise<Position> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)), POSITION_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS,
+    );
     void request.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

@@ -21,7 +21,13 @@ export interface RejectionTarget {
 }
 
 /** Rejects a submission or unpublishes a spot. Open for as long as it is mounted. */
-export function RejectSheet({ target: { id, name, isPublished }, onClose }: { target: RejectionTarget; onClose: () => void }) {
+export function RejectSheet({
+  target: { id, name, isPublished },
+  onClose,
+}: {
+  target: RejectionTarget;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const { mutate: reviewSpot, isPending } = useReviewSpotMutation();
   const [reason, setReason] = useState('');
@@ -35,7 +41,15 @@ export function RejectSheet({ target: { id, name, isPublished }, onClose }: { ta
     reviewSpot({ id, review: { status: 'rejected', rejectReason: reason } }, { onSuccess });
   }
 
-  const footer = <Button label={actionLabel} variant="destructive" isDisabled={!reason.trim()} isLoading={isPending} onPress={rejectSpot} />;
+  const footer = (
+    <Button
+      label={actionLabel}
+      variant="destructive"
+      isDisabled={!reason.trim()}
+      isLoading={isPending}
+      onPress={rejectSpot}
+    />
+  );
 
   return (
     <Sheet isOpen title={name} footer={footer} onClose={onClose}>
@@ -53,7 +67,12 @@ export function RejectSheet({ target: { id, name, isPublished }, onClose }: { ta
       </AppText>
       <Row gap={spacing.sm} style={styles.chips}>
         {COMMON_REASONS.map((key) => (
-          <Chip key={key} role="button" label={t(`staffSpots.reasons.${key}.label`)} onPress={() => setReason(t(`staffSpots.reasons.${key}.text`))} />
+          <Chip
+            key={key}
+            role="button"
+            label={t(`staffSpots.reasons.${key}.label`)}
+            onPress={() => setReason(t(`staffSpots.reasons.${key}.text`))}
+          />
         ))}
       </Row>
     </Sheet>

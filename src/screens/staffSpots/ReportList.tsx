@@ -16,7 +16,15 @@ import { PagedList } from '../shared/PagedList';
 import { EditSpotButton } from './EditSpotButton';
 import type { RejectionTarget } from './RejectSheet';
 
-function ReportCard({ report, onUnpublish, onResolve }: { report: SpotReport; onUnpublish: () => void; onResolve: () => void }) {
+function ReportCard({
+  report,
+  onUnpublish,
+  onResolve,
+}: {
+  report: SpotReport;
+  onUnpublish: () => void;
+  onResolve: () => void;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { spot } = report;
@@ -32,11 +40,28 @@ function ReportCard({ report, onUnpublish, onResolve }: { report: SpotReport; on
       </Row>
       {report.note ? <AppText color="textSecondary">{report.note}</AppText> : null}
       <Divider />
-      <SpotRow spot={spot} image={spot.coverImage} isPlain onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })} />
+      <SpotRow
+        spot={spot}
+        image={spot.coverImage}
+        isPlain
+        onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })}
+      />
       <Row gap={spacing.sm} style={styles.actions}>
         <EditSpotButton spot={spot} />
-        <Button label={t('staffSpots.unpublish')} variant="destructive" isCompact onPress={onUnpublish} style={styles.button} />
-        <Button label={t('staffSpots.resolve')} variant="secondary" isCompact onPress={onResolve} style={styles.button} />
+        <Button
+          label={t('staffSpots.unpublish')}
+          variant="destructive"
+          isCompact
+          onPress={onUnpublish}
+          style={styles.button}
+        />
+        <Button
+          label={t('staffSpots.resolve')}
+          variant="secondary"
+          isCompact
+          onPress={onResolve}
+          style={styles.button}
+        />
       </Row>
     </Card>
   );
@@ -62,7 +87,13 @@ export function ReportList({ onReject }: { onReject: (target: RejectionTarget) =
           onResolve={() => void confirmResolve(item.id)}
         />
       )}
-      emptyState={<EmptyState illustration="emptyInbox" title={t('staffSpots.emptyReportsTitle')} message={t('staffSpots.emptyReportsBody')} />}
+      emptyState={
+        <EmptyState
+          illustration="emptyInbox"
+          title={t('staffSpots.emptyReportsTitle')}
+          message={t('staffSpots.emptyReportsBody')}
+        />
+      }
     />
   );
 }

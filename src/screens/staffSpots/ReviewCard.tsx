@@ -41,7 +41,9 @@ function PhotoGrid({ photos }: { photos: StaffSpot['photos'] }) {
           <RemoteImage image={photo} size="medium" style={[styles.photo, photos.length === 1 && styles.onlyPhoto]} />
         </AnimatedPressable>
       ))}
-      {viewerIndex !== null && <PhotoViewer images={photos} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />}
+      {viewerIndex !== null && (
+        <PhotoViewer images={photos} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
+      )}
     </View>
   );
 }
@@ -69,11 +71,24 @@ export function ReviewCard({ spot, isApproving, onApprove, onReject }: ReviewCar
         <PositionRow spot={spot} />
       </View>
       <DuplicateWarning duplicates={spot.duplicates} />
-      {spot.rejectReason ? <Notice tone="warning" icon="chatbubble-outline" title={t('spots.mine.rejectReason')} message={spot.rejectReason} /> : null}
+      {spot.rejectReason ? (
+        <Notice
+          tone="warning"
+          icon="chatbubble-outline"
+          title={t('spots.mine.rejectReason')}
+          message={spot.rejectReason}
+        />
+      ) : null}
       <Row gap={spacing.sm}>
         <EditSpotButton spot={spot} />
         {spot.status === 'pending' && (
-          <Button label={t('staffSpots.reject')} accessibilityLabel={t('staffSpots.rejectNamed', { name })} variant="destructive" isCompact onPress={onReject} />
+          <Button
+            label={t('staffSpots.reject')}
+            accessibilityLabel={t('staffSpots.rejectNamed', { name })}
+            variant="destructive"
+            isCompact
+            onPress={onReject}
+          />
         )}
         <Button
           label={t('staffSpots.approve')}

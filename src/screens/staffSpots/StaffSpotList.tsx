@@ -13,7 +13,13 @@ import { PublishedSpotCard } from './PublishedSpotCard';
 import type { RejectionTarget } from './RejectSheet';
 import { ReviewCard } from './ReviewCard';
 
-export function StaffSpotList({ status, onReject }: { status: StaffSpot['status']; onReject: (target: RejectionTarget) => void }) {
+export function StaffSpotList({
+  status,
+  onReject,
+}: {
+  status: StaffSpot['status'];
+  onReject: (target: RejectionTarget) => void;
+}) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useStaffSpotsQuery(status, useDebouncedValue(searchText.trim()));
@@ -29,12 +35,21 @@ export function StaffSpotList({ status, onReject }: { status: StaffSpot['status'
     const rejectSpot = () => onReject({ id: spot.id, name: spot.name, isPublished: spot.status === 'approved' });
     if (spot.status === 'approved') return <PublishedSpotCard spot={spot} onUnpublish={rejectSpot} />;
     const isApproving = isPending && variables.id === spot.id;
-    return <ReviewCard spot={spot} isApproving={isApproving} onApprove={() => approveSpot(spot)} onReject={rejectSpot} />;
+    return (
+      <ReviewCard spot={spot} isApproving={isApproving} onApprove={() => approveSpot(spot)} onReject={rejectSpot} />
+    );
   }
 
   return (
     <>
-      {!isQueue && <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('spots.searchPlaceholder')} style={styles.search} />}
+      {!isQueue && (
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('spots.searchPlaceholder')}
+          style={styles.search}
+        />
+      )}
       <PagedList
         query={query}
         skeleton={<CardsSkeleton heights={status === 'approved' ? [156, 156, 156] : [380, 380]} />}

@@ -19,7 +19,12 @@ export function StaffSpotsScreen({ route }: ScreenProps<'StaffSpots'>) {
   const { data: counts } = useSpotCountsQuery();
   const [rejectionTarget, setRejectionTarget] = useState<RejectionTarget | null>(null);
   const selectedFilter = FILTERS.find((filter) => filter === route.params?.filter) ?? 'pending';
-  const countByFilter = { pending: counts?.pendingCount, reports: counts?.reportCount, approved: undefined, rejected: undefined };
+  const countByFilter = {
+    pending: counts?.pendingCount,
+    reports: counts?.reportCount,
+    approved: undefined,
+    rejected: undefined,
+  };
 
   return (
     <Screen>

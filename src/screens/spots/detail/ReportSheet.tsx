@@ -37,12 +37,29 @@ export function ReportSheet({ spotId, isOpen, onClose }: { spotId: string; isOpe
     <Sheet isOpen={isOpen} title={t('spots.detail.report')} footer={sendButton} onClose={onClose}>
       {reason ? (
         <>
-          <OptionRow title={t(`spots.report.reasons.${reason}`)} subtitle={t('spots.report.changeReason')} isSelected onPress={() => setReason(undefined)} />
-          <TextField label={t('spots.report.note')} value={note} onChangeText={setNote} maxLength={MAX_NOTE_LENGTH} hasCounter multiline />
+          <OptionRow
+            title={t(`spots.report.reasons.${reason}`)}
+            subtitle={t('spots.report.changeReason')}
+            isSelected
+            onPress={() => setReason(undefined)}
+          />
+          <TextField
+            label={t('spots.report.note')}
+            value={note}
+            onChangeText={setNote}
+            maxLength={MAX_NOTE_LENGTH}
+            hasCounter
+            multiline
+          />
         </>
       ) : (
         REPORT_REASONS.map((option) => (
-          <OptionRow key={option} title={t(`spots.report.reasons.${option}`)} isSelected={false} onPress={() => setReason(option)} />
+          <OptionRow
+            key={option}
+            title={t(`spots.report.reasons.${option}`)}
+            isSelected={false}
+            onPress={() => setReason(option)}
+          />
         ))
       )}
     </Sheet>

@@ -42,8 +42,20 @@ export function SpotActions({ spot }: { spot: Spot }) {
   return (
     <>
       <RowGroup>
-        {canEdit && <ListRow icon="create-outline" title={t('spots.form.editTitle')} onPress={() => navigation.navigate('EditSpot', { spotId: spot.id })} />}
-        {isApproved && <ListRow icon="flag-outline" title={t('spots.detail.report')} onPress={() => requireSignIn(() => setIsReportOpen(true))} />}
+        {canEdit && (
+          <ListRow
+            icon="create-outline"
+            title={t('spots.form.editTitle')}
+            onPress={() => navigation.navigate('EditSpot', { spotId: spot.id })}
+          />
+        )}
+        {isApproved && (
+          <ListRow
+            icon="flag-outline"
+            title={t('spots.detail.report')}
+            onPress={() => requireSignIn(() => setIsReportOpen(true))}
+          />
+        )}
         {isApproved && submitter && !isOwn && (
           <ListRow
             icon="ban-outline"

@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSpotQuery, type Spot } from '../../../api/spots';
 import { ActionBar } from '../../../components/ActionBar';
 import { AppText } from '../../../components/AppText';
@@ -107,7 +112,12 @@ function SpotDetail({ spot }: { spot: Spot }) {
             style={styles.mapButton}
           />
         )}
-        <Button label={t('spots.detail.directions')} icon="navigate" onPress={() => openDirections(spot)} style={styles.directions} />
+        <Button
+          label={t('spots.detail.directions')}
+          icon="navigate"
+          onPress={() => openDirections(spot)}
+          style={styles.directions}
+        />
       </ActionBar>
     </Screen>
   );
@@ -127,7 +137,14 @@ export function SpotDetailScreen({ route }: ScreenProps<'SpotDetail'>) {
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.screen, paddingTop: 14 },
   banner: { marginHorizontal: 0, marginVertical: 0 },
-  backdrop: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.background, pointerEvents: 'none' },
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
   mapButton: { width: 52, height: 52 },
   directions: { flex: 1 },
 });

@@ -18,7 +18,11 @@ export function SpotFacts({ spot: { roughness, surfaceNotes, submitter, createdA
           subtitle={surfaceNotes}
         />
       ) : null}
-      <ListRow leading={<Avatar name={submitterName} />} title={submitterName} subtitle={t('spots.detail.sharedOn', { date: formatDate(createdAt) })} />
+      <ListRow
+        leading={<Avatar name={submitterName} />}
+        title={submitterName}
+        subtitle={t('spots.detail.sharedOn', { date: formatDate(createdAt) })}
+      />
     </RowGroup>
   );
 }

@@ -37,7 +37,12 @@ export function SpotGallery({ photos, children }: { photos: Spot['photos']; chil
           onScroll={({ nativeEvent }) => setSelectedIndex(Math.round(nativeEvent.contentOffset.x / width))}
         >
           {photos.map((photo, index) => (
-            <Pressable key={photo.id} role="button" aria-label={t('spots.detail.enlargePhoto', { number: index + 1 })} onPress={() => setViewerIndex(index)}>
+            <Pressable
+              key={photo.id}
+              role="button"
+              aria-label={t('spots.detail.enlargePhoto', { number: index + 1 })}
+              onPress={() => setViewerIndex(index)}
+            >
               <RemoteImage image={photo} size="large" style={{ width, height }} />
             </Pressable>
           ))}
@@ -65,7 +70,9 @@ export function SpotGallery({ photos, children }: { photos: Spot['photos']; chil
           ))}
         </Row>
       )}
-      {viewerIndex !== null && <PhotoViewer images={photos} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />}
+      {viewerIndex !== null && (
+        <PhotoViewer images={photos} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
+      )}
     </View>
   );
 }

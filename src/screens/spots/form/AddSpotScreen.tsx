@@ -16,7 +16,15 @@ import { SpotForm } from './SpotForm';
 import { EMPTY_SPOT_VALUES } from './spotFormValues';
 
 /** Every change is stored at once, so leaving needs no confirmation and the draft survives the app being killed. */
-function DraftForm({ asStaff, onSent, onStartOver }: { asStaff: boolean; onSent: () => void; onStartOver: () => void }) {
+function DraftForm({
+  asStaff,
+  onSent,
+  onStartOver,
+}: {
+  asStaff: boolean;
+  onSent: () => void;
+  onStartOver: () => void;
+}) {
   const { t } = useTranslation();
   const [storedDraft] = useState(() => useSpotDraftStore.getState().draft);
   const [idempotencyKey] = useState(() => storedDraft?.idempotencyKey ?? randomUUID());

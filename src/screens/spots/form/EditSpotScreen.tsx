@@ -21,7 +21,11 @@ function EditForm({ latestSpot }: { latestSpot: Spot }) {
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const isOwnSubmission = spot.submitter?.id === user?.id && spot.status !== 'approved';
   const isResubmission = isOwnSubmission && spot.status === 'rejected';
-  const { mutateAsync: editSpot, isPending, isSuccess } = useEditSpotMutation(spot.id, user?.isStaff === true && !isOwnSubmission);
+  const {
+    mutateAsync: editSpot,
+    isPending,
+    isSuccess,
+  } = useEditSpotMutation(spot.id, user?.isStaff === true && !isOwnSubmission);
 
   async function saveSpot(content: SpotEdit) {
     await editSpot({ ...content, revision: spot.revision });
@@ -36,7 +40,11 @@ function EditForm({ latestSpot }: { latestSpot: Spot }) {
 
   const isOutdated = latestSpot.revision !== spot.revision && !isPending && !isSuccess;
   const notice = isOutdated ? (
-    <Notice tone="warning" title={t('errors.spot_changed')} action={{ label: t('common.refresh'), onPress: loadLatestSpot }} />
+    <Notice
+      tone="warning"
+      title={t('errors.spot_changed')}
+      action={{ label: t('common.refresh'), onPress: loadLatestSpot }}
+    />
   ) : (
     spot.rejectReason && <Notice tone="error" title={t('spots.statuses.rejected')} message={spot.rejectReason} />
   );

@@ -25,7 +25,11 @@ export function PositionField({ control, spotId }: { control: Control<SpotFormVa
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [hasRequestedLocation, setHasRequestedLocation] = useState(false);
   const type = useWatch({ control, name: 'type' }) ?? undefined;
-  const { field, fieldState } = useController({ control, name: 'position', rules: { required: t('spots.form.positionRequired') } });
+  const { field, fieldState } = useController({
+    control,
+    name: 'position',
+    rules: { required: t('spots.form.positionRequired') },
+  });
   const position = field.value;
   const pinCheck = usePinCheckQuery(position && { ...position, type, spotId });
   const isOutside = hasErrorCode(pinCheck.error, 'outside_turkiye');
@@ -44,7 +48,10 @@ export function PositionField({ control, spotId }: { control: Control<SpotFormVa
 
   return (
     <>
-      <FieldFrame label={t('spots.form.position')} error={isOutside ? t('errors.outside_turkiye') : fieldState.error?.message}>
+      <FieldFrame
+        label={t('spots.form.position')}
+        error={isOutside ? t('errors.outside_turkiye') : fieldState.error?.message}
+      >
         {position && (
           <RowGroup>
             <ListRow
@@ -57,7 +64,14 @@ export function PositionField({ control, spotId }: { control: Control<SpotFormVa
         )}
         <Row gap={spacing.sm} style={styles.buttons}>
           {MapView && (
-            <Button label={t(position ? 'spots.form.movePin' : 'spots.form.placePin')} icon="map-outline" variant="secondary" isCompact onPress={openPicker} style={styles.button} />
+            <Button
+              label={t(position ? 'spots.form.movePin' : 'spots.form.placePin')}
+              icon="map-outline"
+              variant="secondary"
+              isCompact
+              onPress={openPicker}
+              style={styles.button}
+            />
           )}
           <Button
             label={t('spots.form.useLocation')}
@@ -71,11 +85,21 @@ export function PositionField({ control, spotId }: { control: Control<SpotFormVa
         </Row>
       </FieldFrame>
       {hasRequestedLocation && (
-        <LocationNotice location={location} deniedMessage={t('spots.location.deniedInForm')} notFoundMessage={t('spots.location.notFoundInForm')} />
+        <LocationNotice
+          location={location}
+          deniedMessage={t('spots.location.deniedInForm')}
+          notFoundMessage={t('spots.location.notFoundInForm')}
+        />
       )}
       <DuplicateWarning duplicates={pinCheck.data?.duplicates ?? []} message={t('spots.form.duplicateBody')} />
       {isPickerOpen && MapView && (
-        <PositionPicker MapView={MapView} type={type} initialPosition={position} onConfirm={field.onChange} onClose={() => setIsPickerOpen(false)} />
+        <PositionPicker
+          MapView={MapView}
+          type={type}
+          initialPosition={position}
+          onConfirm={field.onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </>
   );

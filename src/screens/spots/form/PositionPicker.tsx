@@ -30,9 +30,25 @@ interface PositionPickerProps {
 
 function PickerNotice({ hasPin, isOutside, province }: { hasPin: boolean; isOutside: boolean; province?: string }) {
   const { t } = useTranslation();
-  if (isOutside) return <Notice tone="error" title={t('errors.outside_turkiye')} message={t('spots.form.pickerDragHint')} />;
-  if (!hasPin) return <Notice tone="info" icon="finger-print" title={t('spots.form.pickerHint')} message={t('spots.form.pickerHintBody')} />;
-  return <Notice tone="success" icon="location" title={province ?? t('spots.form.pinPlaced')} message={t('spots.form.pickerDragHint')} />;
+  if (isOutside)
+    return <Notice tone="error" title={t('errors.outside_turkiye')} message={t('spots.form.pickerDragHint')} />;
+  if (!hasPin)
+    return (
+      <Notice
+        tone="info"
+        icon="finger-print"
+        title={t('spots.form.pickerHint')}
+        message={t('spots.form.pickerHintBody')}
+      />
+    );
+  return (
+    <Notice
+      tone="success"
+      icon="location"
+      title={province ?? t('spots.form.pinPlaced')}
+      message={t('spots.form.pickerDragHint')}
+    />
+  );
 }
 
 /** Open for as long as it is mounted. Offline, a pin is accepted unchecked; the server checks it on submission. */
@@ -60,7 +76,13 @@ export function PositionPicker({ MapView, type, initialPosition, onConfirm, onCl
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" aria-label={t('spots.form.pickerTitle')} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      aria-label={t('spots.form.pickerTitle')}
+      onRequestClose={onClose}
+    >
       <Screen>
         <Header title={t('spots.form.pickerTitle')} onBack={onClose} />
         <View style={styles.map}>
@@ -82,7 +104,11 @@ export function PositionPicker({ MapView, type, initialPosition, onConfirm, onCl
           </View>
         </View>
         <ActionBar>
-          <Button label={t('spots.form.confirmPosition')} isDisabled={!position || isOutside} onPress={confirmPosition} />
+          <Button
+            label={t('spots.form.confirmPosition')}
+            isDisabled={!position || isOutside}
+            onPress={confirmPosition}
+          />
         </ActionBar>
       </Screen>
       <OverlayHost />

@@ -84,7 +84,9 @@ export function SpotForm({ form, spotId, submitLabel, offlineMessage, showsRules
         <FormTextField
           control={control}
           name="name"
-          rules={{ validate: (_name, { name }) => name.trim().length >= MIN_NAME_LENGTH || t('spots.form.nameTooShort') }}
+          rules={{
+            validate: (_name, { name }) => name.trim().length >= MIN_NAME_LENGTH || t('spots.form.nameTooShort'),
+          }}
           label={t('spots.form.name')}
           placeholder={t('spots.form.namePlaceholder')}
           maxLength={MAX_LENGTHS.name}
@@ -121,7 +123,12 @@ export function SpotForm({ form, spotId, submitLabel, offlineMessage, showsRules
       </ScrollBody>
       <ActionBar>
         <FieldError message={firstError?.message} />
-        <Button label={isOffline ? t('errors.offline') : submitLabel} isDisabled={isOffline} isLoading={isSubmitting} onPress={() => void submitForm()} />
+        <Button
+          label={isOffline ? t('errors.offline') : submitLabel}
+          isDisabled={isOffline}
+          isLoading={isSubmitting}
+          onPress={() => void submitForm()}
+        />
       </ActionBar>
     </>
   );

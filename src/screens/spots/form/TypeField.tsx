@@ -13,7 +13,11 @@ import type { SpotFormValues } from '../../../stores/spotDraft';
 
 export function TypeField({ control }: { control: Control<SpotFormValues> }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'type', rules: { required: t('spots.form.typeRequired') } });
+  const { field, fieldState } = useController({
+    control,
+    name: 'type',
+    rules: { required: t('spots.form.typeRequired') },
+  });
   return (
     <FieldFrame label={t('spots.form.type')} error={fieldState.error?.message}>
       <Row role="radiogroup" aria-label={t('spots.form.type')} gap={spacing.sm}>

@@ -32,13 +32,28 @@ export function PinCard({ pin, userPosition, onHeightChange, onClose }: PinCardP
   useFocusEffect(useCallback(() => interceptBackButton(onClose), [interceptBackButton, onClose]));
 
   const distance = userPosition && formatDistanceAway(calculateDistanceMeters(userPosition, pin));
-  const facts = spot && [spot.roughness && t(`spots.surface.${spot.roughness}`), t('spots.photoCount', { count: spot.photos.length })];
+  const facts = spot && [
+    spot.roughness && t(`spots.surface.${spot.roughness}`),
+    t('spots.photoCount', { count: spot.photos.length }),
+  ];
 
   return (
-    <BottomSheet accessible={false} accessibilityRole="none" accessibilityLabel={pin.name} enablePanDownToClose enableOverDrag={false} handleComponent={null} backgroundComponent={null} onClose={onClose}>
+    <BottomSheet
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={pin.name}
+      enablePanDownToClose
+      enableOverDrag={false}
+      handleComponent={null}
+      backgroundComponent={null}
+      onClose={onClose}
+    >
       <BottomSheetView>
         <View onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)} style={styles.frame}>
-          <AnimatedPressable onPress={() => navigation.navigate('SpotDetail', { spotId: pin.id })} style={[cardStyle, styles.card]}>
+          <AnimatedPressable
+            onPress={() => navigation.navigate('SpotDetail', { spotId: pin.id })}
+            style={[cardStyle, styles.card]}
+          >
             <RemoteImage image={pin.thumbnail} size="small" style={styles.image} />
             <View style={styles.texts}>
               <Row>

@@ -59,7 +59,12 @@ export function SpotList({ pins, location, onRefresh }: SpotListProps) {
 
   return (
     <View style={styles.list}>
-      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('spots.searchPlaceholder')} style={styles.search} />
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('spots.searchPlaceholder')}
+        style={styles.search}
+      />
       {matches.length === 0 ? (
         <EmptyState
           illustration={query ? 'emptySearch' : 'emptySpots'}

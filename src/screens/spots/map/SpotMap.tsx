@@ -80,7 +80,9 @@ export function SpotMap({ MapView, pins, location, focusedSpot, isActive }: Spot
           <AddSpotButton />
         </View>
       )}
-      {selectedPin && <PinCard pin={selectedPin} userPosition={position} onHeightChange={setCardHeight} onClose={closeCard} />}
+      {selectedPin && (
+        <PinCard pin={selectedPin} userPosition={position} onHeightChange={setCardHeight} onClose={closeCard} />
+      )}
     </>
   );
 }
