@@ -12,7 +12,7 @@ export interface RiderAnswers {
   budgetKurus?: number;
 }
 
-export const BUILDER_KEY = ['builder'];
+const BUILDER_KEY = ['builder'];
 // Every tap makes a new key, and every answer holds prices and stock, so none is kept for long.
 const SHORT_CACHING = { staleTime: 0, gcTime: 5 * 60 * 1000 };
 

@@ -1,10 +1,14 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../lib/navigation';
+import { DraftEditor } from './DraftEditor';
+import { LinkedSetupLoader } from './LinkedSetupLoader';
 
-export function BuilderScreen() {
+export function BuilderScreen({ route: { params } }: ScreenProps<'Builder'>) {
+  if (!params?.variantIds) return <DraftEditor />;
   return (
-    <Screen>
-      <Header title="Builder" />
-    </Screen>
+    <LinkedSetupLoader
+      key={params.variantIds}
+      variantIds={params.variantIds}
+      omittedHardware={params.omittedHardware}
+    />
   );
 }

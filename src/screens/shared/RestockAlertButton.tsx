@@ -1,12 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { sendRequest } from '../../api/client';
 import { useIsFavourite, useSetFavouriteMutation } from '../../api/favourites';
+import { useUpdateNotificationPreferences } from '../../api/notifications';
 import { queryClient } from '../../api/queryClient';
 import { CURRENT_USER_KEY, type User } from '../../api/session';
 import { Button } from '../../components/Button';
 import { confirmAction, showToast } from '../../stores/overlays';
+import { usePushPermission } from './usePushPermission';
 import { useRequireSignIn } from './useRequireSignIn';
 
 interface RestockAlertButtonProps {
@@ -19,15 +19,16 @@ interface RestockAlertButtonProps {
 export function RestockAlertButton({ variantId, ...buttonProps }: RestockAlertButtonProps) {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
+  const { permission, requestPermission } = usePushPermission();
   const isSet = useIsFavourite('restockVariantIds', variantId);
   const { mutate: setFavourite } = useSetFavouriteMutation();
-  const enableTopic = useMutation({
-    mutationFn: () => sendRequest('patch', '/me', { body: { notifPrefs: { products: true } } }),
-    onSuccess: (user) => queryClient.setQueryData(CURRENT_USER_KEY, user),
-  });
+  const preferencesUpdate = useUpdateNotificationPreferences();
 
   function saveAlert(isSaved: boolean) {
-    const onSuccess = () => showToast(t(isSaved ? 'favourites.alertSaved' : 'favourites.alertCancelled'));
+    function onSuccess() {
+      showToast(t(isSaved ? 'favourites.alertSaved' : 'favourites.alertCancelled'));
+      if (isSaved && permission === 'undetermined') void requestPermission();
+    }
     setFavourite({ list: 'restockVariantIds', id: variantId, isSaved }, { onSuccess });
   }
 
@@ -40,7 +41,7 @@ export function RestockAlertButton({ variantId, ...buttonProps }: RestockAlertBu
       message: t('favourites.enableTopicBody'),
       confirmLabel: t('favourites.enableTopic'),
     });
-    if (isConfirmed) enableTopic.mutate(undefined, { onSuccess: () => saveAlert(true) });
+    if (isConfirmed) preferencesUpdate.mutate({ products: true }, { onSuccess: () => saveAlert(true) });
   }
 
   return (
@@ -48,8 +49,8 @@ export function RestockAlertButton({ variantId, ...buttonProps }: RestockAlertBu
       {...buttonProps}
       label={t(isSet ? 'favourites.cancelAlert' : 'favourites.requestAlert')}
       icon={isSet ? 'notifications-off-outline' : 'notifications-outline'}
-      variant={isSet ? 'secondary' : 'primary'}
-      isLoading={enableTopic.isPending}
+      variant="secondary"
+      isLoading={preferencesUpdate.isPending}
       onPress={() => (isSet ? saveAlert(false) : requireSignIn(() => void requestAlert()))}
     />
   );

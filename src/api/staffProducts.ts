@@ -1,0 +1,104 @@
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { sendRequest, type RequestBody, type Schemas } from './client';
+import { cursorPaging, queryClient, type Page } from './queryClient';
+
+export type StaffProduct = Schemas['StaffProduct'];
+export type StaffVariant = Schemas['StaffVariant'];
+export type ProductBody = RequestBody<'post', '/staff/products'>;
+export type SaleBody = RequestBody<'put', '/staff/products/{id}/sale'>;
+export type StockChangeBody = RequestBody<'post', '/staff/variants/{id}/stock-changes'>;
+
+export const PRODUCT_FILTERS = ['published', 'low_stock', 'on_sale', 'draft', 'archived'] as const;
+export type ProductFilter = (typeof PRODUCT_FILTERS)[number];
+
+const STAFF_PRODUCTS_KEY = ['staffProducts'];
+const getProductKey = (productId: string) => [...STAFF_PRODUCTS_KEY, 'detail', productId];
+
+export function useStaffProductsQuery(criteria: { query?: string; status?: ProductFilter }) {
+  return useInfiniteQuery({
+    ...cursorPaging,
+    queryKey: [...STAFF_PRODUCTS_KEY, 'list', criteria],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      sendRequest('get', '/staff/products', { query: { ...criteria, cursor }, signal }),
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+  });
+}
+
+/** Dropped with its last screen, so that a form never starts from an old copy. */
+export function useStaffProductQuery(productId: string) {
+  return useQuery({
+    queryKey: getProductKey(productId),
+    queryFn: ({ signal }) => sendRequest('get', '/staff/products/{id}', { path: { id: productId }, signal }),
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+/** Gives each item the string `id` that a list needs as its key. */
+function addListKeys<Item>(
+  data: InfiniteData<Page<Item>>,
+  getKey: (item: Item) => string,
+): InfiniteData<Page<Omit<Item, 'id'> & { id: string }>> {
+  const pages = data.pages.map((page) => ({
+    ...page,
+    items: page.items.map((item) => ({ ...item, id: getKey(item) })),
+  }));
+  return { ...data, pages };
+}
+
+export function useStockHistoryQuery(variantId: string) {
+  return useInfiniteQuery({
+    ...cursorPaging,
+    queryKey: [...STAFF_PRODUCTS_KEY, 'stockHistory', variantId],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      sendRequest('get', '/staff/variants/{id}/stock-changes', { path: { id: variantId }, query: { cursor }, signal }),
+    select: (data) => addListKeys(data, (change) => String(change.id)),
+    staleTime: 0,
+  });
+}
+
+export function usePriceHistoryQuery(variantId: string) {
+  return useInfiniteQuery({
+    ...cursorPaging,
+    queryKey: [...STAFF_PRODUCTS_KEY, 'priceHistory', variantId],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      sendRequest('get', '/staff/variants/{id}/prices', { path: { id: variantId }, query: { cursor }, signal }),
+    select: (data) => addListKeys(data, (period) => period.startsAt),
+    staleTime: 0,
+  });
+}
+
+function useProductMutation<Variables = void>(
+  mutationFn: (variables: Variables) => Promise<StaffProduct>,
+  meta?: { hasInlineError: true },
+) {
+  return useMutation({
+    mutationFn,
+    meta,
+    onSuccess: (product) => queryClient.setQueryData(getProductKey(product.id), product),
+    // A product appears in most resources. A request that failed on the way back may also have been applied.
+    onSettled: () => void queryClient.invalidateQueries(),
+  });
+}
+
+export const useCreateProductMutation = () =>
+  useProductMutation((body: ProductBody) => sendRequest('post', '/staff/products', { body }));
+
+export const useUpdateProductMutation = (id: string) =>
+  useProductMutation((body: Partial<ProductBody>) =>
+    sendRequest('patch', '/staff/products/{id}', { path: { id }, body }),
+  );
+
+export const useSaveSaleMutation = (id: string) =>
+  useProductMutation((body: SaleBody) => sendRequest('put', '/staff/products/{id}/sale', { path: { id }, body }));
+
+export const useEndSaleMutation = (id: string) =>
+  useProductMutation(() => sendRequest('delete', '/staff/products/{id}/sale', { path: { id } }));
+
+export const useChangeStockMutation = (variantId: string) =>
+  useProductMutation(
+    (body: StockChangeBody) =>
+      sendRequest('post', '/staff/variants/{id}/stock-changes', { path: { id: variantId }, body }),
+    { hasInlineError: true },
+  );

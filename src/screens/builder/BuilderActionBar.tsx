@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Setup } from '../../api/builder';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { triggerHaptic } from '../../lib/haptics';
+import { openStep, SLOTS, useBuilderDraftStore } from '../../stores/builderDraft';
+import { addToCart } from '../../stores/cart';
+import { showErrorToast } from '../../stores/overlays';
+import { SetupTotal } from './SetupTotal';
+
+/** Returns false when the cart already held the whole stock, or the quantity limit, of some part. */
+function addSetupToCart({ parts, hardware, cartVariantIds }: Setup): boolean {
+  const results = [...parts, ...hardware.flatMap((item) => item.part ?? [])]
+    .filter((part) => cartVariantIds.includes(part.variantId))
+    .map(({ variantId, productId, brand, title, label, priceKurus, image, stock }) =>
+      addToCart(
+        { variantId, productId, title: `${brand} ${title}`, variantLabel: label, unitPriceKurus: priceKurus, image },
+        stock,
+      ),
+    );
+  return results.every(Boolean);
+}
+
+interface BuilderActionBarProps {
+  setup: Setup;
+  /** `setup` describes the draft before its last change. */
+  isOutdated: boolean;
+}
+
+export function BuilderActionBar({ setup, isOutdated }: BuilderActionBarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { selection, step } = useBuilderDraftStore();
+
+  function handleAddToCart() {
+    if (addSetupToCart(setup)) triggerHaptic('success');
+    else showErrorToast(t('builder.cartLimitReached'));
+    navigation.navigate('Cart');
+  }
+
+  if (step === 'review') {
+    return (
+      <ActionBar isRow>
+        <SetupTotal setup={setup} />
+        <Button
+          label={t('builder.addToCart')}
+          icon="bag-handle"
+          isDisabled={setup.cartVariantIds.length === 0}
+          isLoading={isOutdated}
+          onPress={handleAddToCart}
+          style={styles.button}
+        />
+      </ActionBar>
+    );
+  }
+
+  const nextStep = SLOTS.slice(SLOTS.indexOf(step) + 1).find((slot) => !selection[slot]) ?? 'review';
+  const isChosen = selection[step] !== undefined;
+  return (
+    <ActionBar isRow>
+      <SetupTotal setup={setup} />
+      <Button
+        label={isChosen ? t(`builder.next.${nextStep}`) : t('builder.skip')}
+        variant={isChosen ? 'primary' : 'secondary'}
+        trailingIcon="arrow-forward"
+        onPress={() => openStep(nextStep)}
+        style={styles.button}
+      />
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, paddingHorizontal: 12 },
+});

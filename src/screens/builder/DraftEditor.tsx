@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { useSetupQuery } from '../../api/builder';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useServices } from '../../services/ServicesContext';
+import { clearDraft, joinVariantIds, useBuilderDraftStore } from '../../stores/builderDraft';
+import { confirmAction, showErrorToast } from '../../stores/overlays';
+import { QueryFallback } from '../shared/QueryFallback';
+import { BuilderActionBar } from './BuilderActionBar';
+import { BuilderSkeleton } from './BuilderSkeleton';
+import { PartStep } from './PartStep';
+import { ReviewStep } from './ReviewStep';
+
+export function DraftEditor() {
+  const { t } = useTranslation();
+  const { shareText } = useServices();
+  const { selection, omittedHardware, step } = useBuilderDraftStore();
+  const variantIds = joinVariantIds(selection);
+  const setupQuery = useSetupQuery({ variantIds, omittedHardware: omittedHardware.join(',') });
+  const { data: setup, isPlaceholderData: isOutdated } = setupQuery;
+
+  async function confirmRestart() {
+    const isConfirmed = await confirmAction({
+      title: t('builder.restartTitle'),
+      message: t('builder.restartBody'),
+      confirmLabel: t('builder.restart'),
+      isDestructive: true,
+    });
+    if (isConfirmed) clearDraft();
+  }
+
+  return (
+    <Screen>
+      <Header title={t('builder.title')}>
+        {setup && step === 'review' && (
+          <IconButton
+            icon="share-outline"
+            label={t('builder.share')}
+            isDisabled={isOutdated || setup.parts.length === 0}
+            onPress={() => void shareText(t('builder.shareMessage', { url: setup.shareUrl })).catch(showErrorToast)}
+          />
+        )}
+        <IconButton
+          icon="refresh"
+          label={t('builder.restart')}
+          isDisabled={variantIds === ''}
+          onPress={() => void confirmRestart()}
+        />
+      </Header>
+      {setup ? (
+        <>
+          {step === 'review' ? <ReviewStep setup={setup} /> : <PartStep slot={step} setup={setup} />}
+          <BuilderActionBar setup={setup} isOutdated={isOutdated} />
+        </>
+      ) : (
+        <QueryFallback query={setupQuery} skeleton={<BuilderSkeleton />} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { RiderAnswers } from '../../api/builder';
+import { ActionBar } from '../../components/ActionBar';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { FieldError } from '../../components/FieldFrame';
+import { OptionRow } from '../../components/OptionRow';
+import { Row } from '../../components/Row';
+import { ScrollBody } from '../../components/ScrollBody';
+import { spacing } from '../../constants/theme';
+import { parseKurus } from '../../lib/parseKurus';
+import { showErrorToast } from '../../stores/overlays';
+import { FormAmountField } from '../shared/FormAmountField';
+
+export interface RiderFormValues {
+  shoeSize: number | null;
+  terrain: RiderAnswers['terrain'];
+  budget: string;
+}
+
+const SHOE_SIZES = Array.from({ length: 18 }, (_, index) => 29 + index);
+const MAX_BUDGET_KURUS = 100_000_000;
+const TERRAINS = [
+  { value: 'mixed', icon: 'complete', accent: 'accentCoral' },
+  { value: 'street', icon: 'street', accent: 'accentViolet' },
+  { value: 'park', icon: 'park', accent: 'accentLime' },
+  { value: 'rough', icon: 'trail-sign', accent: 'accentBlue' },
+] as const;
+
+interface RiderQuestionsProps {
+  form: UseFormReturn<RiderFormValues>;
+  onSubmit: (answers: RiderAnswers) => void;
+}
+
+export function RiderQuestions({ form: { control, handleSubmit }, onSubmit }: RiderQuestionsProps) {
+  const { t } = useTranslation();
+  const shoeSize = useController({ control, name: 'shoeSize', rules: { required: t('builder.shoeSizeRequired') } });
+  const terrain = useController({ control, name: 'terrain' });
+
+  const submitAnswers = handleSubmit(
+    (values) =>
+      values.shoeSize &&
+      onSubmit({ shoeSize: values.shoeSize, terrain: values.terrain, budgetKurus: parseKurus(values.budget).kurus }),
+    // The sizes can be scrolled out of view, and take no focus.
+    (errors) => errors.shoeSize && showErrorToast(t('builder.shoeSizeRequired')),
+  );
+
+  return (
+    <>
+      <ScrollBody contentStyle={styles.content}>
+        <AppText color="textSecondary">{t('builder.helpIntroduction')}</AppText>
+        <View style={styles.question}>
+          <QuestionTitle position={1} title={t('builder.shoeSizeQuestion')} />
+          <AppText variant="caption" color="textMuted">
+            {t('builder.shoeSizeHint')}
+          </AppText>
+          <Row role="radiogroup" aria-label={t('builder.shoeSizeQuestion')} gap={0} style={styles.sizes}>
+            {SHOE_SIZES.map((size) => (
+              <View key={size} style={styles.size}>
+                <Chip
+                  label={String(size)}
+                  isSelected={shoeSize.field.value === size}
+                  onPress={() => shoeSize.field.onChange(size)}
+                />
+              </View>
+            ))}
+          </Row>
+          <FieldError message={shoeSize.fieldState.error?.message} />
+        </View>
+        <View style={styles.question}>
+          <QuestionTitle position={2} title={t('builder.terrainQuestion')} />
+          {TERRAINS.map(({ value, ...iconProps }) => (
+            <OptionRow
+              key={value}
+              {...iconProps}
+              title={t(`builder.terrains.${value}.title`)}
+              subtitle={t(`builder.terrains.${value}.subtitle`)}
+              isSelected={terrain.field.value === value}
+              onPress={() => terrain.field.onChange(value)}
+            />
+          ))}
+        </View>
+        <View style={styles.question}>
+          <QuestionTitle position={3} title={t('builder.budgetQuestion')} />
+          <FormAmountField
+            control={control}
+            name="budget"
+            label={t('builder.budgetLabel')}
+            placeholder={t('builder.budgetPlaceholder')}
+            maxKurus={MAX_BUDGET_KURUS}
+            isOptional
+          />
+        </View>
+      </ScrollBody>
+      <ActionBar>
+        <Button label={t('builder.suggest')} icon="sparkles" onPress={() => void submitAnswers()} />
+      </ActionBar>
+    </>
+  );
+}
+
+function QuestionTitle({ position, title }: { position: number; title: string }) {
+  return (
+    <AppText role="heading" variant="title3">
+      {position}. {title}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.screen },
+  question: { gap: spacing.sm },
+  sizes: { flexWrap: 'wrap', rowGap: spacing.sm },
+  size: { width: '16.66%', alignItems: 'center' },
+});

@@ -1,0 +1,51 @@
+import { STAFF_EMAIL } from '../support/fixtures.ts';
+import { expect, saveScreenshot, test } from '../support/screenshots.ts';
+
+test('the product list, editor, stock and sale', async ({ openApp, t }) => {
+  const page = await openApp('/staff/products', { email: STAFF_EMAIL });
+  const pressButton = (name) => page.getByRole('button', { name }).first().click();
+
+  await expect(page.getByText(t('staffProducts.statuses.published')).nth(1)).toBeVisible();
+  await saveScreenshot(page, 'staff-products-1-list');
+  await page.getByRole('searchbox').fill('riso');
+  await pressButton(/^Riso Tahta/);
+  await expect(page.getByLabel(t('staffProducts.fields.title'))).toHaveValue('Riso Tahta');
+  await saveScreenshot(page, 'staff-products-2-editor');
+  await page.getByRole('button', { name: t('staffProducts.variants.add') }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'staff-products-3-variants');
+
+  await pressButton(t('staffProducts.stock.title'));
+  await expect(page.getByText(t('staffProducts.stock.reasons.initial'))).toBeVisible();
+  await pressButton(t('staffProducts.stock.add'));
+  await page.getByLabel(t('staffProducts.stock.amount')).fill('12');
+  await saveScreenshot(page, 'staff-products-4-stock-change');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.save') })
+    .click();
+  await expect(page.getByText('+12').first()).toBeVisible();
+  await saveScreenshot(page, 'staff-products-5-stock');
+  await page.getByRole('tab', { name: t('staffProducts.stock.priceHistory') }).click();
+  await saveScreenshot(page, 'staff-products-6-prices');
+
+  await pressButton(t('common.back'));
+  await pressButton(t('staffProducts.sale.title'));
+  await expect(page.getByText(t('staffProducts.sale.running'))).toBeVisible();
+  await saveScreenshot(page, 'staff-products-7-sale');
+});
+
+test.describe('an empty shop', () => {
+  test.use({ firstStaffEmail: 'owner@example.com' });
+
+  test('the first product', async ({ openApp, t }) => {
+    const page = await openApp('/staff/products', { email: 'owner@example.com' });
+    await expect(page.getByText(t('staffProducts.emptyTitle'))).toBeVisible();
+    await saveScreenshot(page, 'staff-products-8-empty');
+    await page.getByRole('button', { name: t('staffProducts.addFirst') }).click();
+    await saveScreenshot(page, 'staff-products-9-new');
+    await page.getByLabel(t('staffProducts.variants.price')).fill('1,299');
+    await page.getByRole('button', { name: t('staffProducts.publish') }).click();
+    await page.getByRole('switch').last().scrollIntoViewIfNeeded();
+    await saveScreenshot(page, 'staff-products-errors');
+  });
+});
