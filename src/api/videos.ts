@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { sendRequest, type Schemas } from './client';
+import { HOME_KEY } from './home';
 import { cursorPaging, queryClient, type Page } from './queryClient';
 
 export type VideoSummary = Schemas['VideoSummary'];
@@ -17,7 +18,6 @@ type HomeVideos = Pick<Schemas['Home'], 'latestVideos'>;
 
 const VIDEOS_KEY = ['videos'];
 const LISTS_KEY = [...VIDEOS_KEY, 'list'];
-const HOME_KEY = ['home'];
 const getVideoKey = (videoId: string) => [...VIDEOS_KEY, 'detail', videoId];
 
 /** Writes a like to every cached copy of the video: the lists, the player and Home. */

@@ -123,10 +123,12 @@ describe('PATCH /staff/videos/{id}', () => {
   });
 
   test.each([
-    [{ spotId: randomUUID() }, 'spot_not_found'],
-    [{ productIds: [randomUUID()] }, 'product_not_found'],
+    [{ spotId: randomUUID() }, 'linked_spot_not_found'],
+    [{ productIds: [randomUUID()] }, 'linked_product_not_found'],
     [{ tags: ['<b>'] }, 'tag_invalid'],
     [{ tags: ['#'] }, 'tag_invalid'],
+    [{ tags: ['a'.repeat(25)] }, 'tag_invalid'],
+    [{ tags: [...'abcdefghi'] }, 'too_many_tags'],
   ])('changes nothing when case %# fails with its reason', async (changes, expectedReason) => {
     const video = await createTestVideo(server);
     const response = await patchVideo(video, { title: 'Yeni başlık', ...changes }).expect(400);

@@ -15,7 +15,7 @@ import { VideoCard, VideoCardsSkeleton } from './VideoCard';
 
 const renderVideo = ({ item }: { item: VideoSummary }) => <VideoCard video={item} />;
 
-export function VideosScreen({ route }: { route: Partial<TabScreenProps<'Videos'>['route']> }) {
+export function VideosScreen({ route }: TabScreenProps<'Videos'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showTag = useShowTag();

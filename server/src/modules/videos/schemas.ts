@@ -18,14 +18,22 @@ const normalizeTag = (tag: string) =>
     .toLowerCase()
     .replaceAll(/\s+/g, '-');
 
-const tagField = createTextField(1, MAX_TAG_LENGTH + 1)
-  .transform(normalizeTag)
-  .refine((tag) => tag.length <= MAX_TAG_LENGTH && /^[\p{L}\p{N}_-]+$/u.test(tag), {
-    error: `must have 1 to ${MAX_TAG_LENGTH} letters, digits, hyphens or underscores`,
+const tagField = createTextField(1, 250).transform(normalizeTag);
+const isValidTag = (tag: string) => tag.length <= MAX_TAG_LENGTH && /^[\p{L}\p{N}_-]+$/u.test(tag);
+const removeDuplicates = (values: string[]) => [...new Set(values)];
+
+// Problems are reported on the list, because the form has one field for all tags.
+const tagListField = z
+  .array(tagField)
+  .transform(removeDuplicates)
+  .refine((tags) => tags.length <= MAX_TAG_COUNT, {
+    error: `must have at most ${MAX_TAG_COUNT} tags`,
+    params: { reason: 'too_many_tags' },
+  })
+  .refine((tags) => tags.every(isValidTag), {
+    error: `each tag must have 1 to ${MAX_TAG_LENGTH} letters, digits, hyphens or underscores`,
     params: { reason: 'tag_invalid' },
   });
-
-const removeDuplicates = (values: string[]) => [...new Set(values)];
 
 export const videoListQuery = pageQuery.extend({
   tag: tagField.optional(),
@@ -79,7 +87,7 @@ export const staffVideoSchema = z
 export const videoChangesSchema = z
   .object({
     title: createTextField(1, 80),
-    tags: z.array(tagField).max(MAX_TAG_COUNT).transform(removeDuplicates),
+    tags: tagListField,
     published: z.boolean(),
     spotId: idField.nullable(),
     productIds: z.array(idField).max(MAX_PRODUCT_COUNT).transform(removeDuplicates),

@@ -9,7 +9,9 @@ async function replaceSpotLink(transaction: Transaction, videoId: string, spotId
   if (spotId) {
     const [spot] = await transaction.select({ id: spots.id }).from(spots).where(eq(spots.id, spotId)).for('key share');
     if (!spot) {
-      throw createValidationError([{ path: 'spotId', reason: 'spot_not_found', message: `no spot has id ${spotId}` }]);
+      throw createValidationError([
+        { path: 'spotId', reason: 'linked_spot_not_found', message: `no spot has id ${spotId}` },
+      ]);
     }
   }
   await transaction.update(videos).set({ spotId }).where(eq(videos.id, videoId));
@@ -22,7 +24,7 @@ async function replaceProductLinks(transaction: Transaction, videoId: string, pr
   const existingCount = await transaction.$count(products, inArray(products.id, productIds));
   if (existingCount < productIds.length) {
     const message = `${productIds.length - existingCount} of ${productIds.length} ids match no product`;
-    throw createValidationError([{ path: 'productIds', reason: 'product_not_found', message }]);
+    throw createValidationError([{ path: 'productIds', reason: 'linked_product_not_found', message }]);
   }
   await transaction
     .insert(videoProducts)

@@ -1,0 +1,209 @@
+import { screen, within } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { buildProductSummary } from '../../../test/builders/products';
+import { buildStaff } from '../../../test/builders/users';
+import { buildStaffVideo } from '../../../test/builders/videos';
+import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+
+const user = buildStaff();
+const createPage = (items) => ({ items, nextCursor: null });
+
+async function press(actor, name) {
+  await actor.press(screen.getByRole('button', { name }));
+  await advanceTimers();
+}
+
+describe('the list', () => {
+  it.each([
+    [{ status: 'failed' }, 'Processing failed'],
+    [{ published: false }, 'Hidden'],
+  ])('marks a video with %o', async (overrides, expectedState) => {
+    api.onGet('/staff/videos').reply(200, createPage([buildStaffVideo(overrides)]));
+    await renderScreen('StaffVideos', { user });
+
+    expect(screen.getByText(expectedState)).toBeOnTheScreen();
+  });
+
+  it('follows a video from Processing to Published', async () => {
+    api.onGet('/staff/videos').replyOnce(200, createPage([buildStaffVideo({ status: 'processing' })]));
+    api.onGet('/staff/videos').reply(200, createPage([buildStaffVideo()]));
+    await renderScreen('StaffVideos', { user });
+    expect(screen.getByText('Processing')).toBeOnTheScreen();
+
+    expect(await screen.findByText('Published')).toBeOnTheScreen();
+  });
+});
+
+describe('a new video', () => {
+  async function chooseVideo(assetOverrides = {}, services = {}) {
+    const asset = { uri: 'file:///clip.mov', fileName: 'clip.mov', fileSize: 1000, duration: 5000, ...assetOverrides };
+    launchImageLibraryAsync.mockResolvedValue({ assets: [asset] });
+    const rendered = await renderScreen('NewVideo', { user, services, parentScreen: 'StaffVideos' });
+    await press(rendered.actor, /^Choose a video/);
+    return rendered;
+  }
+
+  function stubUnfinishedUpload() {
+    api.onPost('/media').reply(({ onUploadProgress }) => {
+      onUploadProgress({ progress: 0.4 });
+      return new Promise(() => undefined);
+    });
+  }
+
+  it('is published with its upload, tags and links', async () => {
+    api.onPost('/media').reply(201, { id: 'media-1' });
+    api.onPost('/staff/videos').reply(201, buildStaffVideo());
+    api.onGet('/products').reply(200, createPage([buildProductSummary()]));
+    api
+      .onGet('/spots')
+      .reply(200, createPage([{ id: 'spot-1', name: 'Moda rail', type: 'rail', province: 'İstanbul' }]));
+    const { actor } = await chooseVideo();
+
+    await actor.paste(screen.getByLabelText('Title'), 'Moda manual');
+    await actor.paste(screen.getByLabelText('Tags'), '#manual, sokak#moda ');
+    await press(actor, 'Add a spot');
+    await press(actor, /Moda rail/);
+    await press(actor, 'Add a product');
+    await actor.press(screen.getByRole('radio', { name: /İznik Lale Tahta/ }));
+    await press(actor, 'Publish');
+
+    expect(getRequestBodies('post', '/staff/videos')).toEqual([
+      {
+        title: 'Moda manual',
+        tags: ['manual', 'sokak', 'moda'],
+        published: true,
+        mediaId: 'media-1',
+        spotId: 'spot-1',
+        productIds: ['product-1'],
+      },
+    ]);
+  });
+
+  it('shows the progress of the upload', async () => {
+    stubUnfinishedUpload();
+    await chooseVideo();
+
+    expect(screen.getByRole('progressbar', { name: 'Uploading 40%' })).toBeOnTheScreen();
+  });
+
+  it('aborts the request on Cancel', async () => {
+    stubUnfinishedUpload();
+    const { actor } = await chooseVideo();
+
+    await press(actor, 'Cancel');
+
+    expect(api.history.post.find((request) => request.url === '/media').signal.aborted).toBe(true);
+    expect(screen.getByRole('button', { name: /^Choose a video/ })).toBeOnTheScreen();
+  });
+
+  it('is not submitted during the upload', async () => {
+    stubUnfinishedUpload();
+    const { actor } = await chooseVideo();
+    await actor.paste(screen.getByLabelText('Title'), 'Moda manual');
+
+    await press(actor, 'Publish');
+
+    expect(screen.getByText('Wait for the upload to finish.')).toBeOnTheScreen();
+    expect(getRequestBodies('post', '/staff/videos')).toEqual([]);
+  });
+
+  it.each([
+    [{ fileSize: 200 * 1024 * 1024 + 1 }, /larger than 200 MB/],
+    [{ duration: 600_001 }, /longer than 10 minutes/],
+  ])('with %o is refused without an upload', async (assetOverrides, expectedReason) => {
+    const { services } = await chooseVideo(assetOverrides);
+
+    expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+    expect(services.appendFile).not.toHaveBeenCalled();
+  });
+
+  it("shows the server's reason for a file that is not a video", async () => {
+    api.onPost('/media').reply(415, { code: 'video_unreadable', message: '' });
+    await chooseVideo();
+
+    expect(screen.getByText("This file isn't a playable MP4 or MOV video.")).toBeOnTheScreen();
+  });
+
+  it('is uploaded again after a network failure', async () => {
+    api.onPost('/media').networkErrorOnce();
+    api.onPost('/media').reply(201, { id: 'media-1' });
+    const { actor } = await chooseVideo();
+
+    await press(actor, 'Try again');
+
+    expect(screen.getByText('Uploaded')).toBeOnTheScreen();
+  });
+
+  it('links to the settings when library access is denied', async () => {
+    const { actor, services } = await chooseVideo({}, { requestLibraryPermission: async () => false });
+
+    await press(actor, 'Open settings');
+
+    expect(services.openSettings).toHaveBeenCalled();
+  });
+
+  it('asks before discarding the upload', async () => {
+    stubUnfinishedUpload();
+    const { actor } = await chooseVideo();
+
+    await press(actor, 'Back');
+
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  });
+});
+
+describe('editing', () => {
+  function renderEditor(overrides = {}) {
+    api.onGet('/staff/videos').reply(200, createPage([]));
+    api.onGet('/staff/videos/video-1').reply(200, buildStaffVideo(overrides));
+    return renderScreen('EditVideo', { user, params: { videoId: 'video-1' }, parentScreen: 'StaffVideos' });
+  }
+
+  it('removes the spot and keeps the other fields', async () => {
+    api.onPatch('/staff/videos/video-1').reply(200, buildStaffVideo());
+    const { actor } = await renderEditor({
+      spot: { id: 'spot-1', name: 'Moda rail' },
+      products: [{ id: 'product-1', title: 'Kilim' }],
+    });
+
+    await press(actor, 'Remove Moda rail');
+    await press(actor, 'Save');
+
+    expect(getRequestBodies('patch', '/staff/videos/video-1')).toEqual([
+      { title: 'Galata ollie', tags: ['ollie', 'stairs'], published: true, spotId: null, productIds: ['product-1'] },
+    ]);
+  });
+
+  it("shows the server's reason beside the tags", async () => {
+    const fields = [{ path: 'tags', reason: 'too_many_tags' }];
+    api.onPatch('/staff/videos/video-1').reply(400, { code: 'validation_failed', message: '', details: { fields } });
+    const { actor } = await renderEditor();
+
+    await press(actor, 'Save');
+
+    expect(screen.getByRole('alert', { name: 'Use 8 tags at most.' })).toBeOnTheScreen();
+  });
+
+  it('deletes only after confirmation', async () => {
+    api.onDelete('/staff/videos/video-1').reply(204);
+    const { actor } = await renderEditor();
+
+    await press(actor, 'Delete video');
+    expect(api.history.delete).toEqual([]);
+    await actor.press(within(screen.getByLabelText('Delete this video?')).getByRole('button', { name: 'Delete' }));
+
+    expect(await screen.findByText('Video deleted')).toBeOnTheScreen();
+  });
+
+  it('restarts failed processing', async () => {
+    const { actor } = await renderEditor({ status: 'failed', poster: null });
+    api.onPost('/staff/videos/video-1/retry').reply(200);
+    api.onGet('/staff/videos/video-1').reply(200, buildStaffVideo({ status: 'processing', poster: null }));
+
+    await press(actor, 'Try again');
+
+    expect(screen.getByText('Processing')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,106 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsOffline } from '../../api/connectivity';
+import type { VideoSummary } from '../../api/videos';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { RemoteImage } from '../../components/RemoteImage';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useServices } from '../../services/ServicesContext';
+
+// A portrait clip leaves room for its title and actions.
+const MAX_WINDOW_HEIGHT_SHARE = 0.52;
+
+/** Starts playback when the video is first ready, and pauses whenever another screen covers this one. */
+function useFocusedPlayer(uri: string) {
+  const player = useVideoPlayer(uri);
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const isFocused = useIsFocused();
+  const hasStartedRef = useRef(false);
+
+  // There is no pause on unmount: useVideoPlayer has released the player by then.
+  useEffect(() => {
+    if (!isFocused) {
+      player.pause();
+    } else if (status === 'readyToPlay' && !hasStartedRef.current) {
+      hasStartedRef.current = true;
+      player.play();
+    }
+  }, [player, status, isFocused]);
+
+  return { player, status };
+}
+
+function PlaybackFailure({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.centered, styles.failure]}>
+      <AppText role="alert" variant="rowLabel" align="center">
+        {t(useIsOffline() ? 'errors.offline' : 'videos.playbackFailed')}
+      </AppText>
+      <Button isCompact icon="refresh" label={t('common.retry')} onPress={onRetry} />
+    </View>
+  );
+}
+
+function Playback({ video, onRetry }: { video: VideoSummary; onRetry: () => void }) {
+  const { t } = useTranslation();
+  const { player, status } = useFocusedPlayer(useServices().apiUrl + video.videoUrl);
+  const [hasFirstFrame, setHasFirstFrame] = useState(false);
+  const hasFailed = status === 'error';
+  const isBuffering = !hasFailed && (!hasFirstFrame || status === 'loading');
+
+  return (
+    <>
+      <VideoView
+        player={player}
+        nativeControls={!hasFailed}
+        playsInline
+        contentFit="contain"
+        fullscreenOptions={{ enable: true, orientation: video.width > video.height ? 'landscape' : 'portrait' }}
+        allowsVideoFrameAnalysis={false}
+        // Android's default SurfaceView does not follow screen transitions.
+        surfaceType="textureView"
+        onFirstFrameRender={() => setHasFirstFrame(true)}
+        style={styles.video}
+      />
+      {!hasFirstFrame && (
+        <RemoteImage image={video.poster} size="large" label={video.title} contentFit="contain" style={styles.poster} />
+      )}
+      {isBuffering && (
+        <View style={[StyleSheet.absoluteFill, styles.centered, styles.passive]}>
+          <ActivityIndicator aria-label={t('videos.buffering')} color={colors.textPrimary} style={styles.spinner} />
+        </View>
+      )}
+      {hasFailed && <PlaybackFailure onRetry={onRetry} />}
+    </>
+  );
+}
+
+/** The video with the system's controls, which provide scrubbing and full screen. */
+export function VideoSurface({ video }: { video: VideoSummary }) {
+  const window = useWindowDimensions();
+  // A new key mounts a new player.
+  const [retryCount, setRetryCount] = useState(0);
+  const height = Math.min((window.width * video.height) / video.width, window.height * MAX_WINDOW_HEIGHT_SHARE);
+
+  return (
+    <View style={[styles.surface, { height }]}>
+      <Playback key={retryCount} video={video} onRetry={() => setRetryCount(retryCount + 1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { marginTop: spacing.sm, backgroundColor: colors.barBackground },
+  video: { width: '100%', height: '100%' },
+  poster: { position: 'absolute', inset: 0, backgroundColor: colors.barBackground, pointerEvents: 'none' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  passive: { pointerEvents: 'none' },
+  spinner: { width: 52, height: 52, borderRadius: radii.full, backgroundColor: colors.overlay },
+  failure: { gap: spacing.md, padding: spacing.screen, backgroundColor: colors.overlay },
+});
