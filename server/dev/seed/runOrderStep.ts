@@ -38,7 +38,11 @@ export async function runOrderStep(context: SeedContext, buyer: User, order: Ord
     case 'failPayment':
       return payByCard(context, buyer, order, TEST_CARDS.insufficientFunds);
     case 'ship':
-      return applyTransition({ status: 'shipped', carrier: 'yurtici', trackingNo: `7340118${order.reference.slice(-5)}` });
+      return applyTransition({
+        status: 'shipped',
+        carrier: 'yurtici',
+        trackingNo: `7340118${order.reference.slice(-5)}`,
+      });
     case 'deliver':
       return applyTransition({ status: 'delivered' });
     case 'refuseParcel':

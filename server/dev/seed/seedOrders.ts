@@ -43,9 +43,16 @@ async function placeScenarioOrder(context: SeedContext, buyer: User, scenario: O
   const couponId = coupon?.kind === 'amount' ? coupon.id : undefined;
   const lines = await Promise.all(scenario.categories.map((category) => findCartLine(context, category)));
   const quote = await quoteCart(dependencies, buyer.id, { lines, paymentMethod, couponId });
-  const address = getFirstRow(await dependencies.database.select().from(addresses).where(eq(addresses.userId, buyer.id)));
+  const address = getFirstRow(
+    await dependencies.database.select().from(addresses).where(eq(addresses.userId, buyer.id)),
+  );
   const request = { lines: quote.lines, addressId: address.id, paymentMethod, couponId, idempotencyKey: randomUUID() };
-  return placeOrder(dependencies, buyer, { ...request, expectedTotalKurus: quote.totalKurus, termsAccepted: true }, 'tr');
+  return placeOrder(
+    dependencies,
+    buyer,
+    { ...request, expectedTotalKurus: quote.totalKurus, termsAccepted: true },
+    'tr',
+  );
 }
 
 export async function seedOrders(context: SeedContext): Promise<void> {

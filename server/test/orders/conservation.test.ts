@@ -31,7 +31,10 @@ const isManualRefund = (refund) => refund.method === 'bank_transfer' && refund.s
 async function sendPayment({ shopper, order }, decision) {
   const response = await builders.postPayment(shopper, order);
   if (!response.ok) return response;
-  return builders.postCallback(server, server.dependencies.paymentProvider.completeChallenge(response.body.attemptId, decision));
+  return builders.postCallback(
+    server,
+    server.dependencies.paymentProvider.completeChallenge(response.body.attemptId, decision),
+  );
 }
 
 function countRestockedUnits({ restockedQtyByVariantId }, order, lines) {
@@ -46,7 +49,7 @@ const ACTIONS = {
     const shopper = pickItem(shoppers, index);
     const lines = [builders.toLine(pickItem(variants, index), qty), builders.toLine(pickItem(variants, index >> 2))];
     const couponId = flag ? (await builders.getPoints(shopper)).coupons[0]?.id : undefined;
-    const paymentMethod = pickItem(['card', 'card', 'cod', 'transfer'], index >> 4);
+    const paymentMethod = pickItem(['card', 'cod', 'transfer'], index >> 4);
     return builders.postOrder(shopper, await builders.buildOrderRequest(shopper, lines, { paymentMethod, couponId }));
   },
   pay: defineOrderAction(isUnpaidCardOrder, (input) => sendPayment(input, 'pass')),
@@ -67,15 +70,22 @@ const ACTIONS = {
     await server.advanceMinutes(pickItem([31, 31, 25 * 60, 73 * 60], index));
     return { status: 200 };
   },
-  ship: defineOrderAction(hasStatus('preparing'), ({ staff, order }) => builders.postTransition(staff, order, 'shipped')),
-  deliver: defineOrderAction(hasStatus('shipped'), ({ staff, order }) => builders.postTransition(staff, order, 'delivered')),
-  refund: defineOrderAction(Boolean, async (input) => {
-    const { staff, order, flag: restock } = input;
-    const response = await builders.postTransition(staff, order, 'returned', { restock });
-    const keptLines = order.lines.map((line) => ({ orderLineId: line.id, qty: line.qty - line.returnedQty }));
-    if (response.ok && restock) countRestockedUnits(input, order, keptLines);
-    return response;
-  }),
+  ship: defineOrderAction(hasStatus('preparing'), ({ staff, order }) =>
+    builders.postTransition(staff, order, 'shipped'),
+  ),
+  deliver: defineOrderAction(hasStatus('shipped'), ({ staff, order }) =>
+    builders.postTransition(staff, order, 'delivered'),
+  ),
+  refund: defineOrderAction(
+    (order) => order.trackingNo,
+    async (input) => {
+      const { staff, order, flag: restock } = input;
+      const response = await builders.postTransition(staff, order, 'returned', { restock });
+      const keptLines = order.lines.map((line) => ({ orderLineId: line.id, qty: line.qty - line.returnedQty }));
+      if (response.ok && restock) countRestockedUnits(input, order, keptLines);
+      return response;
+    },
+  ),
   requestReturn: defineOrderAction(hasStatus('delivered'), ({ shopper, order, index }) =>
     builders.postReturn(shopper, order, [{ orderLineId: pickItem(order.lines, index).id, qty: 1 }]),
   ),
@@ -84,7 +94,8 @@ const ACTIONS = {
     (input) => {
       const { staff, order, flag: restock, qty } = input;
       const request = order.returns.find(isRequested);
-      const decision = qty === 3 ? { status: 'refused', refusalReason: 'Kullanılmış' } : { status: 'accepted', restock };
+      const decision =
+        qty === 3 ? { status: 'refused', refusalReason: 'Kullanılmış' } : { status: 'accepted', restock };
       if (decision.restock) countRestockedUnits(input, order, request.lines);
       return builders.postReturnDecision(staff, order, request.id, decision).expect(200);
     },
@@ -96,7 +107,8 @@ const ACTIONS = {
         .post(`/staff/orders/${order.id}/refunds/${order.refunds.find(isManualRefund).id}/complete`)
         .send({ iban: builders.TEST_IBAN }),
   ),
-  redeem: ({ shoppers }, { index, flag }) => builders.postRedemption(pickItem(shoppers, index), flag ? 'amount' : 'free_shipping'),
+  redeem: ({ shoppers }, { index, flag }) =>
+    builders.postRedemption(pickItem(shoppers, index), flag ? 'amount' : 'free_shipping'),
   async startSale({ variants }, { index }) {
     const variant = pickItem(variants, index);
     await createTestSale(server, variant, variant.priceKurus - 777);
@@ -105,7 +117,16 @@ const ACTIONS = {
 };
 
 // The steps towards a delivery are weighted, so that a sequence often gets as far as returns.
-const WEIGHTS = { order: 4, pay: 2, ship: 3, deliver: 3, requestReturn: 3, decideReturn: 3 };
+const WEIGHTS = {
+  order: 4,
+  pay: 2,
+  ship: 3,
+  deliver: 3,
+  requestReturn: 3,
+  decideReturn: 3,
+  confirmTransfer: 2,
+  completeRefund: 3,
+};
 
 const stepArbitrary = fc.noBias(
   fc.record({
@@ -120,7 +141,9 @@ async function createShop() {
   await server.reset();
   const { staff, shopper } = await builders.createTestShop(server);
   const shoppers = [shopper, await builders.createTestShopper(server)];
-  const variants = await Promise.all(PRICES_KURUS.map((priceKurus) => createTestVariant(server, { priceKurus, stock: INITIAL_STOCK })));
+  const variants = await Promise.all(
+    PRICES_KURUS.map((priceKurus) => createTestVariant(server, { priceKurus, stock: INITIAL_STOCK })),
+  );
   for (const user of shoppers) {
     await builders.createTestCoupon(server, user);
     await builders.addTestPoints(server, user, 480);
@@ -140,26 +163,30 @@ async function expectStockBalance({ variants, restockedQtyByVariantId }) {
   }
 }
 
-it('conserves stock, money, coupons and points after every step of random sequences', { timeout: 300_000 }, async () => {
-  const appliedActionNames = new Set();
+it(
+  'conserves stock, money, coupons and points after every step of random sequences',
+  { timeout: 300_000 },
+  async () => {
+    const appliedActionNames = new Set();
 
-  async function runSequence(steps) {
-    const shop = await createShop();
-    for (const { name, ...choice } of steps) {
-      const response = await ACTIONS[name](shop, choice);
-      if (!response) continue;
-      expect(response.status).toBeLessThan(500);
-      if (response.status < 400) appliedActionNames.add(name);
-      await server.runJobs();
+    async function runSequence(steps) {
+      const shop = await createShop();
+      for (const { name, ...choice } of steps) {
+        const response = await ACTIONS[name](shop, choice);
+        if (!response) continue;
+        expect(response.status).toBeLessThan(500);
+        if (response.status < 400) appliedActionNames.add(name);
+        await server.runJobs();
 
-      await expectConservation(server.database.$client);
-      await expectProviderAgreement(server.database.$client, server.dependencies.paymentProvider);
-      await expectStockBalance(shop);
-      shop.orders = await listOrders(shop);
+        await expectConservation(server.database.$client);
+        await expectProviderAgreement(server.database.$client, server.dependencies.paymentProvider);
+        await expectStockBalance(shop);
+        shop.orders = await listOrders(shop);
+      }
     }
-  }
-  const sequenceArbitrary = fc.array(stepArbitrary, { minLength: 50, maxLength: 50 });
-  await fc.assert(fc.asyncProperty(sequenceArbitrary, runSequence), { seed: 2027, numRuns: 8, endOnFailure: true });
+    const sequenceArbitrary = fc.array(stepArbitrary, { minLength: 50, maxLength: 50 });
+    await fc.assert(fc.asyncProperty(sequenceArbitrary, runSequence), { seed: 2027, numRuns: 8, endOnFailure: true });
 
-  expect([...appliedActionNames].sort()).toEqual(Object.keys(ACTIONS).sort());
-});
+    expect([...appliedActionNames].sort()).toEqual(Object.keys(ACTIONS).sort());
+  },
+);

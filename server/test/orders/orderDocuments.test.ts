@@ -23,7 +23,7 @@ describe('the legal texts', () => {
     const expectedLines = [
       TEST_SELLER.tradeName,
       `MERSİS numarası: ${TEST_SELLER.mersisNumber}`,
-      'Kilim Tahta (No 1): 1 × ₺1.000',
+      'Lodos Kilim Tahta (No 1): 1 × ₺1.000',
       'Kargo: ₺75',
       'Kapıda ödeme hizmet bedeli: ₺30',
       'Tüm vergiler dahil toplam: ₺1.105',

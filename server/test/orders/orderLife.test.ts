@@ -100,7 +100,10 @@ describe('expiry', () => {
     await server.advanceMinutes(30);
 
     expect(await getStock(server, variant)).toBe(5);
-    expect(await getOrder(shopper, order)).toMatchObject({ status: 'pending_payment', allowedActions: ['pay', 'cancel'] });
+    expect(await getOrder(shopper, order)).toMatchObject({
+      status: 'pending_payment',
+      allowedActions: ['pay', 'cancel'],
+    });
   });
 
   it('does not release the stock again when the order is cancelled afterwards', async () => {
@@ -237,7 +240,9 @@ describe('PUT /staff/orders/{id}/shipment', () => {
     const { staff, order } = await createOrder();
     await postTransition(staff, order, 'shipped').expect(200);
 
-    const response = await staff.api.put(`/staff/orders/${order.id}/shipment`).send({ carrier: 'ups', trackingNo: '1Z99' });
+    const response = await staff.api
+      .put(`/staff/orders/${order.id}/shipment`)
+      .send({ carrier: 'ups', trackingNo: '1Z99' });
 
     expect(response.body).toMatchObject({ status: 'shipped', carrierName: 'UPS', trackingNo: '1Z99' });
     expect(response.body.timeline.at(-1).type).toBe('tracking_corrected');

@@ -206,6 +206,17 @@ describe('idempotencyKey', () => {
     expect(await getStock(server, variant)).toBe(0);
   });
 
+  it('finds the order of a request whose response was lost', async () => {
+    const { shopper, variant } = await createTestShop(server);
+    const request = await buildOrderRequest(shopper, [toLine(variant)]);
+    const { body: order } = await postOrder(shopper, request).expect(201);
+    await placeTestOrder(shopper, [toLine(variant)]);
+
+    const response = await shopper.api.get('/orders').query({ idempotencyKey: request.idempotencyKey }).expect(200);
+
+    expect(response.body.items).toMatchObject([{ id: order.id }]);
+  });
+
   it('returns 409 when the key is repeated with a different body', async () => {
     const { shopper, variant } = await createTestShop(server);
     const request = await buildOrderRequest(shopper, [toLine(variant)]);

@@ -50,7 +50,10 @@ describe('the 3D Secure callback', () => {
     const { shopper, order, provider } = await createCardOrder();
     const { body: challenge } = await postPayment(shopper, order).expect(201);
 
-    await postCallback(server, provider.completeChallenge(challenge.attemptId, 'pass')).expect('Location', challenge.resultPath);
+    await postCallback(server, provider.completeChallenge(challenge.attemptId, 'pass')).expect(
+      'Location',
+      challenge.resultPath,
+    );
 
     await server.guest.get(challenge.resultPath).expect(200);
   });
@@ -65,7 +68,10 @@ describe('the 3D Secure callback', () => {
 
     await postCallback(server, { path, fields: { ...fields, ...forgedFields } }).expect(400);
 
-    expect(await getOrder(shopper, order)).toMatchObject({ paymentStatus: 'unpaid', lastPayment: { status: 'awaiting_bank' } });
+    expect(await getOrder(shopper, order)).toMatchObject({
+      paymentStatus: 'unpaid',
+      lastPayment: { status: 'awaiting_bank' },
+    });
   });
 
   it('charges once when it arrives five times at once', async () => {
@@ -93,7 +99,10 @@ describe('the 3D Secure callback', () => {
 
     await postCallback(server, lateFailure).expect(303);
 
-    expect(await getOrder(shopper, order)).toMatchObject({ paymentStatus: 'paid', lastPayment: { status: 'succeeded' } });
+    expect(await getOrder(shopper, order)).toMatchObject({
+      paymentStatus: 'paid',
+      lastPayment: { status: 'succeeded' },
+    });
   });
 
   it('charges nothing for a cancelled order', async () => {
@@ -196,7 +205,10 @@ describe('a charge that takes effect after its attempt was given up', () => {
 
     await server.advanceMinutes(30);
 
-    expect(await getOrder(shopper, order)).toMatchObject({ cancellationReason: 'unavailable', paymentStatus: 'refunded' });
+    expect(await getOrder(shopper, order)).toMatchObject({
+      cancellationReason: 'unavailable',
+      paymentStatus: 'refunded',
+    });
   });
 
   it('is refunded when another attempt paid the order', async () => {
@@ -242,6 +254,9 @@ describe('a payment under fraud review', () => {
 
     await server.advanceMinutes(5);
 
-    expect(await getStaffOrder(staff, order)).toMatchObject({ cancellationReason: 'payment_rejected', paymentStatus: 'refunded' });
+    expect(await getStaffOrder(staff, order)).toMatchObject({
+      cancellationReason: 'payment_rejected',
+      paymentStatus: 'refunded',
+    });
   });
 });

@@ -20,7 +20,13 @@ const REQUEST = {
     address: 'Moda Cad. 1, Kadıköy',
     city: 'İstanbul',
   },
-  card: { cardHolderName: 'Deniz Yılmaz', cardNumber: '5528790000000008', expireMonth: 3, expireYear: 2040, cvc: '123' },
+  card: {
+    cardHolderName: 'Deniz Yılmaz',
+    cardNumber: '5528790000000008',
+    expireMonth: 3,
+    expireYear: 2040,
+    cvc: '123',
+  },
   callbackUrl: 'https://shop.example/payments/callback',
 };
 
@@ -59,9 +65,15 @@ describe('known-answer vectors', () => {
   });
 
   it('accepts the signature of an initialize reply, and decodes the page', async () => {
-    changeReply('/payment/3dsecure/initialize', { signature: 'b072fcb5a9fae7e7966e5b26ca91393758bc92a5ca4055a4d4bbf935b1324f63' });
+    changeReply('/payment/3dsecure/initialize', {
+      signature: 'b072fcb5a9fae7e7966e5b26ca91393758bc92a5ca4055a4d4bbf935b1324f63',
+    });
 
-    expect(await provider.initialize(REQUEST)).toEqual({ outcome: 'succeeded', paymentId: '12345678', html: '<p>Doğrulama</p>' });
+    expect(await provider.initialize(REQUEST)).toEqual({
+      outcome: 'succeeded',
+      paymentId: '12345678',
+      html: '<p>Doğrulama</p>',
+    });
   });
 
   it('accepts the signature of an auth reply whose prices have trailing zeros', async () => {
@@ -76,7 +88,9 @@ describe('known-answer vectors', () => {
   it('accepts the signature of a refund reply', async () => {
     await passChallenge();
     await provider.authorize(PAYMENT);
-    changeReply('/v2/payment/refund', { signature: '78643551eb212bb069b0fe89e1f7c9660b2cee422601593aa2470b62a8e2e604' });
+    changeReply('/v2/payment/refund', {
+      signature: '78643551eb212bb069b0fe89e1f7c9660b2cee422601593aa2470b62a8e2e604',
+    });
 
     expect(await provider.refund(REFUND)).toEqual({ outcome: 'succeeded' });
   });
@@ -122,8 +136,14 @@ describe('requests and replies', () => {
   });
 
   it.each([
-    [{ errorCode: '99999', errorGroup: 'NOT_SUFFICIENT_FUNDS' }, { outcome: 'declined', reason: 'insufficient_funds' }],
-    [{ errorCode: '10043', errorGroup: 'STOLEN_CARD' }, { outcome: 'declined', reason: 'card_declined' }],
+    [
+      { errorCode: '99999', errorGroup: 'NOT_SUFFICIENT_FUNDS' },
+      { outcome: 'declined', reason: 'insufficient_funds' },
+    ],
+    [
+      { errorCode: '10043', errorGroup: 'STOLEN_CARD' },
+      { outcome: 'declined', reason: 'card_declined' },
+    ],
     [{ errorCode: '10219', errorGroup: 'REQUEST_TIMEOUT' }, { outcome: 'indeterminate' }],
     [{ errorCode: 50_000 }, { outcome: 'indeterminate' }],
   ])('maps the auth failure %o', async (failure, expectedResult) => {
@@ -162,7 +182,11 @@ describe('requests and replies', () => {
 
     await provider.authorize(PAYMENT);
 
-    expect(await provider.retrieve(PAYMENT)).toEqual({ outcome: 'succeeded', state: 'charged', fraudStatus: 'approved' });
+    expect(await provider.retrieve(PAYMENT)).toEqual({
+      outcome: 'succeeded',
+      state: 'charged',
+      fraudStatus: 'approved',
+    });
   });
 
   it('reports the extent of a partial refund', async () => {
@@ -186,6 +210,8 @@ describe.each(Object.keys(IYZICO_FAULTS))('when iyzico answers with %s', (faultN
     mock.overrides[path] = IYZICO_FAULTS[faultName];
     const timeoutMs = faultName === 'hang' ? 50 : undefined;
 
-    expect(await createIyzicoPaymentProvider(mock.config, timeoutMs)[method](argument)).toEqual({ outcome: 'indeterminate' });
+    expect(await createIyzicoPaymentProvider(mock.config, timeoutMs)[method](argument)).toEqual({
+      outcome: 'indeterminate',
+    });
   });
 });

@@ -54,7 +54,11 @@ describe('an order paid through the iyzico client', () => {
   it('is initialized, authorized and retrieved, in that order', async () => {
     await payOrder(await createCardOrder());
 
-    expect(listRequestedPaths()).toEqual(['/payment/3dsecure/initialize', '/payment/v2/3dsecure/auth', '/payment/detail']);
+    expect(listRequestedPaths()).toEqual([
+      '/payment/3dsecure/initialize',
+      '/payment/v2/3dsecure/auth',
+      '/payment/detail',
+    ]);
   });
 
   it('is paid when iyzico charges the card and then answers auth with garbage', async () => {

@@ -40,7 +40,9 @@ describe('earning points', () => {
     await Promise.all([postTransition(staff, order, 'delivered'), postTransition(staff, order, 'delivered')]);
 
     expect(await getPoints(shopper)).toMatchObject({ balance: 100, pendingPoints: 0 });
-    expect(await getPointsHistory(shopper)).toMatchObject([{ delta: 100, reason: 'order', orderReference: order.reference }]);
+    expect(await getPointsHistory(shopper)).toMatchObject([
+      { delta: 100, reason: 'order', orderReference: order.reference },
+    ]);
   });
 
   it('reverses the points of a refunded order', async () => {
@@ -61,7 +63,9 @@ describe('earning points', () => {
     await Promise.all([postTransition(staff, order, 'returned'), postTransition(staff, order, 'returned')]);
 
     expect((await getPoints(shopper)).balance).toBe(0);
-    expect((await getPointsHistory(shopper)).filter(({ reason }) => reason === 'reversal')).toMatchObject([{ delta: -30 }]);
+    expect((await getPointsHistory(shopper)).filter(({ reason }) => reason === 'reversal')).toMatchObject([
+      { delta: -30 },
+    ]);
     expect(server.logEntries.filter((entry) => entry.shortfallPoints)).toMatchObject([{ shortfallPoints: 70 }]);
   });
 });

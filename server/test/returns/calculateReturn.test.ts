@@ -4,7 +4,10 @@ import { calculateTotals } from '../../src/modules/cart/calculateTotals.ts';
 import { calculateOrderPoints } from '../../src/modules/points/pointsRules.ts';
 import { calculateReturn } from '../../src/modules/returns/calculateReturn.ts';
 
-const lineArbitrary = fc.record({ unitPriceKurus: fc.integer({ min: 1, max: 300_000 }), qty: fc.integer({ min: 1, max: 10 }) });
+const lineArbitrary = fc.record({
+  unitPriceKurus: fc.integer({ min: 1, max: 300_000 }),
+  qty: fc.integer({ min: 1, max: 10 }),
+});
 
 /** An order, and a random sequence of its units that are returned one at a time. */
 const scenarioArbitrary = fc.array(lineArbitrary, { minLength: 1, maxLength: 5 }).chain((lines) => {
@@ -37,7 +40,9 @@ it('refunds exactly the total over any sequence of returns', () => {
 });
 
 it('reverses exactly the earned points over any sequence of returns', () => {
-  assertProperty(({ totals, results }) => void expect(sumField(results, 'reversedPoints')).toBe(calculateOrderPoints(totals)));
+  assertProperty(
+    ({ totals, results }) => void expect(sumField(results, 'reversedPoints')).toBe(calculateOrderPoints(totals)),
+  );
 });
 
 it('never yields a negative refund or reversal', () => {

@@ -70,7 +70,10 @@ describe('requesting a return', () => {
     await requestReturn(shop, [shop.cheapLine]);
     await server.runJobs();
 
-    expect(server.outbox[0]).toMatchObject({ recipient: shop.shopper.email, text: expect.stringContaining('Yurtiçi Kargo') });
+    expect(server.outbox[0]).toMatchObject({
+      recipient: shop.shopper.email,
+      text: expect.stringContaining('Yurtiçi Kargo'),
+    });
   });
 
   it('accepts one of two simultaneous requests for the same unit', async () => {
@@ -184,7 +187,9 @@ describe('deciding a return', () => {
     const { staff, shopper, variant } = await createTestShop(server);
     const order = await placeTestOrder(shopper, [toLine(variant)]);
     await deliverTestOrder(staff, order);
-    const { id } = await requestReturn({ shopper, order }, [{ orderLineId: order.lines[0].id, qty: 1 }], { iban: TEST_IBAN });
+    const { id } = await requestReturn({ shopper, order }, [{ orderLineId: order.lines[0].id, qty: 1 }], {
+      iban: TEST_IBAN,
+    });
 
     const response = await postReturnDecision(staff, order, id).expect(200);
 

@@ -6,10 +6,22 @@ const REQUIRED_FIELDS_BY_PATH = {
   '/payment/3dsecure/initialize': [
     ...['price', 'paidPrice', 'callbackUrl', 'conversationId', 'basketId', 'currency', 'installment'],
     ...['cardHolderName', 'cardNumber', 'expireMonth', 'expireYear', 'cvc'].map((name) => `paymentCard.${name}`),
-    ...['id', 'name', 'surname', 'identityNumber', 'email', 'gsmNumber', 'registrationAddress', 'city', 'country', 'ip'].map(
-      (name) => `buyer.${name}`,
-    ),
-    ...['contactName', 'address', 'city', 'country'].flatMap((name) => [`shippingAddress.${name}`, `billingAddress.${name}`]),
+    ...[
+      'id',
+      'name',
+      'surname',
+      'identityNumber',
+      'email',
+      'gsmNumber',
+      'registrationAddress',
+      'city',
+      'country',
+      'ip',
+    ].map((name) => `buyer.${name}`),
+    ...['contactName', 'address', 'city', 'country'].flatMap((name) => [
+      `shippingAddress.${name}`,
+      `billingAddress.${name}`,
+    ]),
     ...['id', 'name', 'category1', 'itemType', 'price'].map((name) => `basketItems.0.${name}`),
   ],
   '/payment/v2/3dsecure/auth': ['paymentId', 'paidPrice', 'basketId', 'currency'],
@@ -90,7 +102,9 @@ export class IyzicoMock {
       case '/payment/detail':
         return { ...this.#describePayment(payment, body), paymentStatus: payment.paymentStatus };
       case '/payment/cancel':
-        return this.isCancelAllowed ? this.#refund(payment, { ...body, price: payment.paidPrice }) : createFailure('5088');
+        return this.isCancelAllowed
+          ? this.#refund(payment, { ...body, price: payment.paidPrice })
+          : createFailure('5088');
       case '/v2/payment/refund':
         return this.#refund(payment, body);
       default:
@@ -103,7 +117,14 @@ export class IyzicoMock {
     if (itemPrices.some((itemPrice) => itemPrice <= 0)) return createFailure('5050');
     if (itemPrices.reduce((sum, itemPrice) => sum + itemPrice) !== toKurus(price)) return createFailure('5062');
     const paymentId = String(12_345_678 + this.payments.size);
-    const payment = { paymentId, conversationId, basketId, callbackUrl, price: Number(price), paidPrice: Number(paidPrice) };
+    const payment = {
+      paymentId,
+      conversationId,
+      basketId,
+      callbackUrl,
+      price: Number(price),
+      paidPrice: Number(paidPrice),
+    };
     this.payments.set(paymentId, { ...payment, paymentStatus: 'INIT_THREEDS', refundedKurus: 0 });
     const threeDSHtmlContent = Buffer.from('<p>Doğrulama</p>').toString('base64');
     const signature = this.#sign(`${paymentId}:${conversationId}`);

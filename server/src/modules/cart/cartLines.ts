@@ -36,7 +36,7 @@ export function priceCartLines(
     return {
       variantId,
       productId: variant?.productId ?? null,
-      title: variant?.title ?? '',
+      title: variant ? `${variant.brand} ${variant.title}` : '',
       variantLabel: variant?.label ?? '',
       image: variant?.image ?? null,
       qty,

@@ -6,7 +6,7 @@ import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../http/pag
 import { listLinesWithImages, readOrderRecord } from './loadOrderRecord.ts';
 import { hasOpenRefund, hasOpenReturn } from './orderConditions.ts';
 import { getStaffFields, toOrderDetail, toOrderSummary, toStaffOrderDetail } from './orderDetails.ts';
-import type { OrderDetail, OrderDocuments, OrderSummary } from './schemas.ts';
+import type { OrderDetail, OrderDocuments, OrderSummary, OwnOrdersQuery } from './schemas.ts';
 import type { StaffOrderDetail, StaffOrderSummary } from './staffSchemas.ts';
 import { orderDocuments, orders } from './tables.ts';
 
@@ -35,9 +35,10 @@ export async function listOrders(
 export function listOwnOrders(
   { database }: ServerDependencies,
   userId: string,
-  cursor?: string,
+  { cursor, idempotencyKey }: OwnOrdersQuery,
 ): Promise<Page<OrderSummary>> {
-  return listOrders(database, eq(orders.userId, userId), cursor);
+  const hasKey = idempotencyKey ? eq(orders.idempotencyKey, idempotencyKey) : undefined;
+  return listOrders(database, and(eq(orders.userId, userId), hasKey), cursor);
 }
 
 export async function loadOwnOrder(

@@ -86,7 +86,7 @@ export function placeOrder(
   const { database, clock, config, logger } = dependencies;
   const { id: userId } = user;
   const { idempotencyKey } = request;
-  const requestHash = hashSha256(JSON.stringify({ ...request, couponId: undefined }) + (request.couponId ?? ''));
+  const requestHash = hashSha256(JSON.stringify({ ...request, couponId: request.couponId ?? undefined }));
 
   return runPreparedTransaction(database, async (transaction) => {
     await lockUser(transaction, userId);

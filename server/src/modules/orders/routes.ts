@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.ts';
 import { idParams } from '../../http/fields.ts';
-import { createPageSchema, pageQuery } from '../../http/pagination.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import { cancelOwnOrder } from './cancelOwnOrder.ts';
 import { previewOrderDocuments } from './checkoutTerms.ts';
 import { listOwnOrders, loadOrderDocuments, loadOwnOrder } from './loadOrders.ts';
@@ -12,6 +12,7 @@ import {
   orderRequestSchema,
   orderSchema,
   orderSummarySchema,
+  ownOrdersQuery,
 } from './schemas.ts';
 import { staffOrderRoutes } from './staffRoutes.ts';
 
@@ -40,9 +41,9 @@ export const ordersRoutes = [
     path: '/orders',
     summary: "List the user's orders, newest first",
     access: 'user',
-    query: pageQuery,
+    query: ownOrdersQuery,
     response: createPageSchema(orderSummarySchema),
-    handle: ({ user, query }, dependencies) => listOwnOrders(dependencies, user.id, query.cursor),
+    handle: ({ user, query }, dependencies) => listOwnOrders(dependencies, user.id, query),
   }),
   defineRoute({
     method: 'get',

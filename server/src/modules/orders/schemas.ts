@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idField, timestampField } from '../../http/fields.ts';
+import { pageQuery } from '../../http/pagination.ts';
 import { cartLineSchema, MAX_LINE_COUNT, totalsFields } from '../cart/schemas.ts';
 import { imageSchema } from '../media/schemas.ts';
 import { paymentAttemptSchema, refundSchema } from '../payments/schemas.ts';
@@ -33,6 +34,12 @@ export const orderRequestSchema = documentsRequestSchema.extend({
   expectedTotalKurus: amountField,
   termsAccepted: z.literal(true),
   idempotencyKey: idempotencyKeyField,
+});
+
+export const ownOrdersQuery = pageQuery.extend({
+  idempotencyKey: idempotencyKeyField
+    .optional()
+    .meta({ description: 'Finds the order of a request whose response was lost' }),
 });
 
 export const cancellationSchema = z.object({ refundIban: ibanField.optional() });
@@ -124,6 +131,7 @@ export const orderSchema = z
   .meta({ id: 'Order' });
 
 export type DocumentsRequest = z.output<typeof documentsRequestSchema>;
+export type OwnOrdersQuery = z.output<typeof ownOrdersQuery>;
 export type OrderRequest = z.output<typeof orderRequestSchema>;
 export type OrderDocuments = z.output<typeof orderDocumentsSchema>;
 export type OrderSummary = z.output<typeof orderSummarySchema>;
