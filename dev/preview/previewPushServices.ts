@@ -36,7 +36,7 @@ export const previewPushServices: PushServices = {
       return Promise.resolve(readPermission());
     },
     setChannels: () => Promise.resolve(),
-    dismissAll: () => Promise.resolve(),
+    unregister: () => Promise.resolve(),
     subscribeToDevice(listener) {
       listener({ token, platform: 'ios' });
       return () => undefined;

@@ -25,7 +25,7 @@ export interface PushServices {
     subscribeToArrivals: (listener: () => void) => Unsubscribe;
     /** Reports the tap that started the app, then each later one. The system can report a tap more than once. */
     subscribeToTaps: (listener: (tap: PushTap) => void) => Unsubscribe;
-    /** Removes this app's pushes from the notification centre. */
-    dismissAll: () => Promise<void>;
+    /** Removes the delivered pushes and gives up the token, which the server keeps after an offline sign-out. */
+    unregister: () => Promise<void>;
   };
 }

@@ -10,7 +10,7 @@ export function createFakePushServices({ permission = 'granted', device, launchT
     getPermission: jest.fn(async () => permission),
     requestPermission: jest.fn(async () => (permission = permission === 'blocked' ? 'blocked' : 'granted')),
     setChannels: jest.fn(async () => undefined),
-    dismissAll: jest.fn(async () => undefined),
+    unregister: jest.fn(async () => undefined),
     subscribeToDevice: createSubscription(device),
     subscribeToArrivals: createSubscription(),
     subscribeToTaps: createSubscription(launchTap),

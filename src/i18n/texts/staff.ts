@@ -15,7 +15,7 @@ const en = {
     title: 'Open the shop',
     remaining_one: '{{count}} step left before you can take orders.',
     remaining_other: '{{count}} steps left before you can take orders.',
-    optionalTitle: 'More ways to pay',
+    optionalTitle: 'Finish setting up',
     done: 'Done',
     steps: {
       seller: 'Enter the seller details',
@@ -26,7 +26,7 @@ const en = {
     },
     hints: {
       seller: 'They appear in every sales contract',
-      returnCarrier: 'Shoppers send returns with it',
+      returnCarrier: 'Recommended: the contract names it',
       product: 'At least one, with stock',
       bankAccount: 'Optional: enables bank transfer',
       cardPayment: 'Optional: enables cards; set on the server',
@@ -113,7 +113,7 @@ const tr: typeof en = {
     title: 'Mağazanı aç',
     remaining_one: 'Sipariş almana {{count}} adım kaldı.',
     remaining_other: 'Sipariş almana {{count}} adım kaldı.',
-    optionalTitle: 'Diğer ödeme yöntemleri',
+    optionalTitle: 'Kurulumu tamamla',
     done: 'Tamamlandı',
     steps: {
       seller: 'Satıcı bilgilerini gir',
@@ -124,7 +124,7 @@ const tr: typeof en = {
     },
     hints: {
       seller: 'Her satış sözleşmesinde yer alır',
-      returnCarrier: 'İadeler bu firmayla gönderilir',
+      returnCarrier: 'Önerilir: sözleşmede belirtilir',
       product: 'Stoklu en az bir ürün',
       bankAccount: 'İsteğe bağlı: havaleyi açar',
       cardPayment: 'İsteğe bağlı: kartı açar, sunucuda ayarlanır',

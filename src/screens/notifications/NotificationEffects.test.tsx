@@ -64,12 +64,12 @@ describe('the device', () => {
     expect(channels.map((channel) => channel.id)).toEqual(['orders', 'products', 'discounts', 'campaigns', 'spots']);
   });
 
-  it('shows no delivered push after sign-out', async () => {
+  it('is unregistered at sign-out', async () => {
     const { services } = await renderHome({ user: buildUser() });
 
     await signOut(services);
 
-    expect(services.push.dismissAll).toHaveBeenCalledTimes(1);
+    expect(services.push.unregister).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -44,7 +44,7 @@ export function useDeviceRegistration() {
   useEffect(
     () =>
       useSessionStore.subscribe((state, previousState) => {
-        if (previousState.token && !state.token) void push.dismissAll();
+        if (previousState.token && !state.token) void push.unregister();
       }),
     [push],
   );

@@ -72,7 +72,7 @@ export function SetupChecklist({ steps }: { steps: SetupStep[] }) {
   );
 }
 
-/** The payment methods that an open shop does not offer yet. */
+/** The optional steps that an open shop has not done yet. */
 export function OptionalSetupSteps({ steps }: { steps: SetupStep[] }) {
   const { t } = useTranslation();
   const missingSteps = steps.filter((step) => !step.isDone);

@@ -10,6 +10,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { CardsSkeleton } from '../../components/Skeleton';
 import { FormTextField } from '../../components/TextField';
 import { MARKETING_TOPICS, TOPIC_STYLES } from '../../constants/notificationTopics';
+import { createRequiredRules } from '../../i18n/textRules';
 import { formatInteger } from '../../lib/money';
 import { QueryFallback } from '../shared/QueryFallback';
 import { SelectField } from '../shared/SelectField';
@@ -25,7 +26,6 @@ function CampaignForm({ audience }: { audience: Schemas['CampaignAudience'] }) {
   const { control, submitForm, isSending } = useCampaignForm(audience);
   const { value: topic, onChange: changeTopic } = useController({ control, name: 'topic' }).field;
   const [title, body] = useWatch({ control, name: ['title', 'body'] });
-  const requiredRules = { validate: (text: unknown) => String(text).trim() !== '' || t('errors.required') };
 
   const describeAudience = (count: number) => t('staff.campaigns.audience', { count, countText: formatInteger(count) });
   const topicOptions = MARKETING_TOPICS.map((value) => ({
@@ -42,7 +42,7 @@ function CampaignForm({ audience }: { audience: Schemas['CampaignAudience'] }) {
         <FormTextField
           control={control}
           name="title"
-          rules={requiredRules}
+          rules={createRequiredRules()}
           label={t('staff.campaigns.title')}
           maxLength={MAX_TITLE_LENGTH}
           hasCounter
@@ -50,7 +50,7 @@ function CampaignForm({ audience }: { audience: Schemas['CampaignAudience'] }) {
         <FormTextField
           control={control}
           name="body"
-          rules={requiredRules}
+          rules={createRequiredRules()}
           label={t('staff.campaigns.body')}
           maxLength={MAX_BODY_LENGTH}
           hasCounter

@@ -111,7 +111,7 @@ export function TaskGrid({ taskCounts }: { taskCounts: Overview['taskCounts'] })
           warning={spotReports > 0 ? t('staff.tasks.spotReports', { spotReports }) : undefined}
           icon="location"
           accent="accentLime"
-          onPress={() => navigation.navigate('StaffSpots', { filter: hasOnlySpotReports ? 'reported' : 'pending' })}
+          onPress={() => navigation.navigate('StaffSpots', { filter: hasOnlySpotReports ? 'reports' : 'pending' })}
         />
       </View>
     </View>

@@ -23,7 +23,12 @@ export const nativePushServices: PushServices = {
   push: {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
-    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
+    async unregister() {
+      await Notifications.dismissAllNotificationsAsync();
+      // Android needs a network for this; the next sign-in then takes the token over.
+      await Notifications.unregisterForNotificationsAsync().catch(() => undefined);
+    },
 
     async setChannels(channels) {
       if (Platform.OS !== 'android') return;

@@ -25,8 +25,8 @@ async function listSetupSteps({ database, paymentProvider }: ServerDependencies)
     .limit(1);
   return [
     { id: 'seller', isRequired: true, isDone: settings.seller !== null },
-    { id: 'returnCarrier', isRequired: true, isDone: settings.returnCarrier !== null },
     { id: 'product', isRequired: true, isDone: variantInStock !== undefined },
+    { id: 'returnCarrier', isRequired: false, isDone: settings.returnCarrier !== null },
     { id: 'bankAccount', isRequired: false, isDone: settings.bankAccount !== null },
     { id: 'cardPayment', isRequired: false, isDone: paymentProvider !== null },
   ];
