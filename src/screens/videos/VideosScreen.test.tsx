@@ -144,20 +144,19 @@ describe('a like', () => {
   it('is not undone by a list response that was read before it', async () => {
     api.onPut(LIKE_URL).reply(200, { isLiked: true, likeCount: 8 });
     const { actor } = await renderVideos();
-    const staleResponse = Promise.withResolvers();
+    let resolveStaleResponse;
+    const staleResponse = new Promise((resolve) => (resolveStaleResponse = resolve));
     api
       .onGet('/videos')
       .reply(() =>
-        api.history.put.length === 0
-          ? staleResponse.promise
-          : [200, createPage([buildVideo({ isLiked: true, likeCount: 8 })])],
+        api.history.put.length === 0 ? staleResponse : [200, createPage([buildVideo({ isLiked: true, likeCount: 8 })])],
       );
     invalidateVideos();
     await advanceTimers();
 
     await actor.press(getLikeButton());
     await advanceTimers();
-    staleResponse.resolve([200, createPage([galataVideo])]);
+    resolveStaleResponse([200, createPage([galataVideo])]);
     await advanceTimers();
 
     expectLike(true, 8);
