@@ -1,0 +1,14 @@
+import { screen } from '@testing-library/react-native';
+import { advanceTimers } from './renderScreen';
+
+/** Presses the element and lets the requests that it starts finish. */
+export async function pressByRole(actor, name, role = 'button') {
+  await actor.press(screen.getByRole(role, { name }));
+  await advanceTimers();
+}
+
+/** Replaces the text of each field; `textsByLabel` maps a field's label to its new text. */
+export async function fillFields(actor, textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) await actor.paste(screen.getByLabelText(label), text);
+  await advanceTimers();
+}
