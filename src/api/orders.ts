@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { sendRequest, type RequestBody, type Schemas } from './client';
 import { cursorPaging, queryClient } from './queryClient';
 
@@ -8,9 +8,9 @@ export type DocumentsRequest = RequestBody<'post', '/orders/documents'>;
 export type ReturnRequest = RequestBody<'post', '/orders/{id}/returns'>;
 
 export const ORDERS_KEY = ['orders'];
-const getOrderKey = (orderId: string) => [...ORDERS_KEY, 'detail', orderId];
+const getOrderKey = (orderId: string | null) => [...ORDERS_KEY, 'detail', orderId];
 
-export const PAYMENT_POLL_INTERVAL_MS = 1500;
+const PAYMENT_POLL_INTERVAL_MS = 1500;
 
 /** The card is being charged, and the result is not known yet. */
 export const isPaymentAuthorizing = (order?: Order | null) => order?.lastPayment?.status === 'authorizing';
@@ -34,10 +34,10 @@ export function useOrdersQuery() {
 }
 
 /** Polls while `isPolling` is set or a payment of the order is being confirmed. */
-export function useOrderQuery(orderId: string, { isPolling = false } = {}) {
+export function useOrderQuery(orderId: string | null, { isPolling = false } = {}) {
   return useQuery({
     queryKey: getOrderKey(orderId),
-    queryFn: ({ signal }) => sendRequest('get', '/orders/{id}', { path: { id: orderId }, signal }),
+    queryFn: orderId === null ? skipToken : ({ signal }) => sendRequest('get', '/orders/{id}', { path: { id: orderId }, signal }),
     staleTime: 0,
     refetchInterval: ({ state }) => (isPolling || isPaymentAuthorizing(state.data)) && PAYMENT_POLL_INTERVAL_MS,
     meta: { isPersisted: true },
@@ -70,7 +70,7 @@ export function useReturnQuoteQuery(orderId: string, lines: ReturnRequest['lines
 
 /** A refused change also refetches, because its usual cause is that the order has changed on the server. */
 function useOrderMutation<Body>(mutationFn: (body: Body) => Promise<Order>) {
-  return useMutation({ mutationFn, onSuccess: cacheOrder, onSettled: invalidateOrders });
+  return useMutation({ mutationFn, onSuccess: cacheOrder, onSettled: invalidateOrders, meta: { hasInlineError: true } });
 }
 
 export function useCancelOrderMutation(id: string) {

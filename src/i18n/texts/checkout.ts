@@ -3,7 +3,7 @@ const en = {
   changeAddress: 'Change',
   addAddress: 'Add an address',
   addAddressHint: 'Where should we send your order?',
-  editAddress: 'Edit this address',
+  editAddress: 'Edit the selected address',
   paymentMethod: 'Payment method',
   methodHint: {
     card: 'Secure payment with 3D Secure',
@@ -25,8 +25,6 @@ const en = {
   closedTitle: "We aren't taking orders yet",
   closedBody: 'Your cart is saved. Please check back soon.',
   payOrderTitle: 'Pay {{reference}}',
-  nothingToPayTitle: 'Nothing to pay',
-  nothingToPayBody: "This order isn't waiting for a card payment.",
   card: {
     number: 'Card number',
     holderName: 'Name on card',
@@ -34,7 +32,7 @@ const en = {
     expiryPlaceholder: 'MM/YY',
     cvc: 'Security code',
     email: 'Email',
-    emailHint: 'iyzico needs it for this payment. We don’t keep it.',
+    emailHint: "iyzico needs it for this payment. We don't keep it.",
     notStored: 'Your card details are never saved',
     holderNameInvalid: 'Enter the name as it is on the card.',
     expiryInvalid: 'Enter it as MM/YY.',
@@ -89,7 +87,7 @@ const tr: typeof en = {
   changeAddress: 'Değiştir',
   addAddress: 'Adres ekle',
   addAddressHint: 'Siparişini nereye gönderelim?',
-  editAddress: 'Bu adresi düzenle',
+  editAddress: 'Seçili adresi düzenle',
   paymentMethod: 'Ödeme yöntemi',
   methodHint: {
     card: '3D Secure ile güvenli ödeme',
@@ -111,8 +109,6 @@ const tr: typeof en = {
   closedTitle: 'Henüz sipariş almıyoruz',
   closedBody: 'Sepetin kayıtlı. Yakında tekrar uğra.',
   payOrderTitle: '{{reference}} ödemesi',
-  nothingToPayTitle: 'Ödenecek bir şey yok',
-  nothingToPayBody: 'Bu sipariş kartla ödeme beklemiyor.',
   card: {
     number: 'Kart numarası',
     holderName: 'Kart üzerindeki isim',

@@ -87,7 +87,6 @@ const en = {
     continueShopping: 'Keep shopping',
   },
   transfer: {
-    title: 'Transfer details',
     accountHolder: 'Account holder',
     iban: '{{bankName}} · IBAN',
     amount: 'Amount',
@@ -111,7 +110,7 @@ const en = {
   refund: {
     title: 'Refunds',
     toCard: 'To your card',
-    cardHint: 'It can take your bank a few days to show it.',
+    sentToCard: 'To your card. Your bank may take a few days to show it.',
     ibanLabel: 'IBAN for your refund',
     ibanHint: 'A Turkish bank account in your name',
     ibanNeededTitle: 'Where should we send your refund?',
@@ -250,7 +249,6 @@ const tr: typeof en = {
     continueShopping: 'Alışverişe dön',
   },
   transfer: {
-    title: 'Havale bilgileri',
     accountHolder: 'Alıcı',
     iban: '{{bankName}} · IBAN',
     amount: 'Tutar',
@@ -274,7 +272,7 @@ const tr: typeof en = {
   refund: {
     title: 'Geri ödemeler',
     toCard: 'Kartına',
-    cardHint: 'Hesabına yansıması bankana göre birkaç gün sürebilir.',
+    sentToCard: 'Kartına. Hesabına yansıması birkaç gün sürebilir.',
     ibanLabel: 'Geri ödeme için IBAN',
     ibanHint: 'Kendi adına, Türkiye’deki bir banka hesabı',
     ibanNeededTitle: 'Paranı nereye gönderelim?',

@@ -1,0 +1,127 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isOrderConfirmed } from '../../api/checkout';
+import { isPaymentAuthorizing, useOrderQuery } from '../../api/orders';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
+import { Screen } from '../../components/Screen';
+import { colors, radii, spacing } from '../../constants/theme';
+import type { ScreenProps } from '../../lib/navigation';
+import { useServices } from '../../services/ServicesContext';
+import { useChallengeStore } from '../../stores/checkout';
+import { confirmAction, showErrorToast } from '../../stores/overlays';
+import { OfflineBanner } from '../shared/OfflineBanner';
+import { useOrderConfirmation } from './useOrderConfirmation';
+
+/** Shows the bank's 3D Secure page. The result always comes from the order on the server, never from the page. */
+export function BankVerificationScreen({ route }: ScreenProps<'BankVerification'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { BankPage, apiUrl } = useServices();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  const challenge = useChallengeStore((state) => state.challenge);
+  const { data: order, refetch } = useOrderQuery(route.params.orderId, { isPolling: true });
+  const [pageState, setPageState] = useState<'open' | 'finished' | 'failed'>('open');
+
+  const attempt = order?.lastPayment?.id === challenge?.attemptId ? order?.lastPayment : undefined;
+  const isCancelled = order?.status === 'cancelled';
+  const isConfirmed = order !== undefined && isOrderConfirmed(order);
+  const shouldClose = !isConfirmed && (!challenge || isCancelled || attempt?.status === 'failed');
+  const isConfirming = pageState === 'finished' || isPaymentAuthorizing(order) || isConfirmed;
+
+  useOrderConfirmation(order);
+  useEffect(() => () => useChallengeStore.setState({ challenge: null }), []);
+  useEffect(() => {
+    if (isCancelled) showErrorToast(t('checkout.failureReason.order_not_payable'));
+  }, [isCancelled, t]);
+  useEffect(() => {
+    if (shouldClose) navigation.goBack();
+  }, [shouldClose, navigation]);
+
+  usePreventRemove(pageState === 'open' && !isConfirming && !shouldClose, ({ data }) => {
+    // A reset is the move to Order Confirmed, which can precede this screen's next render.
+    if (data.action.type === 'RESET') return navigation.dispatch(data.action);
+    void confirmAction({
+      title: t('checkout.bank.leaveTitle'),
+      message: t('checkout.bank.leaveBody'),
+      confirmLabel: t('checkout.bank.leave'),
+      cancelLabel: t('checkout.bank.stay'),
+      isDestructive: true,
+    }).then((isLeaving) => isLeaving && navigation.isFocused() && navigation.dispatch(data.action));
+  });
+
+  function handleNavigate(url: string) {
+    if (!challenge || !url.split('?')[0]?.endsWith(challenge.resultPath)) return;
+    setPageState('finished');
+    void refetch();
+  }
+
+  const isPageCovered = isConfirming || pageState === 'failed';
+  return (
+    <Screen>
+      <Header title={t('checkout.bank.title')}>
+        <Icon name="lock-closed" size={18} color="accentLime" />
+      </Header>
+      <OfflineBanner message={t('common.offlineHint')} />
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        {/* The page stays mounted when covered, so that its request to the callback is not interrupted. */}
+        <View aria-hidden={isPageCovered} style={[styles.page, { marginBottom: paddingBottom }]}>
+          {challenge && (
+            <BankPage
+              html={challenge.html}
+              baseUrl={apiUrl}
+              label={t('checkout.bank.pageTitle')}
+              onNavigate={handleNavigate}
+              onLoadError={() => setPageState((state) => (state === 'open' ? 'failed' : state))}
+              onAppLinkError={() => showErrorToast(t('checkout.bank.appMissing'))}
+            />
+          )}
+        </View>
+        {isPageCovered && <View style={styles.cover}>{isConfirming ? <ConfirmingState /> : <LoadFailedState />}</View>}
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+function ConfirmingState() {
+  const { t } = useTranslation();
+  return (
+    <View role="status" style={styles.confirming}>
+      <ActivityIndicator aria-hidden size="large" color={colors.textPrimary} />
+      <AppText role="heading" variant="title2" align="center">
+        {t('checkout.bank.confirmingTitle')}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {t('checkout.bank.confirmingBody')}
+      </AppText>
+    </View>
+  );
+}
+
+function LoadFailedState() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration="offline"
+      title={t('checkout.bank.loadFailedTitle')}
+      message={t('checkout.bank.loadFailedBody')}
+    >
+      <Button label={t('common.retry')} onPress={() => navigation.goBack()} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, marginTop: spacing.sm },
+  page: { flex: 1, overflow: 'hidden', borderRadius: radii.hero },
+  cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
+  confirming: { flex: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.xl, paddingBottom: 96 },
+});

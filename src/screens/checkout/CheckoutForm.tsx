@@ -1,0 +1,144 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { Address } from '../../api/addresses';
+import { hasCartChanged, invalidateQuote, type PaymentMethod, type Quote } from '../../api/cart';
+import { placeOrder, useCheckoutOrder, type OrderRequest } from '../../api/checkout';
+import { useIsOffline } from '../../api/connectivity';
+import { isPaymentAuthorizing } from '../../api/orders';
+import { useShopConfigQuery } from '../../api/shopConfig';
+import { ActionBar } from '../../components/ActionBar';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
+import { Notice } from '../../components/Notice';
+import { ScrollBody } from '../../components/ScrollBody';
+import { spacing } from '../../constants/theme';
+import { hasErrorCode } from '../../lib/ApiError';
+import { formatKurus } from '../../lib/money';
+import { useStackNavigation } from '../../lib/navigation';
+import { useCartStore } from '../../stores/cart';
+import { useCheckoutStore } from '../../stores/checkout';
+import { showErrorToast } from '../../stores/overlays';
+import { OfflineBanner } from '../shared/OfflineBanner';
+import { AddressSection } from './AddressSection';
+import { CardFields } from './CardFields';
+import { OrderSummaryCard } from './OrderSummaryCard';
+import { PaymentMethodSection } from './PaymentMethodSection';
+import { SubmissionNotice } from './SubmissionNotice';
+import { TermsSection } from './TermsSection';
+import { usePayment } from './usePayment';
+import { useSelectedAddress } from './useSelectedAddress';
+
+interface CheckoutFormProps {
+  addresses: Address[];
+  offeredMethods: PaymentMethod[];
+  paymentMethod: PaymentMethod | undefined;
+  quote: Quote;
+  /** `quote` is still that of the previous payment method. */
+  isQuoteOutdated: boolean;
+}
+
+function buildOrderRequest(quote: Quote, address: Address, paymentMethod: PaymentMethod): OrderRequest {
+  return {
+    lines: quote.lines.map(({ variantId, qty, unitPriceKurus }) => ({ variantId, qty, unitPriceKurus })),
+    addressId: address.id,
+    paymentMethod,
+    couponId: quote.appliedCouponId,
+    expectedTotalKurus: quote.totalKurus,
+    termsAccepted: true,
+  };
+}
+
+export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, isQuoteOutdated }: CheckoutFormProps) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isOffline = useIsOffline();
+  const { refetch: refetchConfig } = useShopConfigQuery();
+  const isCartChanged = useCartStore((state) => hasCartChanged(state.lines, quote));
+  const address = useSelectedAddress(addresses);
+  const order = useCheckoutOrder();
+  const { cardForm, mutation } = usePayment();
+  const request = address && paymentMethod && buildOrderRequest(quote, address, paymentMethod);
+  const isCard = paymentMethod === 'card';
+
+  // The legal texts describe one particular order, so any change to it clears the tick.
+  const terms = JSON.stringify([request, address]);
+  const [acceptedTerms, setAcceptedTerms] = useState<string | null>(null);
+  const [isTermsErrorShown, setIsTermsErrorShown] = useState(false);
+  const areTermsAccepted = acceptedTerms === terms;
+
+  function selectPaymentMethod(method: PaymentMethod) {
+    if (mutation.isPending) return;
+    mutation.reset();
+    useCheckoutStore.setState({ paymentMethod: method });
+  }
+
+  function handleRefusal(error: Error) {
+    void invalidateQuote();
+    if (hasErrorCode(error, 'payment_method_unavailable') || hasErrorCode(error, 'shop_not_open')) void refetchConfig();
+    if (hasErrorCode(error, 'cart_changed') && (error.details.lines as unknown[]).length > 0) navigation.popTo('Cart');
+  }
+
+  function submitOrder() {
+    if (!address) return navigation.navigate('AddressForm');
+    if (!request) return showErrorToast(t('checkout.methodRequired'));
+    setIsTermsErrorShown(!areTermsAccepted);
+    if (areTermsAccepted) return mutation.mutate(() => placeOrder(request, address), { onError: handleRefusal });
+    Keyboard.dismiss();
+    scrollRef.current?.scrollToEnd();
+  }
+
+  const isRetry = isCard && order?.totalKurus === quote.totalKurus;
+  return (
+    <>
+      <OfflineBanner message={t('checkout.offlineBody')} />
+      <ScrollBody ref={scrollRef} contentStyle={styles.content}>
+        <AddressSection addresses={addresses} address={address} />
+        <PaymentMethodSection
+          methods={offeredMethods}
+          selectedMethod={paymentMethod}
+          codFeeKurus={quote.codFeeOptionKurus}
+          onSelect={selectPaymentMethod}
+          cardFields={<CardFields form={cardForm} lastPayment={order?.lastPayment} />}
+        />
+        <OrderSummaryCard lines={quote.lines.map((line) => ({ ...line, titleSnapshot: line.title }))} totals={quote} />
+        {isCard && <Footnote isCentered icon="shield-checkmark-outline" text={t('checkout.processor')} />}
+        {request && (
+          <TermsSection
+            request={request}
+            isAccepted={areTermsAccepted}
+            hasError={isTermsErrorShown && !areTermsAccepted}
+            onChange={(isAccepted) => setAcceptedTerms(isAccepted ? terms : null)}
+          />
+        )}
+      </ScrollBody>
+      {isCartChanged ? (
+        <ActionBar>
+          <Notice tone="warning" title={t('errors.cart_changed')} />
+          <Button label={t('checkout.reviewCart')} onPress={() => navigation.popTo('Cart')} />
+        </ActionBar>
+      ) : (
+        <ActionBar>
+          <SubmissionNotice submission={mutation} order={isRetry || isPaymentAuthorizing(order) ? order : undefined} />
+          <AppText variant="chipLabel" color="textSecondary" align="center">
+            {t('checkout.paymentObligation')}
+          </AppText>
+          <Button
+            label={t(isCard ? 'checkout.pay' : 'checkout.placeOrder', { total: formatKurus(quote.totalKurus) })}
+            icon={isCard ? 'lock-closed' : undefined}
+            isDisabled={isOffline || isPaymentAuthorizing(order)}
+            isLoading={mutation.isPending || isQuoteOutdated}
+            onPress={isCard && address ? () => void cardForm.handleSubmit(submitOrder)() : submitOrder}
+          />
+        </ActionBar>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingTop: 0, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useCancelOrderMutation, type Order } from '../../api/orders';
+import { ListRow } from '../../components/ListRow';
+import { colors } from '../../constants/theme';
+import { formatKurus } from '../../lib/money';
+import { confirmAction, showErrorToast, showToast } from '../../stores/overlays';
+import { IbanSheet } from './IbanSheet';
+
+export function CancelOrderButton({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const [isIbanSheetOpen, setIsIbanSheetOpen] = useState(false);
+  const { mutateAsync, isPending } = useCancelOrderMutation(order.id);
+  const total = formatKurus(order.totalKurus);
+
+  async function cancelOrder(refundIban?: string) {
+    await mutateAsync(refundIban);
+    showToast(t('orders.cancel.done'));
+  }
+
+  async function confirmCancellation() {
+    if (order.isRefundIbanRequired) return setIsIbanSheetOpen(true);
+    const isConfirmed = await confirmAction({
+      title: t('orders.cancel.title'),
+      message: order.paymentStatus === 'paid' ? t('orders.cancel.cardBody', { total }) : t('orders.cancel.unpaidBody'),
+      confirmLabel: t('orders.cancel.confirm'),
+      cancelLabel: t('orders.cancel.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await cancelOrder().catch(showErrorToast);
+  }
+
+  return (
+    <>
+      <ListRow
+        isDestructive
+        icon="close"
+        title={t('orders.cancel.action')}
+        trailing={isPending && <ActivityIndicator aria-label={t('common.loading')} color={colors.accentCoral} />}
+        onPress={isPending ? undefined : () => void confirmCancellation()}
+      />
+      {isIbanSheetOpen && (
+        <IbanSheet
+          isDestructive
+          title={t('orders.cancel.title')}
+          message={t('orders.cancel.ibanBody', { total })}
+          submitLabel={t('orders.cancel.confirm')}
+          onSubmit={cancelOrder}
+          onClose={() => setIsIbanSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
