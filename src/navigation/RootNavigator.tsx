@@ -5,6 +5,7 @@ import type { ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { colors } from '../constants/theme';
 import { SessionEffects } from '../screens/auth/SessionEffects';
+import { CheckoutEffects } from '../screens/checkout/CheckoutEffects';
 import { NotificationEffects } from '../screens/notifications/NotificationEffects';
 import { CrashScreen } from '../screens/shared/CrashScreen';
 import { OverlayHost } from '../screens/shared/OverlayHost';
@@ -47,6 +48,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         </Stack.Navigator>
         <SessionRejectionHandler />
         <SessionEffects />
+        <CheckoutEffects />
         <NotificationEffects />
         <OverlayHost />
       </NavigationContainer>

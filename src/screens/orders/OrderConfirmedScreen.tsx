@@ -18,6 +18,7 @@ import { triggerHaptic } from '../../lib/haptics';
 import { formatKurus } from '../../lib/money';
 import { useStackNavigation, type ScreenProps } from '../../lib/navigation';
 import { CopyRow } from '../shared/CopyRow';
+import { PushPermissionNotice } from '../shared/PushPermissionNotice';
 import { QueryFallback } from '../shared/QueryFallback';
 import { PaymentDue } from './PaymentDue';
 import { PointsFootnote } from './PointsFootnote';
@@ -81,6 +82,7 @@ function Confirmation({ order }: { order: Order }) {
         </RowGroup>
       )}
       <PointsFootnote order={order} isCentered />
+      <PushPermissionNotice />
     </ScrollBody>
   );
 }

@@ -5,7 +5,6 @@ import { Notice } from '../../components/Notice';
 import { formatDateTime } from '../../i18n/dates';
 import { formatIban } from '../../lib/iban';
 import { formatKurus } from '../../lib/money';
-import { formatKurusInput } from '../../lib/parseKurus';
 import { CopyRow } from '../shared/CopyRow';
 
 /** The deadline of an unpaid order and, for a transfer, what to enter in the bank's app. */
@@ -33,7 +32,7 @@ export function PaymentDue({ order }: { order: Order }) {
           <CopyRow
             label={t('orders.transfer.amount')}
             value={formatKurus(totalKurus)}
-            clipboardText={formatKurusInput(totalKurus)}
+            clipboardText={(totalKurus / 100).toFixed(2).replace('.', ',')}
           />
           <CopyRow label={t('orders.transfer.reference')} value={reference} />
         </RowGroup>
