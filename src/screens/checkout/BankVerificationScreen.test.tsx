@@ -1,0 +1,243 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildCartLine } from '../../../test/builders/carts';
+import { buildOrder, buildUnpaidOrder, DELIVERY_ADDRESS } from '../../../test/builders/shopperOrders';
+import { buildUser } from '../../../test/builders/users';
+import {
+  acceptTermsAndSubmit,
+  BANK_PAGE_LABEL,
+  CARD_NUMBER,
+  CVC,
+  fillCard,
+  pressAndSettle,
+  renderCheckout,
+  stubCardPayment,
+  stubOrder,
+} from '../../../test/checkoutActions';
+import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { useCartStore } from '../../stores/cart';
+import { useCheckoutStore } from '../../stores/checkout';
+
+const PAYMENTS_URL = '/orders/order-1/payments';
+const PAID_ORDER = buildOrder({ lastPayment: { id: 'attempt-1', status: 'succeeded', failureReason: null } });
+const DECLINED_ORDER = buildUnpaidOrder({
+  paymentStatus: 'failed',
+  lastPayment: { id: 'attempt-1', status: 'failed', failureReason: 'insufficient_funds' },
+});
+const AUTHORIZING_ORDER = buildUnpaidOrder({
+  allowedActions: [],
+  lastPayment: { id: 'attempt-1', status: 'authorizing', failureReason: null },
+});
+
+async function openBankPage(options) {
+  stubCardPayment();
+  const result = await renderCheckout(options);
+  await fillCard();
+  await acceptTermsAndSubmit(result.actor);
+  return result;
+}
+
+async function reachResultPage(order) {
+  stubOrder(order);
+  fireEvent(screen.getByLabelText(BANK_PAGE_LABEL), 'navigate', 'https://api.example.com/payments/result');
+  await advanceTimers();
+  await advanceTimers();
+}
+
+describe('card form', () => {
+  it('groups the number and shows the brand', async () => {
+    await renderCheckout();
+
+    await fillCard();
+
+    expect(screen.getByLabelText('Card number')).toHaveDisplayValue('5528 7900 0000 0008');
+    expect(screen.getByRole('img', { name: 'Mastercard' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ cardNumber: '5528790000000009' }, 'Check the card number.'],
+    [{ expiry: '0121' }, 'This card has expired.'],
+    [{ cardNumber: '374427000000003' }, 'Enter the 4-digit code.'],
+  ])('places no order for the card %j', async (card, expectedMessage) => {
+    const { actor } = await renderCheckout();
+    await fillCard(card);
+
+    await acceptTermsAndSubmit(actor);
+
+    expect(screen.getByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
+    expect(getRequestBodies('post', '/orders')).toEqual([]);
+  });
+
+  it('sends the card with the email of a phone-only user', async () => {
+    stubCardPayment();
+    const { actor } = await renderCheckout({ user: buildUser({ email: null, phone: '+905320000000' }) });
+    await fillCard();
+    fireEvent.changeText(screen.getByLabelText('Email'), 'deniz@example.com');
+
+    await acceptTermsAndSubmit(actor);
+
+    expect(getRequestBodies('post', PAYMENTS_URL)).toEqual([
+      {
+        cardNumber: CARD_NUMBER,
+        expireMonth: 12,
+        expireYear: 2099,
+        cvc: CVC,
+        cardHolderName: 'Deniz Yılmaz',
+        email: 'deniz@example.com',
+      },
+    ]);
+  });
+
+  it('shows the reason when 3D Secure does not start', async () => {
+    stubCardPayment();
+    api.onPost(PAYMENTS_URL).reply(402, { code: 'payment_failed', details: { reason: 'bank_unreachable' } });
+    const { actor } = await renderCheckout();
+    await fillCard();
+
+    await acceptTermsAndSubmit(actor);
+
+    expect(screen.getByText("We couldn't reach the bank; try again shortly.")).toBeOnTheScreen();
+  });
+
+  it("writes neither the card number nor the CVC to the phone's storage", async () => {
+    AsyncStorage.multiSet.mockClear();
+    const { services } = await openBankPage();
+    await advanceTimers(3000);
+    await reachResultPage(PAID_ORDER);
+    await advanceTimers(3000);
+
+    const writtenText = AsyncStorage.multiSet.mock.calls.flat(3).join('\n');
+    expect(writtenText).toContain('RP-10482');
+    expect(writtenText).not.toMatch(/5528 ?7900 ?0000 ?0008/);
+    expect(writtenText).not.toContain(`"${CVC}"`);
+    expect(await services.tokenStorage.read()).toBe('test-token');
+  });
+});
+
+describe("the bank's page", () => {
+  it('opens Order Confirmed when the server says that the order is paid', async () => {
+    await openBankPage();
+
+    await reachResultPage(PAID_ORDER);
+
+    expect(screen.getByRole('heading', { name: 'Order confirmed' })).toBeOnTheScreen();
+    expect(useCartStore.getState().lines).toEqual([]);
+  });
+
+  it('keeps waiting on the result page until the server has a result', async () => {
+    await openBankPage();
+
+    await reachResultPage(AUTHORIZING_ORDER);
+
+    expect(screen.getByRole('heading', { name: 'Confirming your payment' })).toBeOnTheScreen();
+  });
+
+  it('returns to Checkout with the reason and the cart when the payment fails', async () => {
+    await openBankPage();
+
+    await reachResultPage(DECLINED_ORDER);
+
+    expect(screen.getByText("Your card's limit or balance is too low.")).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Checkout' })).toBeOnTheScreen();
+    expect(useCartStore.getState().lines).toHaveLength(1);
+  });
+
+  it('retries on the same order, and ignores the failure of the earlier attempt', async () => {
+    const { actor } = await openBankPage();
+    await reachResultPage(DECLINED_ORDER);
+    api.onPost(PAYMENTS_URL).reply(201, { attemptId: 'attempt-2', html: '<p>Bank</p>', resultPath: '/payments/result' });
+
+    await pressAndSettle(actor, 'button', 'Pay ₺975');
+
+    const [firstRequest, secondRequest] = getRequestBodies('post', '/orders');
+    expect(secondRequest).toEqual(firstRequest);
+    expect(screen.getByLabelText(BANK_PAGE_LABEL)).toBeOnTheScreen();
+  });
+
+  it('places a new order when the address was edited after the first attempt', async () => {
+    useCheckoutStore.setState({ idempotencyKey: 'key-1', orderId: 'order-1' });
+
+    await openBankPage({ addresses: [{ ...DELIVERY_ADDRESS, id: 'address-1', line: 'Moda Cad. 5' }] });
+
+    const keys = getRequestBodies('post', '/orders').map((request) => request.idempotencyKey);
+    expect(keys).toEqual(['key-1', expect.not.stringMatching('key-1')]);
+  });
+
+  it("stays mounted during a trip to the bank's app, and reads the result on return", async () => {
+    await openBankPage();
+    const bankPage = screen.getByLabelText(BANK_PAGE_LABEL);
+    act(() => focusManager.setFocused(false));
+    stubOrder(PAID_ORDER);
+    await advanceTimers(10_000);
+    expect(bankPage).toBeOnTheScreen();
+
+    act(() => focusManager.setFocused(true));
+    await advanceTimers();
+    await advanceTimers();
+
+    expect(screen.getByRole('heading', { name: 'Order confirmed' })).toBeOnTheScreen();
+  });
+
+  it('asks before leaving', async () => {
+    const { actor } = await openBankPage();
+
+    await pressAndSettle(actor, 'button', 'Back');
+    await pressAndSettle(actor, 'button', 'Leave');
+
+    expect(screen.getByRole('heading', { name: 'Checkout' })).toBeOnTheScreen();
+  });
+
+  it('says so when it fails to load', async () => {
+    await openBankPage();
+
+    fireEvent(screen.getByLabelText(BANK_PAGE_LABEL), 'loadError');
+
+    expect(screen.getByRole('heading', { name: "Your bank's page didn't load" })).toBeOnTheScreen();
+  });
+});
+
+describe('after a restart', () => {
+  beforeEach(() => {
+    useCartStore.setState({ lines: [buildCartLine()] });
+    useCheckoutStore.setState({ idempotencyKey: 'key-1', orderId: 'order-1' });
+  });
+
+  it('confirms an order that was paid while the app was closed', async () => {
+    stubOrder(PAID_ORDER);
+
+    await renderScreen('Profile', { user: buildUser() });
+
+    expect(screen.getByRole('heading', { name: 'Order confirmed' })).toBeOnTheScreen();
+  });
+
+  it('shows the reason of a failure in Checkout', async () => {
+    stubOrder(DECLINED_ORDER);
+
+    await renderCheckout();
+
+    expect(screen.getByText("Your card's limit or balance is too low.")).toBeOnTheScreen();
+  });
+
+  it('blocks a second payment while the first is being confirmed', async () => {
+    stubOrder(AUTHORIZING_ORDER);
+
+    await renderCheckout();
+
+    expect(screen.getByRole('button', { name: 'Pay ₺975' })).toBeDisabled();
+  });
+});
+
+it('pays an unpaid order from Order Detail, and leaves a cart that it did not come from', async () => {
+  useCartStore.setState({ lines: [buildCartLine()] });
+  stubCardPayment();
+  const { actor } = await renderScreen('OrderDetail', { params: { orderId: 'order-1' }, user: buildUser() });
+
+  await pressAndSettle(actor, 'button', 'Pay now');
+  await fillCard();
+  await pressAndSettle(actor, 'button', 'Pay ₺975');
+  await reachResultPage(PAID_ORDER);
+
+  expect(screen.getByRole('heading', { name: 'Order confirmed' })).toBeOnTheScreen();
+  expect(useCartStore.getState().lines).toHaveLength(1);
+});
