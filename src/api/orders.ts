@@ -37,7 +37,10 @@ export function useOrdersQuery() {
 export function useOrderQuery(orderId: string | null, { isPolling = false } = {}) {
   return useQuery({
     queryKey: getOrderKey(orderId),
-    queryFn: orderId === null ? skipToken : ({ signal }) => sendRequest('get', '/orders/{id}', { path: { id: orderId }, signal }),
+    queryFn:
+      orderId === null
+        ? skipToken
+        : ({ signal }) => sendRequest('get', '/orders/{id}', { path: { id: orderId }, signal }),
     staleTime: 0,
     refetchInterval: ({ state }) => (isPolling || isPaymentAuthorizing(state.data)) && PAYMENT_POLL_INTERVAL_MS,
     meta: { isPersisted: true },
@@ -70,7 +73,12 @@ export function useReturnQuoteQuery(orderId: string, lines: ReturnRequest['lines
 
 /** A refused change also refetches, because its usual cause is that the order has changed on the server. */
 function useOrderMutation<Body>(mutationFn: (body: Body) => Promise<Order>) {
-  return useMutation({ mutationFn, onSuccess: cacheOrder, onSettled: invalidateOrders, meta: { hasInlineError: true } });
+  return useMutation({
+    mutationFn,
+    onSuccess: cacheOrder,
+    onSettled: invalidateOrders,
+    meta: { hasInlineError: true },
+  });
 }
 
 export function useCancelOrderMutation(id: string) {

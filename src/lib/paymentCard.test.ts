@@ -1,4 +1,11 @@
-import { detectCardBrand, formatCardNumber, formatExpiry, isExpired, isValidCardNumber, parseExpiry } from './paymentCard';
+import {
+  detectCardBrand,
+  formatCardNumber,
+  formatExpiry,
+  isExpired,
+  isValidCardNumber,
+  parseExpiry,
+} from './paymentCard';
 
 it.each([
   ['4603450000000000', 'visa'],

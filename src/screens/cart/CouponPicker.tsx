@@ -26,7 +26,10 @@ export function CouponPicker({ quote }: { quote: Quote }) {
 
   function getTexts() {
     if (appliedCoupon) {
-      return { title: formatCouponTitle(appliedCoupon), subtitle: t('cart.couponApplied', { code: appliedCoupon.code }) };
+      return {
+        title: formatCouponTitle(appliedCoupon),
+        subtitle: t('cart.couponApplied', { code: appliedCoupon.code }),
+      };
     }
     const title = t('cart.useCoupon');
     if (!isSignedIn) return { title, subtitle: t('cart.guestCoupons') };

@@ -53,7 +53,10 @@ export function AddressSection({ addresses, address }: { addresses: Address[]; a
   );
   return (
     <View>
-      <SectionHeader title={title} action={{ label: t('checkout.changeAddress'), onPress: () => setIsSheetOpen(true) }} />
+      <SectionHeader
+        title={title}
+        action={{ label: t('checkout.changeAddress'), onPress: () => setIsSheetOpen(true) }}
+      />
       <AddressCard address={address} />
       <Sheet isOpen={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)} footer={footer}>
         {addresses.map((option) => (

@@ -146,7 +146,9 @@ describe("the bank's page", () => {
   it('retries on the same order, and ignores the failure of the earlier attempt', async () => {
     const { actor } = await openBankPage();
     await reachResultPage(DECLINED_ORDER);
-    api.onPost(PAYMENTS_URL).reply(201, { attemptId: 'attempt-2', html: '<p>Bank</p>', resultPath: '/payments/result' });
+    api
+      .onPost(PAYMENTS_URL)
+      .reply(201, { attemptId: 'attempt-2', html: '<p>Bank</p>', resultPath: '/payments/result' });
 
     await pressAndSettle(actor, 'button', 'Pay ₺975');
 

@@ -46,7 +46,9 @@ function CheckoutContent() {
 
   if (!configQuery.data) return <QueryFallback query={configQuery} skeleton={skeleton} />;
   if (!configQuery.data.seller || offeredMethods.length === 0) {
-    return <EmptyState illustration="emptyOrders" title={t('checkout.closedTitle')} message={t('checkout.closedBody')} />;
+    return (
+      <EmptyState illustration="emptyOrders" title={t('checkout.closedTitle')} message={t('checkout.closedBody')} />
+    );
   }
   if (!addressesQuery.data) return <QueryFallback query={addressesQuery} skeleton={skeleton} />;
   if (!quoteQuery.data) return <QueryFallback query={quoteQuery} skeleton={skeleton} />;

@@ -23,5 +23,7 @@ export function SubmissionNotice({ submission: { error, isPending }, order }: Su
   if (!error) return order && <PaymentNotice order={order} />;
 
   const reason = hasErrorCode(error, 'payment_failed') ? (error.details.reason as FailureReason) : undefined;
-  return <Notice tone="error" title={getErrorMessage(error)} message={reason && t(`checkout.failureReason.${reason}`)} />;
+  return (
+    <Notice tone="error" title={getErrorMessage(error)} message={reason && t(`checkout.failureReason.${reason}`)} />
+  );
 }

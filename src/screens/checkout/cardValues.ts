@@ -28,5 +28,11 @@ export const CARD_RULES = {
 export function toCardDetails({ cardNumber, expiry, cvc, cardHolderName, email }: CardValues): CardDetails {
   const expiryFields = parseExpiry(expiry);
   if (!expiryFields) throw new Error('toCardDetails requires an expiry that passed CARD_RULES');
-  return { cardNumber: extractDigits(cardNumber), ...expiryFields, cvc, cardHolderName, email: email.trim() || undefined };
+  return {
+    cardNumber: extractDigits(cardNumber),
+    ...expiryFields,
+    cvc,
+    cardHolderName,
+    email: email.trim() || undefined,
+  };
 }

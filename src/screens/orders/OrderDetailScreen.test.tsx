@@ -229,7 +229,9 @@ describe('returns', () => {
   });
 
   it('shows why a return was refused', async () => {
-    await renderOrder(buildDeliveredOrder({ returns: [{ ...RETURN, status: 'refused', refusalReason: 'Deck is snapped' }] }));
+    await renderOrder(
+      buildDeliveredOrder({ returns: [{ ...RETURN, status: 'refused', refusalReason: 'Deck is snapped' }] }),
+    );
 
     expect(screen.getByText('Deck is snapped')).toBeOnTheScreen();
   });

@@ -26,7 +26,12 @@ export function RefundAccountNotice({ orderId }: { orderId: string }) {
         action={{ label: t('orders.refund.enterIban'), onPress: () => setIsSheetOpen(true) }}
       />
       {isSheetOpen && (
-        <IbanSheet {...texts} submitLabel={t('common.save')} onSubmit={saveIban} onClose={() => setIsSheetOpen(false)} />
+        <IbanSheet
+          {...texts}
+          submitLabel={t('common.save')}
+          onSubmit={saveIban}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

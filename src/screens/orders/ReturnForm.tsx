@@ -131,7 +131,11 @@ export function ReturnForm({ order }: { order: Order }) {
         <ReturnInstructions reference={order.reference} />
       </ScrollBody>
       <ActionBar>
-        <Button label={t('orders.returns.submit')} isLoading={mutation.isPending} onPress={() => void submitRequest()} />
+        <Button
+          label={t('orders.returns.submit')}
+          isLoading={mutation.isPending}
+          onPress={() => void submitRequest()}
+        />
       </ActionBar>
     </>
   );

@@ -13,7 +13,11 @@ export function EmptyCart() {
   const shippingHint = thresholdKurus ? t('cart.emptyShippingHint', { threshold: formatKurus(thresholdKurus) }) : '';
 
   return (
-    <EmptyState illustration="emptyCart" title={t('cart.emptyTitle')} message={`${t('cart.emptyBody')}\n${shippingHint}`}>
+    <EmptyState
+      illustration="emptyCart"
+      title={t('cart.emptyTitle')}
+      message={`${t('cart.emptyBody')}\n${shippingHint}`}
+    >
       <BrowseCatalogButton />
       <Button
         isCompact

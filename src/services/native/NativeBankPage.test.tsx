@@ -8,7 +8,9 @@ jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
   default: { shouldStartLoadWithLockIdentifier: jest.fn() },
 }));
 
-const { shouldStartLoadWithLockIdentifier } = jest.requireMock('react-native-webview/lib/NativeRNCWebViewModule').default;
+const { shouldStartLoadWithLockIdentifier } = jest.requireMock(
+  'react-native-webview/lib/NativeRNCWebViewModule',
+).default;
 const LOCK_IDENTIFIER = 1;
 
 function renderBankPage() {
