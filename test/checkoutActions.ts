@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useCartStore } from '../src/stores/cart';
 import { buildCartLine, buildQuote } from './builders/carts';
-import { buildUnpaidOrder, DELIVERY_ADDRESS } from './builders/shopperOrders';
+import { buildUnpaidOrder, DELIVERY_ADDRESS } from './builders/orders';
 import { buildUser } from './builders/users';
 import { advanceTimers, api, renderScreen } from './renderScreen';
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCartLine } from '../../../test/builders/carts';
-import { buildOrder, buildUnpaidOrder, DELIVERY_ADDRESS } from '../../../test/builders/shopperOrders';
+import { buildOrder, buildUnpaidOrder, DELIVERY_ADDRESS } from '../../../test/builders/orders';
 import { buildUser } from '../../../test/builders/users';
 import {
   acceptTermsAndSubmit,

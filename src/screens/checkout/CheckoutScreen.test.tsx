@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { buildCartLine, buildQuote, buildQuoteLine } from '../../../test/builders/carts';
-import { BANK_ACCOUNT, buildOrder, buildUnpaidOrder, DELIVERY_ADDRESS } from '../../../test/builders/shopperOrders';
+import { BANK_ACCOUNT, buildOrder, buildUnpaidOrder, DELIVERY_ADDRESS } from '../../../test/builders/orders';
 import { buildUser } from '../../../test/builders/users';
 import {
   acceptTermsAndSubmit,

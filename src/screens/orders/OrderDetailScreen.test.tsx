@@ -8,7 +8,7 @@ import {
   buildOrderEvent,
   buildOrderLine,
   buildUnpaidOrder,
-} from '../../../test/builders/shopperOrders';
+} from '../../../test/builders/orders';
 import { buildUser } from '../../../test/builders/users';
 import { pressAndSettle, stubOrder } from '../../../test/checkoutActions';
 import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
