@@ -1,5 +1,5 @@
 const REQUIRED_STEP_IDS = ['seller', 'product'];
-const STEP_IDS = [...REQUIRED_STEP_IDS, 'returnCarrier', 'bankAccount', 'cardPayment'];
+const STEP_IDS = [...REQUIRED_STEP_IDS, 'bankAccount', 'cardPayment'];
 
 export function buildOverview({ missingStepIds = [], ...taskCounts } = {}) {
   return {

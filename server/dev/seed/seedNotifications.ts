@@ -1,8 +1,12 @@
+import { subDays } from 'date-fns';
 import { minutesInDay } from 'date-fns/constants';
-import { inArray } from 'drizzle-orm';
+import { inArray, lt } from 'drizzle-orm';
 import { sendBroadcastBatchJob, startBroadcast } from '../../src/modules/notifications/broadcasts.ts';
+import { notifications } from '../../src/modules/notifications/tables.ts';
 import { users } from '../../src/modules/users/tables.ts';
 import type { SeedContext } from './seedContext.ts';
+
+const UNREAD_DAY_COUNT = 2;
 
 const BROADCASTS = [
   {
@@ -34,7 +38,7 @@ const BROADCASTS = [
   },
 ] as const;
 
-/** Subscribes the demo customers to every topic and sends them past campaigns. */
+/** Subscribes the demo customers to every topic, sends them past campaigns, and marks old entries read. */
 export async function seedNotifications({ dependencies, shopper, customers }: SeedContext): Promise<void> {
   const { database, clock } = dependencies;
   const subscriberIds = [shopper, ...customers].map((user) => user.id);
@@ -49,4 +53,10 @@ export async function seedNotifications({ dependencies, shopper, customers }: Se
     const { id } = await database.transaction((transaction) => startBroadcast(transaction, content, clock.now()));
     await sendBroadcastBatchJob.run({ broadcastId: id }, dependencies, { isLastAttempt: true });
   }
+
+  clock.reset();
+  await database
+    .update(notifications)
+    .set({ read: true })
+    .where(lt(notifications.sentAt, subDays(clock.now(), UNREAD_DAY_COUNT)));
 }

@@ -68,6 +68,12 @@ describe('POST /staff/campaigns', () => {
     expect(await listCampaigns()).toHaveLength(2);
   });
 
+  it('accepts a link to a percent-encoded search', async () => {
+    const response = await sendCampaign({ deepLink: `rampa://catalog?query=${encodeURIComponent("zımpara (8'li)")}` });
+
+    expect(response.status).toBe(201);
+  });
+
   it.each([
     ['topic', 'orders'],
     ['title', '   '],

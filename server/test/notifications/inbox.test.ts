@@ -35,6 +35,15 @@ describe('the inbox', () => {
     expect(secondPage.body).toMatchObject({ items: [{ title: '0' }], nextCursor: null });
   });
 
+  it("follows a change of the user's language", async () => {
+    const user = await createTestUser(server, { language: 'tr' });
+    await createTestNotification(server, user);
+
+    await user.api.patch('/me').send({ language: 'en' });
+
+    expect(await readInbox(user)).toMatchObject([{ title: 'Your order has shipped' }]);
+  });
+
   it('lowers the unread count when an entry is marked read', async () => {
     const user = await createUserWithEntries(3);
     const [entry] = await readInbox(user);

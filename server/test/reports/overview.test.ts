@@ -24,7 +24,7 @@ describe('the first-start checklist', () => {
   it('lists every step for an empty shop without iyzico', async () => {
     server.dependencies.paymentProvider = null;
 
-    expect(await listMissingSteps()).toEqual(['seller', 'product', 'returnCarrier', 'bankAccount', 'cardPayment']);
+    expect(await listMissingSteps()).toEqual(['seller', 'product', 'bankAccount', 'cardPayment']);
   });
 
   it('is complete with settings and a product in stock', async () => {

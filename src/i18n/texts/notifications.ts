@@ -27,8 +27,8 @@ const en = {
     askTitle: 'Get updates on this phone',
     askBody: 'Know the moment your order ships.',
     allow: 'Allow',
-    blockedTitle: 'Notifications are blocked',
-    blockedBody: "Allow Rampa in your phone's settings.",
+    blockedTitle: 'Notifications are off',
+    blockedBody: 'Your phone blocks them.',
   },
   optIn: {
     title: 'Stay in the loop',
@@ -68,8 +68,8 @@ const tr: typeof en = {
     askTitle: 'Haberler telefonuna gelsin',
     askBody: 'Siparişin kargoya verildiği an öğren.',
     allow: 'İzin ver',
-    blockedTitle: 'Bildirimler engelli',
-    blockedBody: "Telefon ayarlarından Rampa'ya izin ver.",
+    blockedTitle: 'Bildirimler kapalı',
+    blockedBody: 'Telefonun izin vermiyor.',
   },
   optIn: {
     title: 'Haberin olsun',

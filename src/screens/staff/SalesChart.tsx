@@ -24,7 +24,7 @@ function DayAxis({ days }: { days: SalesReport['days'] }) {
   const namedDays = days.filter((_day, index) => isWeek || namedIndexes.includes(index));
 
   return (
-    <Row aria-hidden gap={0} style={styles.axis}>
+    <Row aria-hidden gap={spacing.sm} style={styles.axis}>
       {namedDays.map(({ date }) => (
         <AppText key={date} variant="tabLabel" color="textMuted" align="center" style={isWeek && styles.weekday}>
           {formatDay(date, isWeek ? 'EEE' : 'd MMM')}
@@ -68,7 +68,7 @@ export function SalesChart({ days }: { days: SalesReport['days'] }) {
         onStartShouldSetResponder={() => true}
         onResponderGrant={selectTouchedDay}
         onResponderMove={selectTouchedDay}
-        style={styles.chart}
+        style={[styles.chart, { gap: days.length <= DAYS_IN_WEEK ? spacing.sm : 3 }]}
       >
         {days.map(({ date, salesKurus }, index) => (
           <View key={date} style={styles.column}>
@@ -91,9 +91,16 @@ export function SalesChart({ days }: { days: SalesReport['days'] }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
-  column: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
-  bar: { width: '68%', borderRadius: spacing.sm, backgroundColor: colors.track },
+  chart: { height: CHART_HEIGHT, flexDirection: 'row' },
+  column: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: spacing.sm,
+    backgroundColor: colors.surfaceRaised,
+    pointerEvents: 'none',
+  },
+  bar: { borderRadius: spacing.sm, backgroundColor: colors.track },
   barWithSales: { backgroundColor: colors.accentViolet },
   selectedBar: { backgroundColor: colors.textPrimary },
   axis: { marginTop: -spacing.xs, justifyContent: 'space-between' },

@@ -15,10 +15,9 @@ type SetupStep = Overview['setupSteps'][number];
 
 // Card payment is configured on the server, so it has no screen.
 const STEPS = {
-  seller: { icon: 'storefront', screen: 'StaffSettings' },
-  returnCarrier: { icon: 'arrow-undo', screen: 'StaffSettings' },
+  seller: { icon: 'storefront', screen: 'StaffSeller' },
   product: { icon: 'deck', screen: 'StaffProducts' },
-  bankAccount: { icon: 'business', screen: 'StaffSettings' },
+  bankAccount: { icon: 'business', screen: 'StaffBankAccount' },
   cardPayment: { icon: 'card', screen: null },
 } as const;
 

@@ -95,7 +95,7 @@ export function TaskGrid({ taskCounts }: { taskCounts: Overview['taskCounts'] })
           count={taskCounts.requestedReturns}
           icon="arrow-undo"
           accent="accentBlue"
-          onPress={() => navigation.navigate('StaffReturns')}
+          onPress={() => navigation.navigate('StaffOrders', { filter: 'returns' })}
         />
         <TaskTile
           label={t('staff.tasks.refunds')}
@@ -103,7 +103,7 @@ export function TaskGrid({ taskCounts }: { taskCounts: Overview['taskCounts'] })
           warning={failedRefunds > 0 ? t('staff.tasks.failedRefunds', { failedRefunds }) : undefined}
           icon="cash"
           accent="accentCoral"
-          onPress={() => navigation.navigate('StaffRefunds')}
+          onPress={() => navigation.navigate('StaffOrders', { filter: 'refunds' })}
         />
         <TaskTile
           label={t('staff.tasks.spots')}

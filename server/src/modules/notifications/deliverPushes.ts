@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { QueryExecutor } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { defineJob, enqueueJob, type Job, type Sweep } from '../../jobs/defineJob.ts';
+import { localizedColumns } from './localizedColumns.ts';
 import { notifications, pendingPushes } from './tables.ts';
 
 export const PUSH_BATCH_SIZE = 100;
@@ -43,8 +44,7 @@ function claimDuePushes({ database, clock }: ServerDependencies) {
       ...getTableColumns(pendingPushes),
       userId: notifications.userId,
       topic: notifications.topic,
-      title: notifications.title,
-      body: notifications.body,
+      ...localizedColumns,
       deepLink: notifications.deepLink,
     });
 }

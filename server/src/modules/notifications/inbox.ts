@@ -1,9 +1,11 @@
-import { and, count, desc, eq, not } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, not } from 'drizzle-orm';
 import { getFirstRow } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../http/pagination.ts';
-import { notifications, type Notification } from './tables.ts';
+import { localizedColumns } from './localizedColumns.ts';
+import type { Notification } from './schemas.ts';
+import { notifications } from './tables.ts';
 
 /** The badge shows "99+" from here on, so counting further is wasted work. */
 const MAX_UNREAD_COUNT = 100;
@@ -16,7 +18,7 @@ export async function listNotifications(
   cursor?: string,
 ): Promise<Page<Notification>> {
   const rows = await database
-    .select()
+    .select({ ...getTableColumns(notifications), ...localizedColumns })
     .from(notifications)
     .where(and(eq(notifications.userId, userId), isBeforeCursor(notifications.sentAt, notifications.id, cursor)))
     .orderBy(desc(notifications.sentAt), desc(notifications.id))

@@ -35,8 +35,8 @@ export async function insertNotifications(
   const result = await executor.execute<{ entryCount: number }>(sql`
     with entries as (
       insert into notifications (user_id, broadcast_id, topic, title, body, deep_link, sent_at)
-      select id, ${broadcastId ?? null}::uuid, ${topic}, ${JSON.stringify(title)}::jsonb ->> language,
-        ${JSON.stringify(body)}::jsonb ->> language, ${deepLink}, ${now}::timestamptz
+      select id, ${broadcastId ?? null}::uuid, ${topic}, ${JSON.stringify(title)}::jsonb,
+        ${JSON.stringify(body)}::jsonb, ${deepLink}, ${now}::timestamptz
       from ${users}
       where ${recipientCondition} and ${isSubscribedTo(topic)}
       returning id, user_id

@@ -1,12 +1,13 @@
 import { desc, eq } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database.ts';
+import { localizedColumns } from './localizedColumns.ts';
 import { devices, notifications } from './tables.ts';
 
 export async function exportNotificationData(executor: QueryExecutor, userId: string) {
-  const { topic, title, body, sentAt, read } = notifications;
+  const { topic, sentAt, read } = notifications;
   return {
     notifications: await executor
-      .select({ topic, title, body, sentAt, read })
+      .select({ topic, ...localizedColumns, sentAt, read })
       .from(notifications)
       .where(eq(notifications.userId, userId))
       .orderBy(desc(sentAt)),

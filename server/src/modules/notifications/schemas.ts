@@ -54,6 +54,7 @@ export const audienceSchema = z
   .object({ products: z.int(), discounts: z.int(), campaigns: z.int() })
   .meta({ id: 'CampaignAudience' });
 
+export type Notification = z.output<typeof notificationSchema>;
 export type NewDevice = z.output<typeof deviceSchema>;
 export type NewCampaign = z.output<typeof newCampaignSchema>;
 export type Campaign = z.output<typeof campaignSchema>;

@@ -54,7 +54,7 @@ export const broadcasts = pgTable(
   ],
 );
 
-/** The inbox. `title` and `body` are in the language that the user had when the entry was written. */
+/** The inbox. */
 export const notifications = pgTable(
   'notifications',
   {
@@ -64,8 +64,8 @@ export const notifications = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     broadcastId: uuid().references(() => broadcasts.id),
     topic: text({ enum: TOPICS }).notNull(),
-    title: text().notNull(),
-    body: text().notNull(),
+    title: jsonb().$type<LocalizedText>().notNull(),
+    body: jsonb().$type<LocalizedText>().notNull(),
     deepLink: text(),
     sentAt: createTimestampColumn().notNull(),
     read: boolean().notNull().default(false),
@@ -100,4 +100,3 @@ export const pendingPushes = pgTable(
 
 export type Device = typeof devices.$inferSelect;
 export type Broadcast = typeof broadcasts.$inferSelect;
-export type Notification = typeof notifications.$inferSelect;

@@ -26,7 +26,6 @@ async function listSetupSteps({ database, paymentProvider }: ServerDependencies)
   return [
     { id: 'seller', isRequired: true, isDone: settings.seller !== null },
     { id: 'product', isRequired: true, isDone: variantInStock !== undefined },
-    { id: 'returnCarrier', isRequired: false, isDone: settings.returnCarrier !== null },
     { id: 'bankAccount', isRequired: false, isDone: settings.bankAccount !== null },
     { id: 'cardPayment', isRequired: false, isDone: paymentProvider !== null },
   ];

@@ -9,7 +9,7 @@ export const overviewSchema = z
   .object({
     setupSteps: z.array(
       z.object({
-        id: z.enum(['seller', 'product', 'returnCarrier', 'bankAccount', 'cardPayment']),
+        id: z.enum(['seller', 'product', 'bankAccount', 'cardPayment']),
         isRequired: z.boolean(),
         isDone: z.boolean(),
       }),
