@@ -40,8 +40,8 @@ const defineScenario = (
 /** Oldest first. Together they reach every order status, a return request and both kinds of open refund. */
 export const ORDER_SCENARIOS = [
   defineScenario(72 * DAY, 0, 'card', ['deck', 'trucks', 'wheels'], PAID_DELIVERY),
-  defineScenario(53 * DAY, 0, 'transfer', ['deck', 'apparel'], PAID_DELIVERY),
-  defineScenario(39 * DAY, 0, 'card', ['deck', 'bearings'], PAID_DELIVERY, 'amount'),
+  defineScenario(53 * DAY, 0, 'transfer', ['deck', 'trucks', 'wheels', 'apparel'], PAID_DELIVERY),
+  defineScenario(39 * DAY, 0, 'card', ['deck', 'wheels', 'bearings'], PAID_DELIVERY, 'amount'),
   defineScenario(28 * DAY, 1, 'card', ['deck'], PAID_DELIVERY),
   defineScenario(25 * DAY, 2, 'cod', ['wheels', 'bearings'], CASH_DELIVERY),
   defineScenario(22 * DAY, 3, 'card', ['apparel'], [...PAID_DELIVERY, 'requestReturn', 'acceptReturn']),

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Coupon, PointsSummary } from '../../api/points';
+import { RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { spacing } from '../../constants/theme';
+import { formatDate } from '../../i18n/dates';
+import { formatKurus } from '../../lib/money';
+import { PointsCard } from './PointsCard';
+import { RewardCard } from './RewardCard';
+import { REWARD_STYLES } from './rewardStyles';
+
+function CouponRow({ coupon: { kind, amountKurus, code, expiresAt } }: { coupon: Coupon }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      {...REWARD_STYLES[kind]}
+      title={t(`cart.couponTitle.${kind}`, { amount: formatKurus(amountKurus ?? 0) })}
+      subtitle={t('cart.couponExpiry', { code, date: formatDate(expiresAt) })}
+    />
+  );
+}
+
+/** Everything above the history rows. */
+export function PointsOverview({ summary }: { summary: PointsSummary }) {
+  const { t } = useTranslation();
+  const { balance, pendingPoints, rewards, coupons } = summary;
+  return (
+    <View style={styles.overview}>
+      <PointsCard summary={summary} />
+      {pendingPoints > 0 && (
+        <RowGroup>
+          <ListRow
+            icon="sparkles"
+            accent="accentMustard"
+            title={t('points.pending', { count: pendingPoints })}
+            subtitle={t('points.pendingBody')}
+          />
+        </RowGroup>
+      )}
+      <View>
+        <SectionHeader title={t('points.rewards')} />
+        <View style={styles.rewards}>
+          {rewards.map((reward) => (
+            <RewardCard key={reward.kind} reward={reward} balance={balance} />
+          ))}
+        </View>
+      </View>
+      {coupons.length > 0 && (
+        <View>
+          <SectionHeader title={t('points.coupons')} />
+          <RowGroup>
+            {coupons.map((coupon) => (
+              <CouponRow key={coupon.id} coupon={coupon} />
+            ))}
+          </RowGroup>
+        </View>
+      )}
+      <SectionHeader title={t('points.history')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.md },
+  rewards: { flexDirection: 'row', gap: spacing.md },
+});

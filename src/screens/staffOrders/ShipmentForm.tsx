@@ -1,0 +1,104 @@
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShipmentMutation, type Shipment, type StaffOrderSummary } from '../../api/staffOrders';
+import { useShopSettingsQuery, type Carrier } from '../../api/staffSettings';
+import { Button } from '../../components/Button';
+import { RetryNotice } from '../../components/RetryNotice';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { FormTextField } from '../../components/TextField';
+import { radii, spacing } from '../../constants/theme';
+import { createRequiredRules } from '../../i18n/textRules';
+import { showToast } from '../../stores/overlays';
+import { useShippingStore } from '../../stores/shipping';
+import { SelectField } from '../shared/SelectField';
+import { showFormError } from '../shared/showFormError';
+
+interface ShipmentFormProps {
+  order: Pick<StaffOrderSummary, 'id' | 'reference'>;
+  /** With it, the form corrects this shipment instead of shipping the order. */
+  shipment?: Shipment;
+  onSaved?: () => void;
+}
+
+function ShipmentFields({ order, shipment, onSaved, carriers }: ShipmentFormProps & { carriers: Carrier[] }) {
+  const { t } = useTranslation();
+  const mutation = useShipmentMutation(order.id, shipment !== undefined);
+  const options = carriers
+    .filter((carrier) => carrier.isActive || carrier.id === shipment?.carrier)
+    .map((carrier) => ({ value: carrier.id, title: carrier.name }));
+  const lastCarrierId = useShippingStore((state) => state.lastCarrierId);
+  const defaultCarrierId = options.find((option) => option.value === lastCarrierId)?.value ?? '';
+  const form = useForm<Shipment>({
+    values: shipment ?? { carrier: defaultCarrierId, trackingNo: '' },
+    resetOptions: { keepDirtyValues: true },
+  });
+
+  const submitShipment = form.handleSubmit(async (values) => {
+    try {
+      await mutation.mutateAsync(values);
+    } catch (error) {
+      showFormError(form, error);
+      return;
+    }
+    useShippingStore.setState({ lastCarrierId: values.carrier });
+    showToast(shipment ? t('common.saved') : t('staffOrders.shipment.shipped', { reference: order.reference }));
+    onSaved?.();
+  });
+
+  return (
+    <View style={styles.form}>
+      <View style={styles.fields}>
+        <Controller
+          control={form.control}
+          name="carrier"
+          rules={createRequiredRules()}
+          render={({ field, fieldState }) => (
+            <SelectField
+              label={t('staffOrders.shipment.carrier')}
+              options={options}
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+              containerStyle={styles.field}
+            />
+          )}
+        />
+        <FormTextField
+          control={form.control}
+          name="trackingNo"
+          rules={createRequiredRules()}
+          label={t('staffOrders.shipment.trackingNo')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={50}
+          containerStyle={styles.field}
+        />
+      </View>
+      <Button
+        isCompact
+        label={shipment ? t('common.save') : t('staffOrders.shipment.ship')}
+        icon={shipment ? undefined : 'paper-plane'}
+        isLoading={mutation.isPending}
+        onPress={() => void submitShipment()}
+      />
+    </View>
+  );
+}
+
+export function ShipmentForm(props: ShipmentFormProps) {
+  const { data: settings, error, refetch } = useShopSettingsQuery();
+  if (settings) return <ShipmentFields {...props} carriers={settings.carriers} />;
+  if (error) return <RetryNotice error={error} onRetry={() => void refetch()} />;
+  return (
+    <SkeletonGroup>
+      <Skeleton height={128} radius={radii.input} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+  fields: { flexDirection: 'row', gap: spacing.sm },
+  field: { flex: 1 },
+});
