@@ -27,7 +27,10 @@ export function useBoardOrdersQuery(filter: BoardFilter, searchText: string) {
   return useInfiniteQuery({
     queryKey: [...STAFF_ORDERS_KEY, 'list', filter, searchText],
     queryFn: ({ pageParam, signal }) =>
-      sendRequest('get', '/staff/orders', { query: { filter, query: searchText || undefined, cursor: pageParam }, signal }),
+      sendRequest('get', '/staff/orders', {
+        query: { filter, query: searchText || undefined, cursor: pageParam },
+        signal,
+      }),
     ...cursorPaging,
     // An earlier list is never shown again, because its cards would offer stale actions.
     gcTime: 0,
@@ -91,7 +94,11 @@ export const useShipmentMutation = (id: string, isCorrection: boolean) =>
     { hasInlineError: true },
   );
 
-export const useReturnDecisionMutation = (id: string, returnId: string, onChanged: (decision: ReturnDecision) => void) =>
+export const useReturnDecisionMutation = (
+  id: string,
+  returnId: string,
+  onChanged: (decision: ReturnDecision) => void,
+) =>
   useStaffOrderMutation(
     (body: ReturnDecision) =>
       sendRequest('post', '/staff/orders/{id}/returns/{returnId}/decision', { path: { id, returnId }, body }),
@@ -106,4 +113,6 @@ export const useCompleteRefundMutation = (id: string, refundId: string, onChange
   );
 
 export const useRetryRefundMutation = (id: string, refundId: string) =>
-  useStaffOrderMutation(() => sendRequest('post', '/staff/orders/{id}/refunds/{refundId}/retry', { path: { id, refundId } }));
+  useStaffOrderMutation(() =>
+    sendRequest('post', '/staff/orders/{id}/refunds/{refundId}/retry', { path: { id, refundId } }),
+  );

@@ -51,9 +51,21 @@ const en = {
     correct: 'Correct tracking details',
   },
   close: {
-    cancel: { action: 'Cancel order', body: 'Its stock and coupon are released, and the customer is notified.', done: 'Order cancelled' },
-    return_parcel: { action: 'Parcel refused or lost', body: 'The order is closed as returned.', done: 'Order closed as returned' },
-    refund: { action: 'Refund whole order', body: 'The order is closed as returned, and its points are taken back.', done: 'Order closed as returned' },
+    cancel: {
+      action: 'Cancel order',
+      body: 'Its stock and coupon are released, and the customer is notified.',
+      done: 'Order cancelled',
+    },
+    return_parcel: {
+      action: 'Parcel refused or lost',
+      body: 'The order is closed as returned.',
+      done: 'Order closed as returned',
+    },
+    refund: {
+      action: 'Refund whole order',
+      body: 'The order is closed as returned, and its points are taken back.',
+      done: 'Order closed as returned',
+    },
     confirm: 'Confirm',
     note: 'Note to the customer (optional)',
     cardRefund: '{{amount}} goes back to the card',
@@ -150,9 +162,21 @@ const tr: typeof en = {
     correct: 'Takip bilgisini düzelt',
   },
   close: {
-    cancel: { action: 'Siparişi iptal et', body: 'Stok ve kupon serbest kalır, müşteriye bildirim gider.', done: 'Sipariş iptal edildi' },
-    return_parcel: { action: 'Paket döndü veya kayboldu', body: 'Sipariş iade olarak kapanır.', done: 'Sipariş iade olarak kapandı' },
-    refund: { action: 'Tümünü iade et', body: 'Sipariş iade olarak kapanır, puanı geri alınır.', done: 'Sipariş iade olarak kapandı' },
+    cancel: {
+      action: 'Siparişi iptal et',
+      body: 'Stok ve kupon serbest kalır, müşteriye bildirim gider.',
+      done: 'Sipariş iptal edildi',
+    },
+    return_parcel: {
+      action: 'Paket döndü veya kayboldu',
+      body: 'Sipariş iade olarak kapanır.',
+      done: 'Sipariş iade olarak kapandı',
+    },
+    refund: {
+      action: 'Tümünü iade et',
+      body: 'Sipariş iade olarak kapanır, puanı geri alınır.',
+      done: 'Sipariş iade olarak kapandı',
+    },
     confirm: 'Onayla',
     note: 'Müşteriye not (isteğe bağlı)',
     cardRefund: '{{amount}} karta iade edilir',

@@ -8,7 +8,11 @@ import { RowContent, rowStyle } from '../../components/ListRow';
 import { formatDate } from '../../i18n/dates';
 import { formatInteger } from '../../lib/money';
 
-const ICON_BY_REASON = { order: 'bag-check-outline', redeem: 'ticket-outline', reversal: 'arrow-undo-outline' } as const;
+const ICON_BY_REASON = {
+  order: 'bag-check-outline',
+  redeem: 'ticket-outline',
+  reversal: 'arrow-undo-outline',
+} as const;
 
 export function PointsEntryRow({ entry }: { entry: PointsEntry }) {
   const { t } = useTranslation();

@@ -3,7 +3,13 @@ import { buildPointsEntry, buildPointsSummary } from '../../../test/builders/poi
 import { buildUser } from '../../../test/builders/users';
 import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
 
-const COUPON = { id: 'coupon-1', kind: 'amount', amountKurus: 5000, code: 'K7M2PX9A', expiresAt: '2031-04-10T09:00:00.000Z' };
+const COUPON = {
+  id: 'coupon-1',
+  kind: 'amount',
+  amountKurus: 5000,
+  code: 'K7M2PX9A',
+  expiresAt: '2031-04-10T09:00:00.000Z',
+};
 
 function renderPoints(summary, entries = []) {
   api.onGet('/points').reply(200, summary);
@@ -32,7 +38,13 @@ it('locks a reward that the balance does not cover, and shows the progress to it
 });
 
 it('lists the history with signed amounts', async () => {
-  const redemption = buildPointsEntry({ id: 'entry-2', delta: -500, reason: 'redeem', orderId: null, couponKind: 'amount' });
+  const redemption = buildPointsEntry({
+    id: 'entry-2',
+    delta: -500,
+    reason: 'redeem',
+    orderId: null,
+    couponKind: 'amount',
+  });
   await renderPoints(buildPointsSummary(420), [buildPointsEntry(), redemption]);
 
   expect(screen.getByRole('button', { name: /Order RP-10311.*\+245/ })).toBeOnTheScreen();

@@ -21,7 +21,12 @@ interface AdvanceOrderButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function AdvanceOrderButton({ order, action: { status, textKey, icon }, isOnCard, style }: AdvanceOrderButtonProps) {
+export function AdvanceOrderButton({
+  order,
+  action: { status, textKey, icon },
+  isOnCard,
+  style,
+}: AdvanceOrderButtonProps) {
   const { t } = useTranslation();
   const { reference } = order;
   const mutation = useTransitionMutation(order.id, () => showToast(t(`staffOrders.${textKey}.done`, { reference })));

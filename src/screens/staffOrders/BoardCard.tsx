@@ -25,7 +25,8 @@ interface CardPartProps {
   onOpen: () => void;
 }
 
-const countHoursLeft = (deadline: string) => Math.max(0, differenceInHours(deadline, new Date(), { roundingMethod: 'ceil' }));
+const countHoursLeft = (deadline: string) =>
+  Math.max(0, differenceInHours(deadline, new Date(), { roundingMethod: 'ceil' }));
 
 function CardSummary({ order, onOpen }: CardPartProps) {
   const { t } = useTranslation();

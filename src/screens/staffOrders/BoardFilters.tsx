@@ -24,7 +24,8 @@ const MAX_EXACT_COUNT = 999;
 
 export const parseBoardFilter = (value?: string) => FILTERS.find((filter) => filter === value) ?? 'open';
 
-const isOrderStatus = (filter: BoardFilter): filter is keyof typeof ORDER_STATUS_STYLES => filter in ORDER_STATUS_STYLES;
+const isOrderStatus = (filter: BoardFilter): filter is keyof typeof ORDER_STATUS_STYLES =>
+  filter in ORDER_STATUS_STYLES;
 
 interface BoardFiltersProps {
   value: BoardFilter;

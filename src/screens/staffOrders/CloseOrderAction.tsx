@@ -11,7 +11,8 @@ import { RefundNotice, RestockSwitch } from './RefundTerms';
 const CLOSE_ACTIONS = ['cancel', 'return_parcel', 'refund'] as const;
 
 /** An order allows at most one of these at a time. */
-export const findCloseAction = (order: StaffOrder) => CLOSE_ACTIONS.find((action) => order.allowedActions.includes(action));
+export const findCloseAction = (order: StaffOrder) =>
+  CLOSE_ACTIONS.find((action) => order.allowedActions.includes(action));
 
 interface CloseOrderActionProps {
   order: StaffOrder;
@@ -31,7 +32,9 @@ export function CloseOrderAction({ order, action }: CloseOrderActionProps) {
       variant="destructive"
       label={t('staffOrders.close.confirm')}
       isLoading={mutation.isPending}
-      onPress={() => mutation.mutate(action === 'cancel' ? { status: 'cancelled', note } : { status: 'returned', restock, note })}
+      onPress={() =>
+        mutation.mutate(action === 'cancel' ? { status: 'cancelled', note } : { status: 'returned', restock, note })
+      }
     />
   );
   return (

@@ -28,7 +28,11 @@ export function OrderStateSummary({ order }: { order: StaffOrder }) {
       </Row>
       {order.isUnderFraudReview && <FraudReviewNotice />}
       {paymentDeadline ? (
-        <Notice tone="warning" icon="time-outline" title={t('staffOrders.paymentDeadline', { time: formatDateTime(paymentDeadline) })} />
+        <Notice
+          tone="warning"
+          icon="time-outline"
+          title={t('staffOrders.paymentDeadline', { time: formatDateTime(paymentDeadline) })}
+        />
       ) : null}
       {status === 'preparing' && order.paymentMethod === 'cod' && (
         <Notice

@@ -24,7 +24,9 @@ function PackingRow({ line }: { line: StaffOrder['lines'][number] }) {
           <AppText variant="caption" color="textMuted">
             {formatKurus(line.unitPriceKurus)}
           </AppText>
-          {line.returnedQty > 0 && <Tag label={t('orders.returnedQuantity', { count: line.returnedQty })} accent="accentMustard" />}
+          {line.returnedQty > 0 && (
+            <Tag label={t('orders.returnedQuantity', { count: line.returnedQty })} accent="accentMustard" />
+          )}
         </Row>
       </View>
       <AppText variant="priceLarge" color={line.qty > 1 ? 'accentMustard' : 'textPrimary'}>

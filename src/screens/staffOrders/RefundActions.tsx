@@ -12,7 +12,9 @@ import { showFormError } from '../shared/showFormError';
 /** For a refund that waits for staff: a bank transfer to send, or a card refund that failed. */
 export function RefundActions({ orderId, refund }: { orderId: string; refund: StaffRefund }) {
   const { t } = useTranslation();
-  const completeMutation = useCompleteRefundMutation(orderId, refund.id, () => showToast(t('staffOrders.refunds.completed')));
+  const completeMutation = useCompleteRefundMutation(orderId, refund.id, () =>
+    showToast(t('staffOrders.refunds.completed')),
+  );
   const retryMutation = useRetryRefundMutation(orderId, refund.id);
   const form = useForm({ defaultValues: { iban: '' } });
   const isCardRefund = refund.method === 'card';
@@ -25,7 +27,9 @@ export function RefundActions({ orderId, refund }: { orderId: string; refund: St
       confirmLabel: t('staffOrders.refunds.completeConfirm'),
     });
     if (!isConfirmed) return;
-    await completeMutation.mutateAsync(needsIban ? iban : undefined).catch((error: unknown) => showFormError(form, error));
+    await completeMutation
+      .mutateAsync(needsIban ? iban : undefined)
+      .catch((error: unknown) => showFormError(form, error));
   });
 
   return (
@@ -41,7 +45,13 @@ export function RefundActions({ orderId, refund }: { orderId: string; refund: St
         />
       )}
       {isCardRefund && (
-        <Button isCompact icon="refresh" label={t('common.retry')} isLoading={retryMutation.isPending} onPress={() => retryMutation.mutate()} />
+        <Button
+          isCompact
+          icon="refresh"
+          label={t('common.retry')}
+          isLoading={retryMutation.isPending}
+          onPress={() => retryMutation.mutate()}
+        />
       )}
       <Button
         isCompact

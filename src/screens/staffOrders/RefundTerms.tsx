@@ -10,14 +10,25 @@ export function RefundNotice({ order, amountKurus }: { order: StaffOrder; amount
   const { t } = useTranslation();
   if (amountKurus === 0) return null;
   const textKey = order.paymentMethod === 'card' ? 'cardRefund' : 'bankRefund';
-  return <Notice tone="info" icon="cash-outline" title={t(`staffOrders.close.${textKey}`, { amount: formatKurus(amountKurus) })} />;
+  return (
+    <Notice
+      tone="info"
+      icon="cash-outline"
+      title={t(`staffOrders.close.${textKey}`, { amount: formatKurus(amountKurus) })}
+    />
+  );
 }
 
 export function RestockSwitch({ isOn, onChange }: { isOn: boolean; onChange: (isOn: boolean) => void }) {
   const { t } = useTranslation();
   return (
     <RowGroup>
-      <SwitchRow title={t('staffOrders.restock')} subtitle={t('staffOrders.restockHint')} isOn={isOn} onChange={onChange} />
+      <SwitchRow
+        title={t('staffOrders.restock')}
+        subtitle={t('staffOrders.restockHint')}
+        isOn={isOn}
+        onChange={onChange}
+      />
     </RowGroup>
   );
 }

@@ -18,7 +18,9 @@ export function ReturnDecisionActions({ order, request }: { order: StaffOrder; r
   const [openSheet, setOpenSheet] = useState<'accept' | 'refuse' | null>(null);
   const [restock, setRestock] = useState(request.reason !== 'damaged');
   const refusalForm = useForm({ defaultValues: { refusalReason: '' } });
-  const mutation = useReturnDecisionMutation(order.id, request.id, ({ status }) => showToast(t(`staffOrders.returns.${status}`)));
+  const mutation = useReturnDecisionMutation(order.id, request.id, ({ status }) =>
+    showToast(t(`staffOrders.returns.${status}`)),
+  );
   const closeSheet = () => setOpenSheet(null);
   const submitRefusal = refusalForm.handleSubmit((values) => mutation.mutate({ status: 'refused', ...values }));
 
@@ -39,14 +41,35 @@ export function ReturnDecisionActions({ order, request }: { order: StaffOrder; r
   );
   return (
     <Row gap={spacing.sm}>
-      <Button isCompact variant="secondary" label={t('staffOrders.returns.refuse')} onPress={() => setOpenSheet('refuse')} style={styles.button} />
-      <Button isCompact label={t('staffOrders.returns.accept')} onPress={() => setOpenSheet('accept')} style={styles.button} />
-      <Sheet isOpen={openSheet === 'accept'} title={t('staffOrders.returns.acceptTitle')} onClose={closeSheet} footer={acceptButton}>
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('staffOrders.returns.refuse')}
+        onPress={() => setOpenSheet('refuse')}
+        style={styles.button}
+      />
+      <Button
+        isCompact
+        label={t('staffOrders.returns.accept')}
+        onPress={() => setOpenSheet('accept')}
+        style={styles.button}
+      />
+      <Sheet
+        isOpen={openSheet === 'accept'}
+        title={t('staffOrders.returns.acceptTitle')}
+        onClose={closeSheet}
+        footer={acceptButton}
+      >
         <AppText color="textSecondary">{t('staffOrders.returns.acceptHint')}</AppText>
         <RefundNotice order={order} amountKurus={request.refundKurus} />
         <RestockSwitch isOn={restock} onChange={setRestock} />
       </Sheet>
-      <Sheet isOpen={openSheet === 'refuse'} title={t('staffOrders.returns.refuseTitle')} onClose={closeSheet} footer={refuseButton}>
+      <Sheet
+        isOpen={openSheet === 'refuse'}
+        title={t('staffOrders.returns.refuseTitle')}
+        onClose={closeSheet}
+        footer={refuseButton}
+      >
         <FormTextField
           multiline
           control={refusalForm.control}

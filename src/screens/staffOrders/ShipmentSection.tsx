@@ -43,7 +43,11 @@ export function ShipmentSection({ order }: { order: StaffOrder }) {
           />
         ) : null}
         {allowedActions.includes('correct_tracking') && (
-          <ListRow icon="create-outline" title={t('staffOrders.shipment.correct')} onPress={() => setIsCorrecting(true)} />
+          <ListRow
+            icon="create-outline"
+            title={t('staffOrders.shipment.correct')}
+            onPress={() => setIsCorrecting(true)}
+          />
         )}
       </RowGroup>
       <Sheet isOpen={isCorrecting} title={t('staffOrders.shipment.correct')} onClose={closeSheet}>

@@ -37,7 +37,8 @@ describe('the packing view', () => {
   it('shows the variant, the quantity and the recipient', async () => {
     await renderOrder({ lines: [{ ...ORDER.lines[0], variantLabel: '8.25"', qty: 3 }] });
 
-    for (const text of ['8.25"', '×3', ORDER.addressSnapshot.fullName]) expect(screen.getByText(text)).toBeOnTheScreen();
+    for (const text of ['8.25"', '×3', ORDER.addressSnapshot.fullName])
+      expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   it('states the amount to collect for a cash order', async () => {
@@ -53,7 +54,12 @@ describe('the packing view', () => {
   });
 
   it('corrects a tracking number', async () => {
-    const pressButtons = await renderOrder({ status: 'shipped', carrier: 'ptt', trackingNo: '111', allowedActions: ['correct_tracking'] });
+    const pressButtons = await renderOrder({
+      status: 'shipped',
+      carrier: 'ptt',
+      trackingNo: '111',
+      allowedActions: ['correct_tracking'],
+    });
 
     await pressButtons('Correct tracking details');
     fireEvent.changeText(screen.getByLabelText('Tracking number'), '222');
@@ -81,13 +87,16 @@ describe('closing an order', () => {
     fireEvent(screen.getByRole('switch', { name: 'Put back in stock' }), 'valueChange', false);
     await pressButtons('Confirm');
 
-    expect(getRequestBodies('post', `${ORDER_URL}/transitions`)).toMatchObject([{ status: 'returned', restock: false }]);
+    expect(getRequestBodies('post', `${ORDER_URL}/transitions`)).toMatchObject([
+      { status: 'returned', restock: false },
+    ]);
   });
 });
 
 describe('a return request', () => {
   const DECISION_URL = `${ORDER_URL}/returns/return-1/decision`;
-  const renderReturn = (overrides) => renderOrder({ status: 'delivered', allowedActions: [], returns: [{ ...RETURN_REQUEST, ...overrides }] });
+  const renderReturn = (overrides) =>
+    renderOrder({ status: 'delivered', allowedActions: [], returns: [{ ...RETURN_REQUEST, ...overrides }] });
 
   it.each([
     ['wrong_size', true],
@@ -113,7 +122,8 @@ describe('a return request', () => {
 
 describe('a refund', () => {
   const REFUND_URL = `${ORDER_URL}/refunds/refund-1`;
-  const renderRefund = (overrides) => renderOrder({ status: 'cancelled', allowedActions: [], refunds: [buildStaffRefund(overrides)] });
+  const renderRefund = (overrides) =>
+    renderOrder({ status: 'cancelled', allowedActions: [], refunds: [buildStaffRefund(overrides)] });
 
   it('by bank transfer shows the IBAN and is recorded after a confirmation', async () => {
     const pressButtons = await renderRefund();

@@ -75,7 +75,11 @@ export function StaffOrderDetailScreen({ route }: ScreenProps<'StaffOrderDetail'
   return (
     <Screen>
       <Header title={order && t('orders.detailTitle', { reference: order.reference })} />
-      {order ? <OrderContent order={order} /> : <QueryFallback query={orderQuery} skeleton={<CardsSkeleton heights={[32, 180, 180, 160]} />} />}
+      {order ? (
+        <OrderContent order={order} />
+      ) : (
+        <QueryFallback query={orderQuery} skeleton={<CardsSkeleton heights={[32, 180, 180, 160]} />} />
+      )}
     </Screen>
   );
 }

@@ -83,7 +83,9 @@ describe('shipping from a card', () => {
 
     await shipOrder(actor, '7340');
 
-    expect(getRequestBodies('post', TRANSITIONS_URL)).toEqual([{ status: 'shipped', carrier: 'yurtici', trackingNo: '7340' }]);
+    expect(getRequestBodies('post', TRANSITIONS_URL)).toEqual([
+      { status: 'shipped', carrier: 'yurtici', trackingNo: '7340' },
+    ]);
     expect(screen.getByRole('button', { name: 'Mark as delivered' })).toBeOnTheScreen();
   });
 
@@ -116,7 +118,9 @@ describe('shipping from a card', () => {
 });
 
 it('confirms a transfer only after asking', async () => {
-  const { actor } = await renderBoard([buildStaffOrder({ status: 'pending_payment', allowedActions: ['confirm_transfer'] })]);
+  const { actor } = await renderBoard([
+    buildStaffOrder({ status: 'pending_payment', allowedActions: ['confirm_transfer'] }),
+  ]);
   api.onPost(TRANSITIONS_URL).reply(200, ORDER);
 
   await actor.press(screen.getByRole('button', { name: 'Transfer received' }));

@@ -27,12 +27,26 @@ function BoardScrollView(props: ScrollViewProps) {
 function EmptyBoard({ filter, isSearching }: { filter: BoardFilter; isSearching: boolean }) {
   const { t } = useTranslation();
   if (isSearching) {
-    return <EmptyState illustration="emptySearch" title={t('staffOrders.empty.searchTitle')} message={t('staffOrders.empty.searchBody')} />;
+    return (
+      <EmptyState
+        illustration="emptySearch"
+        title={t('staffOrders.empty.searchTitle')}
+        message={t('staffOrders.empty.searchBody')}
+      />
+    );
   }
   if (filter === 'returns' || filter === 'refunds') {
-    return <EmptyState illustration="emptyInbox" title={t(`staffOrders.empty.${filter}Title`)} message={t('staffOrders.empty.doneBody')} />;
+    return (
+      <EmptyState
+        illustration="emptyInbox"
+        title={t(`staffOrders.empty.${filter}Title`)}
+        message={t('staffOrders.empty.doneBody')}
+      />
+    );
   }
-  return <EmptyState illustration="emptyOrders" title={t('staffOrders.empty.title')} message={t('staffOrders.empty.body')} />;
+  return (
+    <EmptyState illustration="emptyOrders" title={t('staffOrders.empty.title')} message={t('staffOrders.empty.body')} />
+  );
 }
 
 export function StaffOrdersScreen({ route, navigation }: ScreenProps<'StaffOrders'>) {
@@ -48,7 +62,12 @@ export function StaffOrdersScreen({ route, navigation }: ScreenProps<'StaffOrder
   return (
     <Screen>
       <Header title={t('staffOrders.title')} />
-      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('staffOrders.search')} style={styles.search} />
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('staffOrders.search')}
+        style={styles.search}
+      />
       {!isSearching && <BoardFilters value={filter} onChange={(value) => navigation.setParams({ filter: value })} />}
       {ordersQuery.data && <OfflineBanner />}
       <PagedList

@@ -41,9 +41,13 @@ export function StaffRefundCard({ orderId, refund }: { orderId: string; refund: 
         />
         <Tag label={t(`staffOrders.refunds.status.${state}`)} accent={ACCENT_BY_STATE[state]} />
       </Row>
-      {refund.reason === 'duplicate_payment' && <AppText color="textSecondary">{t('staffOrders.refunds.duplicate')}</AppText>}
+      {refund.reason === 'duplicate_payment' && (
+        <AppText color="textSecondary">{t('staffOrders.refunds.duplicate')}</AppText>
+      )}
       {state === 'in_progress' && <AppText color="textSecondary">{t('staffOrders.refunds.inProgress')}</AppText>}
-      {state === 'failed' && <Notice tone="error" title={t(`staffOrders.refunds.${failureKey}`, { code: failureCode })} />}
+      {state === 'failed' && (
+        <Notice tone="error" title={t(`staffOrders.refunds.${failureKey}`, { code: failureCode })} />
+      )}
       {iban ? <CopyRow label={t('staffOrders.refunds.iban')} value={formatIban(iban)} clipboardText={iban} /> : null}
       {(state === 'pending' || state === 'failed') && <RefundActions orderId={orderId} refund={refund} />}
     </Card>

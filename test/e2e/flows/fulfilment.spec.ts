@@ -14,7 +14,10 @@ function sendTransition(shop, order, body) {
 }
 
 async function markDelivered(staffPage, order) {
-  await staffPage.getByRole('group', { name: order.reference }).getByRole('button', { name: 'Mark as delivered' }).click();
+  await staffPage
+    .getByRole('group', { name: order.reference })
+    .getByRole('button', { name: 'Mark as delivered' })
+    .click();
   await staffPage.getByRole('button', { name: 'Yes, delivered' }).click();
 }
 
@@ -55,7 +58,10 @@ test('acceptance check 6: 500 points become a coupon that takes ₺50 off the ne
   await expect(page.getByRole('group', { name: 'Total: ₺925' })).toBeVisible();
 });
 
-test('acceptance check 9: shipping an order sends its owner a push and adds a timeline entry', async ({ openApp, shop }) => {
+test('acceptance check 9: shipping an order sends its owner a push and adds a timeline entry', async ({
+  openApp,
+  shop,
+}) => {
   const order = await placeCashOrder(shop, 100_000);
   const shopperPage = await openApp('/', { email: BUYER_EMAIL });
   await shopperPage.waitForResponse((response) => response.url().endsWith('/me/devices') && response.status() === 204);
@@ -68,6 +74,8 @@ test('acceptance check 9: shipping an order sends its owner a push and adds a ti
   await card.getByRole('button', { name: 'Ship', exact: true }).click();
 
   await shopperPage.locator('.preview-banner', { hasText: 'Your order has shipped' }).click();
-  await expect(shopperPage.getByRole('listitem').filter({ hasText: 'Handed to the carrier' })).toContainText(/\d\d:\d\d/);
+  await expect(shopperPage.getByRole('listitem').filter({ hasText: 'Handed to the carrier' })).toContainText(
+    /\d\d:\d\d/,
+  );
   await expect(shopperPage.getByText('734011829056', { exact: true })).toBeVisible();
 });

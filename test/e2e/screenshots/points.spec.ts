@@ -6,7 +6,10 @@ test('points', async ({ openApp, t }) => {
   await page.getByRole('heading', { name: t('points.rewards') }).waitFor();
   await saveScreenshot(page, 'points');
 
-  await page.getByRole('button', { name: t('points.redeem') }).first().click();
+  await page
+    .getByRole('button', { name: t('points.redeem') })
+    .first()
+    .click();
   await saveScreenshot(page, 'points-confirmation');
 
   await page.getByRole('button', { name: t('points.confirm') }).click();

@@ -30,7 +30,10 @@ test('order board', async ({ openApp, t }) => {
   await saveScreenshot(page, 'staff-orders-transfer-confirmation');
 
   await page.goto('/staff/orders?filter=refunds');
-  await page.getByRole('button', { name: t('staffOrders.reviewRefund') }).first().waitFor();
+  await page
+    .getByRole('button', { name: t('staffOrders.reviewRefund') })
+    .first()
+    .waitFor();
   await saveScreenshot(page, 'staff-orders-refunds');
 
   await page.getByRole('searchbox').fill('deniz');
