@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../constants/theme';
 import { toUpperCase } from '../i18n/i18n';
+import { isLightImage } from '../lib/thumbHash';
 import { AppText } from './AppText';
 import { RemoteImage, type ImageReference } from './RemoteImage';
 
@@ -28,7 +29,7 @@ export function BannerCard({ image, eyebrow, title, subtitle, children }: Banner
         colors={[colors.overlay, colors.backgroundClear]}
         start={{ x: 0, y: 0.5 }}
         end={{ x: 0.72, y: 0.5 }}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
+        style={[StyleSheet.absoluteFill, !isLightImage(image?.placeholder) && styles.faintScrim]}
       />
       <View style={styles.texts}>
         {eyebrow ? (
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.hero,
   },
-  scrim: { opacity: 0.8 },
+  faintScrim: { opacity: 0.4 },
   texts: { width: '66%', gap: spacing.xs, paddingLeft: spacing.screen, paddingBottom: spacing.screen },
   title: { maxWidth: '76%' },
   subtitle: { fontSize: 13, lineHeight: 18 },

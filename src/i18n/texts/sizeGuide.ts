@@ -69,7 +69,7 @@ const tr: typeof en = {
   deckWidthMils: {
     hint: 'Ayakkabı numarana göre seç. Dar tahta daha kolay döner, geniş tahta daha dengelidir.',
     rows: [
-      { size: '6.5–6.75"', use: '29 numaraya kadar (5 yaş ve altı)' },
+      { size: '6.5–6.75"', use: '29 ve altı (5 yaşa kadar)' },
       { size: '7.0–7.25"', use: '30–34 numara (6–8 yaş)' },
       { size: '7.25–7.75"', use: '35–38 numara (9–12 yaş)' },
       { size: '7.75–8.25"', use: '39–42 numara' },

@@ -30,7 +30,7 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
   const navigation = useNavigation();
   const searchRef = useRef<TextInput>(null);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  const { searchText, category, sort, filters, updateState, selectCategory, resetState } = useCatalogCriteria(params);
+  const { searchText, category, sort, filters, updateState, resetState } = useCatalogCriteria(params);
   const query = useDebouncedValue(searchText.trim()) || undefined;
   const criteria = { ...filters, query, category, sort };
   const productsQuery = useProductsQuery(criteria);
@@ -50,7 +50,7 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
   const noMatchesState = (
     <EmptyState illustration="emptySearch" title={t('catalog.noProducts')} message={t('catalog.noProductsHint')}>
       {query && countsQuery.data?.total ? (
-        <Button label={t('catalog.searchAllCategories')} onPress={() => selectCategory(undefined)} />
+        <Button label={t('catalog.searchAllCategories')} onPress={() => updateState({ category: undefined })} />
       ) : (
         <Button label={t('catalog.showAllProducts')} onPress={resetState} />
       )}
@@ -97,15 +97,14 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
         counts={countsQuery.data}
         isLoading={countsQuery.isPending}
         selectedCategory={category}
-        onSelect={selectCategory}
+        onSelect={(nextCategory) => updateState({ category: nextCategory })}
       />
       <ActiveFilterChips
         activeFilters={activeFilters}
         onChange={(nextFilters) => updateState({ filters: nextFilters })}
       />
       <ProductGrid
-        // A new key returns the list to its top.
-        key={JSON.stringify(criteria)}
+        criteriaKey={JSON.stringify(criteria)}
         query={productsQuery}
         emptyState={isNarrowed ? noMatchesState : <EmptyShopState />}
       />

@@ -1,11 +1,11 @@
-import { Image } from 'expo-image';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { AnimatedPressable } from '../../components/AnimatedPressable';
 import { RemoteImage, type ImageReference } from '../../components/RemoteImage';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
-import { useServices } from '../../services/ServicesContext';
+import { PhotoViewer } from '../shared/PhotoViewer';
+import { GalleryPhoto } from './GalleryPhoto';
 
 interface ProductGalleryProps {
   images: ImageReference[];
@@ -15,9 +15,9 @@ interface ProductGalleryProps {
 
 export function ProductGallery({ images, width, height }: ProductGalleryProps) {
   const { t } = useTranslation();
-  const { apiUrl } = useServices();
   const pagerRef = useRef<ScrollView>(null);
   const [activeIndex, setActiveIndex] = useState(0);
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
 
   return (
     <View style={[styles.gallery, { height }]}>
@@ -31,19 +31,19 @@ export function ProductGallery({ images, width, height }: ProductGalleryProps) {
         onScroll={({ nativeEvent }) => setActiveIndex(Math.round(nativeEvent.contentOffset.x / width))}
       >
         {images.map((image, index) => (
-          <View key={image.url} style={{ width, height }}>
-            {/* The lists have already cached the medium size, so it shows at once and offline. */}
-            <RemoteImage image={image} size="medium" style={StyleSheet.absoluteFill} />
-            {index <= activeIndex + 1 && (
-              <Image
-                source={`${apiUrl}${image.url}?size=large`}
-                accessibilityLabel=""
-                transition={180}
-                draggable={false}
-                style={StyleSheet.absoluteFill}
-              />
-            )}
-          </View>
+          <Pressable
+            key={image.url}
+            role="button"
+            aria-label={t('catalog.product.enlargePhoto', { position: index + 1 })}
+            onPress={() => setViewedIndex(index)}
+            style={{ width, height }}
+          >
+            <GalleryPhoto
+              image={image}
+              topInset={index === 0 ? Math.max(height - width, 0) : 0}
+              loadsLargeSize={index <= activeIndex + 1}
+            />
+          </Pressable>
         ))}
       </ScrollView>
       {images.length > 1 && (
@@ -67,6 +67,7 @@ export function ProductGallery({ images, width, height }: ProductGalleryProps) {
           ))}
         </ScrollView>
       )}
+      {viewedIndex !== null && (<PhotoViewer images={images} initialIndex={viewedIndex} onClose={() => setViewedIndex(null)} />)}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { useProductsQuery } from '../../api/products';
 import { Icon } from '../../components/Icon';
@@ -11,16 +11,22 @@ import { useOpenProduct } from '../shared/useOpenProduct';
 const HALF_COLUMN_GAP = 6;
 
 interface ProductGridProps {
+  /** Identifies what `query` lists. */
+  criteriaKey: string;
   query: ReturnType<typeof useProductsQuery>;
   emptyState: ReactElement;
 }
 
-export function ProductGrid({ query, emptyState }: ProductGridProps) {
+export function ProductGrid({ criteriaKey, query, emptyState }: ProductGridProps) {
   const openProduct = useOpenProduct();
-  // While the next results load, the previous ones stay in place, dimmed.
+  // While the next results load, the previous ones stay in place, dimmed. The new ones mount a list at its top.
+  const [listKey, setListKey] = useState(criteriaKey);
+  if (listKey !== criteriaKey && !query.isPlaceholderData) setListKey(criteriaKey);
+
   return (
     <View aria-busy={query.isPlaceholderData} style={[styles.grid, query.isPlaceholderData && styles.outdated]}>
       <PagedList
+        key={listKey}
         query={query}
         numColumns={2}
         renderItem={({ item }) => <ProductCard product={item} onPress={openProduct} style={styles.cell} />}

@@ -8,6 +8,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { ListRow, rowStyle } from '../../components/ListRow';
 import type { Category } from '../../constants/categories';
 import { formatDate } from '../../i18n/dates';
+import { formatInteger } from '../../lib/money';
 import { ClipsRail } from '../shared/ClipsRail';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { DimensionsSection } from './DimensionsSection';
@@ -76,6 +77,7 @@ function EarnedPointsCard({ pointCount }: { pointCount: number }) {
           <Trans
             i18nKey="catalog.product.earnedPoints"
             count={pointCount}
+            values={{ pointsText: formatInteger(pointCount) }}
             components={{ points: <AppText variant="label" color="accentMustard" /> }}
           />
         </AppText>

@@ -32,12 +32,5 @@ export function useCatalogCriteria(params: CatalogParams) {
   }
   const updateState = (changes: Partial<CatalogState>) => setState((current) => ({ ...current, ...changes }));
 
-  function selectCategory(category: Category | undefined) {
-    if (category === state.category) return;
-    // A size or a dimension of one category would leave another category empty.
-    const { brand, minPriceKurus, maxPriceKurus, inStock, onSale } = state.filters;
-    updateState({ category, filters: { brand, minPriceKurus, maxPriceKurus, inStock, onSale } });
-  }
-
-  return { ...state, updateState, selectCategory, resetState: () => setState(createState(undefined)) };
+  return { ...state, updateState, resetState: () => setState(createState(undefined)) };
 }

@@ -58,7 +58,6 @@ test('product detail', async ({ openApp, t }) => {
   await scrollTo(page.getByRole('radio', { name: t('catalog.product.photo', { position: 1, total: 3 }) }));
   await saveScreenshot(page, 'product');
   await scrollTo(getButton(page, /Nazar Tahta/));
-  await getButton(page, t('catalog.product.addToCart')).click();
   await saveScreenshot(page, 'product-end');
   await getButton(page, t('catalog.sizeGuide.title')).click();
   await saveScreenshot(page, 'product-size-guide');
@@ -72,6 +71,8 @@ test('product detail', async ({ openApp, t }) => {
     await openProduct(title);
     await saveScreenshot(page, name);
   }
+  await getButton(page, t('catalog.product.enlargePhoto', { position: 1 })).click();
+  await saveScreenshot(page, 'product-photo');
 });
 
 test('loading and error states', async ({ openApp, shop, t }) => {
