@@ -67,7 +67,9 @@ export function ProductGallery({ images, width, height }: ProductGalleryProps) {
           ))}
         </ScrollView>
       )}
-      {viewedIndex !== null && (<PhotoViewer images={images} initialIndex={viewedIndex} onClose={() => setViewedIndex(null)} />)}
+      {viewedIndex !== null && (
+        <PhotoViewer images={images} initialIndex={viewedIndex} onClose={() => setViewedIndex(null)} />
+      )}
     </View>
   );
 }

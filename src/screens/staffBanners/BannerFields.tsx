@@ -9,6 +9,7 @@ import { DateField } from '../../components/DateField';
 import { Row } from '../../components/Row';
 import { FormTextField } from '../../components/TextField';
 import { spacing } from '../../constants/theme';
+import { createRequiredRules } from '../../i18n/textRules';
 import type { BannerFormValues } from './bannerFormValues';
 
 interface FieldGroupProps {
@@ -34,7 +35,6 @@ export function FormSection({ title, children }: { title: string; children: Reac
 
 export function BannerTextFields({ control }: FieldGroupProps) {
   const { t } = useTranslation();
-  const titleRules = { validate: (title: unknown) => String(title).trim() !== '' || t('errors.required') };
 
   return (
     <>
@@ -47,7 +47,7 @@ export function BannerTextFields({ control }: FieldGroupProps) {
             name={name}
             label={t(`staffBanners.fields.${name}`)}
             maxLength={maxLength}
-            rules={name === 'title' ? titleRules : undefined}
+            rules={name === 'title' ? createRequiredRules() : undefined}
           />
         ))}
       </FormSection>

@@ -88,5 +88,7 @@ it('deletes a banner after confirmation', async () => {
   await press('Delete banner');
   await press('Delete');
 
-  expect(screen.getAllByRole('button', { name: /^Edit / })).toEqual([screen.getByRole('button', { name: 'Edit Kargo' })]);
+  expect(screen.getAllByRole('button', { name: /^Edit / })).toEqual([
+    screen.getByRole('button', { name: 'Edit Kargo' }),
+  ]);
 });
