@@ -14,7 +14,7 @@ export default defineConfig(
   { ignores: ['dist', '.data'] },
   tseslint.configs.recommended,
   {
-    files: ['{src,dev,benchmark}/**/*.ts'],
+    files: ['{src,dev}/**/*.ts'],
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: { '@typescript-eslint/no-non-null-assertion': 'error', eqeqeq: 'error' },

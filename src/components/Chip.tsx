@@ -1,10 +1,15 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, spacing, type AccentName } from '../constants/theme';
 import { triggerHaptic } from '../lib/haptics';
 import { AnimatedPressable } from './AnimatedPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+
+// Leaves the end of the previous chip in view, which shows that the row scrolls.
+const SELECTED_CHIP_INSET = 140;
+
+const ChipRowContext = createContext<RefObject<ScrollView | null> | null>(null);
 
 interface ChipProps {
   label: string;
@@ -26,6 +31,12 @@ export function Chip({
   accent = 'textSecondary',
   count,
 }: ChipProps) {
+  const rowRef = use(ChipRowContext);
+  const [offsetX, setOffsetX] = useState(0);
+  useEffect(() => {
+    if (isSelected && role === 'radio') rowRef?.current?.scrollTo({ x: Math.max(0, offsetX - SELECTED_CHIP_INSET) });
+  }, [isSelected, offsetX, role, rowRef]);
+
   function handlePress() {
     triggerHaptic('selection');
     onPress();
@@ -36,6 +47,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={4}
+      onLayout={(event) => setOffsetX(event.nativeEvent.layout.x)}
       onPress={handlePress}
       style={[styles.chip, isSelected && styles.selected]}
     >
@@ -54,15 +66,17 @@ export function Chip({
 
 /** Chips that scroll off the right edge. It brings its own screen padding, so place it outside padded content. */
 export function ChipRow({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }) {
+  const rowRef = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={rowRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.scroll, style]}
       contentContainerStyle={styles.row}
     >
-      {children}
+      <ChipRowContext value={rowRef}>{children}</ChipRowContext>
     </ScrollView>
   );
 }

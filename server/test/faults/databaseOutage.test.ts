@@ -1,0 +1,84 @@
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+import { describe, expect, it } from 'vitest';
+import { listenOnLoopback } from '../adapters/loopback.ts';
+import {
+  buildOrderRequest,
+  createTestShop,
+  createTestShopper,
+  placeTestOrder,
+  postOrder,
+  postRedemption,
+  toLine,
+} from '../builders/orders.ts';
+import { useOrderTestServer } from '../support/orderTestServer.ts';
+import { listOrderIds, POLL_OPTIONS, startServerProcess, startTestSmtpSink } from './startServerProcess.ts';
+
+const server = useOrderTestServer();
+
+/** A TCP proxy to the test database. `cutsAt` drops any connection that sends this text; `isDown` refuses new ones. */
+async function startDatabaseProxy() {
+  const url = new URL(server.dependencies.config.databaseUrl);
+  const target = { host: url.hostname, port: Number(url.port || 5432) };
+  const sockets = new Set();
+  const proxy = { isDown: false, cutsAt: null, cutConnections: () => sockets.forEach((socket) => socket.destroy()) };
+  const netServer = createServer((socket) => {
+    if (proxy.isDown) return socket.destroy();
+    sockets.add(socket);
+    socket.on('data', (chunk) => proxy.cutsAt && chunk.includes(proxy.cutsAt) && socket.destroy());
+    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
+  });
+  url.host = `127.0.0.1:${await listenOnLoopback(netServer)}`;
+  return Object.assign(proxy, { url: url.href });
+}
+
+describe('when the connections to PostgreSQL are cut', () => {
+  it('answers orders under load with 201 or 503, and keeps each acknowledged one', async () => {
+    const { variant } = await createTestShop(server, { stock: 500 });
+    const shoppers = await Promise.all(Array.from({ length: 100 }, () => createTestShopper(server)));
+    const requests = await Promise.all(shoppers.map((shopper) => buildOrderRequest(shopper, [toLine(variant)])));
+    const proxy = await startDatabaseProxy();
+    const serverProcess = await startServerProcess(server, { DATABASE_URL: proxy.url });
+    let responseCount = 0;
+
+    const responses = await Promise.all(
+      shoppers.map(async (shopper, index) => {
+        const response = await postOrder(serverProcess.connectUser(shopper), requests[index]);
+        responseCount += 1;
+        if (responseCount === 10) proxy.cutConnections();
+        return response;
+      }),
+    );
+
+    const acknowledgedIds = responses.filter((response) => response.ok).map((response) => response.body.id);
+    expect(new Set(responses.map((response) => response.status))).toEqual(new Set([201, 503]));
+    expect(await listOrderIds(server)).toEqual(expect.arrayContaining(acknowledgedIds));
+  });
+
+  it('takes orders and runs their jobs again once PostgreSQL is back, without a restart', async () => {
+    const { shopper, variant } = await createTestShop(server);
+    const [proxy, smtpSink] = [await startDatabaseProxy(), await startTestSmtpSink()];
+    const serverProcess = await startServerProcess(server, { DATABASE_URL: proxy.url, SMTP_URL: smtpSink.url });
+    proxy.isDown = true;
+    proxy.cutConnections();
+    await serverProcess.createClient().get('/products').expect(503);
+
+    proxy.isDown = false;
+    await placeTestOrder(serverProcess.connectUser(shopper), [toLine(variant)]);
+
+    await expect.poll(() => smtpSink.recipients, POLL_OPTIONS).toEqual([shopper.email]);
+  });
+
+  it('returns a connection to the pool when BEGIN fails', async () => {
+    const shopper = await createTestShopper(server);
+    const proxy = await startDatabaseProxy();
+    const serverProcess = await startServerProcess(server, { DATABASE_URL: proxy.url, DATABASE_POOL_SIZE: '5' });
+    proxy.cutsAt = 'begin';
+
+    for (let attemptIndex = 0; attemptIndex < 6; attemptIndex += 1) {
+      await postRedemption(serverProcess.connectUser(shopper)).expect(503);
+    }
+
+    await serverProcess.createClient().get('/health').expect(200);
+  });
+});
