@@ -1,9 +1,7 @@
 import { buildOrder } from './orders';
+import { CARRIER } from './settings';
 
-export const CARRIERS = [
-  { id: 'yurtici', name: 'Yurtiçi Kargo', trackingUrlTemplate: 'https://carrier.example/{n}', isActive: true },
-  { id: 'ptt', name: 'PTT Kargo', trackingUrlTemplate: 'https://carrier.example/{n}', isActive: false },
-];
+export const CARRIERS = [CARRIER, { ...CARRIER, id: 'ptt', name: 'PTT Kargo', isActive: false }];
 
 /** A paid card order that is ready to ship. It also serves as a card of the board. */
 export function buildStaffOrder(overrides = {}) {

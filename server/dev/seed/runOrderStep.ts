@@ -54,7 +54,7 @@ export async function runOrderStep(context: SeedContext, buyer: User, order: Ord
       return requestReturn(dependencies, buyer.id, order.id, {
         lines: order.lines.slice(0, 1).map(({ id, qty }) => ({ orderLineId: id, qty })),
         reason: 'wrong_size',
-        comment: 'Bir beden küçük geldi, etiketi üzerinde.',
+        comment: 'Bana küçük geldi, etiketi üzerinde.',
       });
     case 'acceptReturn':
       for (const { id: returnId } of (await loadOwnOrder(dependencies, buyer.id, order.id)).returns) {

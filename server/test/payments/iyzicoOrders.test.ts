@@ -70,6 +70,17 @@ describe('an order paid through the iyzico client', () => {
     expect((await payOrder(await createCardOrder())).paymentStatus).toBe('paid');
   });
 
+  it('is paid within an hour when iyzico charges the card and reports a failure', async () => {
+    mock.overrides['/payment/v2/3dsecure/auth'] = (response, createReply) =>
+      response.json({ ...createReply(), status: 'failure', errorCode: '1' });
+    const shop = await createCardOrder();
+    await payOrder(shop);
+
+    await server.advanceMinutes(60);
+
+    expect(await getOrder(shop.shopper, shop.order)).toMatchObject({ status: 'preparing', paymentStatus: 'paid' });
+  });
+
   it('can be paid after initialize has failed with HTTP 500', async () => {
     const shop = await createCardOrder();
     mock.overrides['/payment/3dsecure/initialize'] = IYZICO_FAULTS['HTTP 500'];

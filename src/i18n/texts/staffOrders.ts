@@ -120,7 +120,7 @@ const tr: typeof en = {
   reviewRefund: 'Para iadesini aç',
   empty: {
     searchTitle: 'Sipariş bulunamadı',
-    searchBody: 'Sipariş numarasının, adın ya da telefonun bir kısmını dene.',
+    searchBody: 'Numaranın, adın ya da telefonun bir kısmını dene.',
     title: 'Burada sipariş yok',
     body: 'Yeni siparişler geldikçe burada görünür.',
     returnsTitle: 'İade talebi yok',

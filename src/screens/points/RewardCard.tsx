@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   notch: { width: NOTCH_SIZE, height: NOTCH_SIZE, borderRadius: radii.full, backgroundColor: colors.background },
   // iOS dashes a border only when all four sides have one, so three sides are clipped away.
   dashClip: { flex: 1, height: 1, overflow: 'hidden' },
-  dashes: { height: 4, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.track },
+  dashes: { height: 4, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
   button: { margin: spacing.md, marginTop: 6, paddingHorizontal: spacing.sm },
 });

@@ -1,12 +1,13 @@
 import { addMinutes } from 'date-fns';
-import { and, inArray, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte } from 'drizzle-orm';
 import type { PaymentState } from '../../adapters/payment/PaymentProvider.ts';
+import { getFirstRow } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { Sweep } from '../../jobs/defineJob.ts';
 import { changeOrderStatus } from '../orders/changeOrderStatus.ts';
 import { updateOrder, type OrderContext } from '../orders/lockOrder.ts';
 import { notifyStaffOfOrder } from '../orders/orderNotifications.ts';
-import type { Order } from '../orders/tables.ts';
+import { orders, type Order } from '../orders/tables.ts';
 import {
   getPaymentProvider,
   RECONCILE_DELAY_MINUTES,
@@ -19,12 +20,11 @@ import { paymentAttempts, type PaymentAttempt } from './tables.ts';
 
 /** iyzico allows 50 retrievals a minute, and callbacks need some of them. */
 const BATCH_SIZE = 20;
-const LATE_CHARGE_CHECK_MINUTES = 60;
 
 async function applyFraudReview(context: OrderContext, order: Order, attempt: PaymentAttempt, payment: PaymentState) {
-  const fraudStatus = payment.state === 'charged' ? payment.fraudStatus : 'under_review';
-  const isRejected = fraudStatus === 'rejected' || payment.state === 'failed';
-  const isPending = order.isUnderFraudReview && fraudStatus === 'under_review' && !isRejected;
+  const isApproved = payment.state === 'charged' && payment.fraudStatus === 'approved';
+  const isRejected = payment.state === 'failed' || (payment.state === 'charged' && payment.fraudStatus === 'rejected');
+  const isPending = order.isUnderFraudReview && !isApproved && !isRejected;
   const reconcileAt = isPending ? addMinutes(context.now, FRAUD_POLL_INTERVAL_MINUTES) : null;
   await updateAttempt(context.transaction, attempt.id, { reconcileAt });
   if (isPending || !order.isUnderFraudReview) return;
@@ -43,20 +43,14 @@ async function applyFraudReview(context: OrderContext, order: Order, attempt: Pa
 async function applyPaymentState(context: OrderContext, order: Order, attempt: PaymentAttempt, payment: PaymentState) {
   if (attempt.status === 'succeeded') return applyFraudReview(context, order, attempt, payment);
   if (payment.state === 'charged') return recordCharge(context, order, attempt, payment.fraudStatus);
-
+  if (attempt.status === 'failed') return updateAttempt(context.transaction, attempt.id, { reconcileAt: null });
   const reason = payment.state === 'failed' ? 'card_declined' : 'bank_unreachable';
-  await recordFailure(context, order, attempt, { reason });
-  // A charge request that timed out can still reach the provider, so an uncharged payment is read once more.
-  const needsSecondCheck = attempt.status === 'authorizing' && payment.state === 'uncharged';
-  const reconcileAt = needsSecondCheck ? addMinutes(context.now, LATE_CHARGE_CHECK_MINUTES) : null;
-  await updateAttempt(context.transaction, attempt.id, { reconcileAt });
+  return recordFailure(context, order, attempt, { reason });
 }
 
 async function reconcileAttempt(dependencies: ServerDependencies, attempt: PaymentAttempt): Promise<void> {
-  const reference = await withLockedAttempt(dependencies, attempt, (_context, order) =>
-    Promise.resolve(toPaymentReference(order, attempt)),
-  );
-  const result = await getPaymentProvider(dependencies).retrieve(reference);
+  const order = getFirstRow(await dependencies.database.select().from(orders).where(eq(orders.id, attempt.orderId)));
+  const result = await getPaymentProvider(dependencies).retrieve(toPaymentReference(order, attempt));
   if (result.outcome !== 'succeeded') {
     dependencies.logger.warn({ attemptId: attempt.id, outcome: result.outcome }, 'payment retrieval failed');
     return;

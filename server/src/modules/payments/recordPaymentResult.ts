@@ -12,6 +12,7 @@ import { updateAttempt } from './paymentAttempts.ts';
 import type { PaymentAttempt, PaymentFailureReason } from './tables.ts';
 
 export const FRAUD_POLL_INTERVAL_MINUTES = 5;
+const LATE_CHARGE_CHECK_MINUTES = 60;
 
 /** After these, the card was not refused, so the order's paymentStatus stays as it was. */
 const NON_PAYMENT_FAILURES: PaymentFailureReason[] = ['bank_unreachable', 'order_not_payable'];
@@ -24,7 +25,9 @@ export async function recordFailure(
   { reason, errorCode }: { reason: PaymentFailureReason; errorCode?: string },
 ): Promise<void> {
   if (attempt.status === 'succeeded' || attempt.status === 'failed') return;
-  await updateAttempt(context.transaction, attempt.id, { status: 'failed', failureReason: reason, reconcileAt: null });
+  // A charge request can take effect after a timeout or despite an error reply, so its payment is read once more.
+  const reconcileAt = attempt.status === 'authorizing' ? addMinutes(context.now, LATE_CHARGE_CHECK_MINUTES) : null;
+  await updateAttempt(context.transaction, attempt.id, { status: 'failed', failureReason: reason, reconcileAt });
   if (order.status === 'pending_payment' && !NON_PAYMENT_FAILURES.includes(reason)) {
     await updateOrder(context, order, { paymentStatus: 'failed' });
   }
