@@ -25,7 +25,7 @@ export function AddressesScreen() {
     if (query.data.length === 0) {
       return (
         <EmptyState
-          illustration="orderShipped"
+          illustration="emptyOrders"
           title={t('profile.address.emptyTitle')}
           message={t('profile.address.emptyBody')}
         >
