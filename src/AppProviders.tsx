@@ -8,7 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { httpClient } from './api/client';
 import { monitorAppFocus, monitorConnectivity } from './api/connectivity';
-import { persistOptions, queryClient } from './api/queryClient';
+import { markCacheStale, persistOptions, queryClient } from './api/queryClient';
 import { restoreSession } from './api/session';
 import { FONT_SOURCES } from './constants/fonts';
 import { colors } from './constants/theme';
@@ -39,7 +39,7 @@ export function AppProviders({ services, children }: { services: AppServices; ch
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+            <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions} onSuccess={markCacheStale}>
               {isReady && children}
             </PersistQueryClientProvider>
           </ServicesContext>

@@ -53,6 +53,9 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
   },
 };
 
+/** The stored cache can lag the user's last change, so a restored result is shown at once and refetched on first use. */
+export const markCacheStale = () => queryClient.invalidateQueries({ refetchType: 'none' });
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../constants/theme';
 
 // Keeps the focused field and its error text above an ActionBar that rides on the keyboard.
-const FOCUSED_FIELD_OFFSET = 104;
+const FOCUSED_FIELD_OFFSET = 140;
 
 /** The padding that keeps the end of scrolling content clear of the home indicator. A tab bar already covers it. */
 export function useBottomPadding(): number {
