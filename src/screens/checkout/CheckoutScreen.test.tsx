@@ -46,6 +46,7 @@ describe('options', () => {
   });
 
   it('opens the address form for a shopper without an address', async () => {
+    api.onGet('/provinces').reply(200, { items: [], nextCursor: null });
     const { actor } = await renderCheckout({ addresses: [] });
 
     await pressAndSettle(actor, 'button', /Add an address/);

@@ -18,6 +18,13 @@ export function createDeck(shop, { title = 'Test Tahta', priceKurus = 90000, sto
   return shop.sendRequest('POST', '/staff/products', { email: STAFF_EMAIL, body });
 }
 
+/** The variant with the most stock of the demo product whose title contains `title`. */
+export async function findSeedVariant(shop, title) {
+  const { items } = await shop.sendRequest('GET', `/products?query=${encodeURIComponent(title)}`);
+  const product = await shop.sendRequest('GET', `/products/${items.find((item) => item.title.includes(title)).id}`);
+  return product.variants.toSorted((first, second) => second.stock - first.stock)[0];
+}
+
 export async function getStock(shop, product) {
   return (await shop.sendRequest('GET', `/products/${product.id}`)).variants[0].stock;
 }
