@@ -26,6 +26,7 @@ const en = {
   closedBody: 'Your cart is saved. Please check back soon.',
   payOrderTitle: 'Pay {{reference}}',
   card: {
+    title: 'Card details',
     number: 'Card number',
     holderName: 'Name on card',
     expiry: 'Expiry date',
@@ -68,7 +69,7 @@ const en = {
     invalid_phone: "The phone number in your address wasn't accepted. Correct it and order again.",
     bank_unreachable: "We couldn't reach the bank; try again shortly.",
     merchant_error: "We can't take cards right now. Choose another payment method.",
-    cart_changed: "Prices or stock changed, so you weren't charged.",
+    cart_changed: "Prices or stock changed, so you weren't charged. Please place a new order.",
     order_not_payable: 'This order can no longer be paid.',
   },
   errors: {
@@ -110,6 +111,7 @@ const tr: typeof en = {
   closedBody: 'Sepetin kayıtlı. Yakında tekrar uğra.',
   payOrderTitle: '{{reference}} ödemesi',
   card: {
+    title: 'Kart bilgileri',
     number: 'Kart numarası',
     holderName: 'Kart üzerindeki isim',
     expiry: 'Son kullanma tarihi',
@@ -152,7 +154,7 @@ const tr: typeof en = {
     invalid_phone: 'Adresindeki telefon numarası kabul edilmedi. Düzeltip yeniden sipariş ver.',
     bank_unreachable: 'Bankaya ulaşılamadı, birazdan tekrar dene.',
     merchant_error: 'Şu an kartla ödeme alamıyoruz. Başka bir yöntem seç.',
-    cart_changed: 'Fiyat ya da stok değiştiği için kartından çekim yapılmadı.',
+    cart_changed: 'Fiyat ya da stok değiştiği için kartından çekim yapılmadı. Lütfen yeniden sipariş ver.',
     order_not_payable: 'Bu sipariş artık ödenemiyor.',
   },
   errors: {

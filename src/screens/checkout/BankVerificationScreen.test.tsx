@@ -243,3 +243,14 @@ it('pays an unpaid order from Order Detail, and leaves a cart that it did not co
   expect(screen.getByRole('heading', { name: 'Order confirmed' })).toBeOnTheScreen();
   expect(useCartStore.getState().lines).toHaveLength(1);
 });
+
+it('says so when an order cannot be paid because its stock is gone', async () => {
+  stubOrder(buildUnpaidOrder());
+  api.onPost(PAYMENTS_URL).reply(409, { code: 'cart_changed', details: { lines: [] } });
+  const { actor } = await renderScreen('PayOrder', { params: { orderId: 'order-1' }, user: buildUser() });
+  await fillCard();
+
+  await pressAndSettle(actor, 'button', 'Pay ₺975');
+
+  expect(screen.getByText(/^Prices or stock changed, so you weren't charged/)).toBeOnTheScreen();
+});

@@ -1,11 +1,12 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Order } from '../../api/orders';
 import { useCurrentUser } from '../../api/session';
 import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { Row } from '../../components/Row';
+import { SectionHeader } from '../../components/SectionHeader';
 import { FormTextField } from '../../components/TextField';
 import { detectCardBrand, extractDigits, formatCardNumber, formatExpiry } from '../../lib/paymentCard';
 import { CardBrandMark } from './CardBrandMark';
@@ -23,72 +24,75 @@ export function CardFields({ form: { control, setFocus }, lastPayment }: CardFie
   const isEmailShown = hasNoEmail || email !== '' || lastPayment?.failureReason === 'invalid_email';
 
   return (
-    <Card style={styles.card}>
-      <FormTextField
-        control={control}
-        name="cardNumber"
-        rules={CARD_RULES.cardNumber}
-        label={t('checkout.card.number')}
-        placeholder="0000 0000 0000 0000"
-        formatText={formatCardNumber}
-        inputMode="numeric"
-        autoComplete="cc-number"
-        onSubmitEditing={() => setFocus('expiry')}
-        trailing={<CardBrandMark brand={detectCardBrand(cardNumber)} />}
-      />
-      <Row style={styles.columns}>
+    <View>
+      <SectionHeader title={t('checkout.card.title')} />
+      <Card style={styles.card}>
         <FormTextField
           control={control}
-          name="expiry"
-          rules={CARD_RULES.expiry}
-          label={t('checkout.card.expiry')}
-          placeholder={t('checkout.card.expiryPlaceholder')}
-          formatText={formatExpiry}
+          name="cardNumber"
+          rules={CARD_RULES.cardNumber}
+          label={t('checkout.card.number')}
+          placeholder="0000 0000 0000 0000"
+          formatText={formatCardNumber}
           inputMode="numeric"
-          autoComplete="cc-exp"
-          onSubmitEditing={() => setFocus('cvc')}
-          containerStyle={styles.column}
+          autoComplete="cc-number"
+          onSubmitEditing={() => setFocus('expiry')}
+          trailing={<CardBrandMark brand={detectCardBrand(cardNumber)} />}
         />
+        <Row style={styles.columns}>
+          <FormTextField
+            control={control}
+            name="expiry"
+            rules={CARD_RULES.expiry}
+            label={t('checkout.card.expiry')}
+            placeholder={t('checkout.card.expiryPlaceholder')}
+            formatText={formatExpiry}
+            inputMode="numeric"
+            autoComplete="cc-exp"
+            onSubmitEditing={() => setFocus('cvc')}
+            containerStyle={styles.column}
+          />
+          <FormTextField
+            control={control}
+            name="cvc"
+            rules={CARD_RULES.cvc}
+            label={t('checkout.card.cvc')}
+            placeholder="CVC"
+            formatText={extractDigits}
+            maxLength={4}
+            inputMode="numeric"
+            autoComplete="cc-csc"
+            onSubmitEditing={() => setFocus('cardHolderName')}
+            containerStyle={styles.column}
+          />
+        </Row>
         <FormTextField
           control={control}
-          name="cvc"
-          rules={CARD_RULES.cvc}
-          label={t('checkout.card.cvc')}
-          placeholder="CVC"
-          formatText={extractDigits}
-          maxLength={4}
-          inputMode="numeric"
-          autoComplete="cc-csc"
-          onSubmitEditing={() => setFocus('cardHolderName')}
-          containerStyle={styles.column}
-        />
-      </Row>
-      <FormTextField
-        control={control}
-        name="cardHolderName"
-        rules={CARD_RULES.cardHolderName}
-        label={t('checkout.card.holderName')}
-        maxLength={100}
-        autoCapitalize="words"
-        autoComplete="cc-name"
-        autoCorrect={false}
-      />
-      {isEmailShown && (
-        <FormTextField
-          control={control}
-          name="email"
-          rules={CARD_RULES.email}
-          label={t('checkout.card.email')}
-          hint={t('checkout.card.emailHint')}
-          maxLength={254}
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="email"
+          name="cardHolderName"
+          rules={CARD_RULES.cardHolderName}
+          label={t('checkout.card.holderName')}
+          maxLength={100}
+          autoCapitalize="words"
+          autoComplete="cc-name"
           autoCorrect={false}
         />
-      )}
-      <Footnote icon="lock-closed-outline" text={t('checkout.card.notStored')} />
-    </Card>
+        {isEmailShown && (
+          <FormTextField
+            control={control}
+            name="email"
+            rules={CARD_RULES.email}
+            label={t('checkout.card.email')}
+            hint={t('checkout.card.emailHint')}
+            maxLength={254}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="email"
+            autoCorrect={false}
+          />
+        )}
+        <Footnote icon="lock-closed-outline" text={t('checkout.card.notStored')} />
+      </Card>
+    </View>
   );
 }
 

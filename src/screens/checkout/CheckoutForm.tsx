@@ -1,7 +1,5 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native';
 import type { Address } from '../../api/addresses';
 import { hasCartChanged, invalidateQuote, type PaymentMethod, type Quote } from '../../api/cart';
 import { placeOrder, useCheckoutOrder, type OrderRequest } from '../../api/checkout';
@@ -30,6 +28,7 @@ import { SubmissionNotice } from './SubmissionNotice';
 import { TermsSection } from './TermsSection';
 import { usePayment } from './usePayment';
 import { useSelectedAddress } from './useSelectedAddress';
+import { useTermsAcceptance } from './useTermsAcceptance';
 
 interface CheckoutFormProps {
   addresses: Address[];
@@ -54,7 +53,6 @@ function buildOrderRequest(quote: Quote, address: Address, paymentMethod: Paymen
 export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, isQuoteOutdated }: CheckoutFormProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isOffline = useIsOffline();
   const { refetch: refetchConfig } = useShopConfigQuery();
   const isCartChanged = useCartStore((state) => hasCartChanged(state.lines, quote));
@@ -62,13 +60,9 @@ export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, 
   const order = useCheckoutOrder();
   const { cardForm, mutation } = usePayment();
   const request = address && paymentMethod && buildOrderRequest(quote, address, paymentMethod);
+  const { scrollRef, ...terms } = useTermsAcceptance([request, address]);
   const isCard = paymentMethod === 'card';
-
-  // The legal texts describe one particular order, so any change to it clears the tick.
-  const terms = JSON.stringify([request, address]);
-  const [acceptedTerms, setAcceptedTerms] = useState<string | null>(null);
-  const [isTermsErrorShown, setIsTermsErrorShown] = useState(false);
-  const areTermsAccepted = acceptedTerms === terms;
+  const isAuthorizing = isPaymentAuthorizing(order);
 
   function selectPaymentMethod(method: PaymentMethod) {
     if (mutation.isPending) return;
@@ -85,10 +79,8 @@ export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, 
   function submitOrder() {
     if (!address) return navigation.navigate('AddressForm');
     if (!request) return showErrorToast(t('checkout.methodRequired'));
-    setIsTermsErrorShown(!areTermsAccepted);
-    if (areTermsAccepted) return mutation.mutate(() => placeOrder(request, address), { onError: handleRefusal });
-    Keyboard.dismiss();
-    scrollRef.current?.scrollToEnd();
+    if (!terms.isAccepted) return terms.showReminder();
+    mutation.mutate(() => placeOrder(request, address), { onError: handleRefusal });
   }
 
   const isRetry = isCard && order?.totalKurus === quote.totalKurus;
@@ -102,34 +94,34 @@ export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, 
           selectedMethod={paymentMethod}
           codFeeKurus={quote.codFeeOptionKurus}
           onSelect={selectPaymentMethod}
-          cardFields={<CardFields form={cardForm} lastPayment={order?.lastPayment} />}
         />
+        {isCard && <CardFields form={cardForm} lastPayment={order?.lastPayment} />}
         <OrderSummaryCard lines={quote.lines.map((line) => ({ ...line, titleSnapshot: line.title }))} totals={quote} />
         {isCard && <Footnote isCentered icon="shield-checkmark-outline" text={t('checkout.processor')} />}
         {request && (
           <TermsSection
             request={request}
-            isAccepted={areTermsAccepted}
-            hasError={isTermsErrorShown && !areTermsAccepted}
-            onChange={(isAccepted) => setAcceptedTerms(isAccepted ? terms : null)}
+            isAccepted={terms.isAccepted}
+            hasError={terms.hasError}
+            onChange={terms.setAccepted}
           />
         )}
       </ScrollBody>
-      {isCartChanged ? (
+      {isCartChanged && !isAuthorizing ? (
         <ActionBar>
           <Notice tone="warning" title={t('errors.cart_changed')} />
           <Button label={t('checkout.reviewCart')} onPress={() => navigation.popTo('Cart')} />
         </ActionBar>
       ) : (
         <ActionBar>
-          <SubmissionNotice submission={mutation} order={isRetry || isPaymentAuthorizing(order) ? order : undefined} />
+          <SubmissionNotice submission={mutation} order={isRetry || isAuthorizing ? order : undefined} />
           <AppText variant="chipLabel" color="textSecondary" align="center">
             {t('checkout.paymentObligation')}
           </AppText>
           <Button
             label={t(isCard ? 'checkout.pay' : 'checkout.placeOrder', { total: formatKurus(quote.totalKurus) })}
             icon={isCard ? 'lock-closed' : undefined}
-            isDisabled={isOffline || isPaymentAuthorizing(order)}
+            isDisabled={isOffline || isAuthorizing}
             isLoading={mutation.isPending || isQuoteOutdated}
             onPress={isCard && address ? () => void cardForm.handleSubmit(submitOrder)() : submitOrder}
           />

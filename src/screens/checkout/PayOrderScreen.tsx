@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../api/connectivity';
 import { useOrderQuery, type Order } from '../../api/orders';
 import { ActionBar } from '../../components/ActionBar';
@@ -6,8 +7,11 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
 import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { spacing } from '../../constants/theme';
+import { hasErrorCode } from '../../lib/ApiError';
 import { formatKurus } from '../../lib/money';
 import type { ScreenProps } from '../../lib/navigation';
 import { OfflineBanner } from '../shared/OfflineBanner';
@@ -52,13 +56,17 @@ function PayOrderForm({ order }: { order: Order }) {
   return (
     <>
       <OfflineBanner message={t('checkout.offlineBody')} />
-      <ScrollBody>
+      <ScrollBody contentStyle={styles.content}>
         <CardFields form={cardForm} lastPayment={order.lastPayment} />
         <OrderSummaryCard lines={order.lines} totals={order} />
         <Footnote isCentered icon="shield-checkmark-outline" text={t('checkout.processor')} />
       </ScrollBody>
       <ActionBar>
-        <SubmissionNotice submission={mutation} order={order} />
+        {hasErrorCode(mutation.error, 'cart_changed') ? (
+          <Notice tone="error" title={t('checkout.paymentFailed')} message={t('checkout.failureReason.cart_changed')} />
+        ) : (
+          <SubmissionNotice submission={mutation} order={order} />
+        )}
         <Button
           label={t('checkout.pay', { total: formatKurus(order.totalKurus) })}
           icon="lock-closed"
@@ -70,3 +78,7 @@ function PayOrderForm({ order }: { order: Order }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingTop: 0, paddingBottom: spacing.lg },
+});

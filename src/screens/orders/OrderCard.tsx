@@ -29,7 +29,7 @@ export function OrderCard({ order }: { order: OrderSummary }) {
       <Row gap={10}>
         <ThumbnailStack images={order.images.slice(0, 2)} size={54} backgroundColor="surface" />
         <View style={styles.texts}>
-          <AppText variant="label" numberOfLines={1}>
+          <AppText variant="label" numberOfLines={2}>
             {order.firstLineTitle}
           </AppText>
           <AppText variant="caption" color="textMuted">

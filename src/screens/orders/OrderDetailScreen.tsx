@@ -73,9 +73,13 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
 }
 
 function OrderContents({ order }: { order: Order }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const followsSection = order.returns.length > 0 || order.refunds.length > 0;
+
   return (
     <View style={styles.contents}>
+      {followsSection && <SectionHeader title={t('checkout.summary')} style={styles.contentsHeader} />}
       {order.lines.map((line) => (
         <AnimatedPressable
           key={line.id}
@@ -147,5 +151,6 @@ function MainAction({ order: { id: orderId, status, allowedActions, trackingUrl 
 const styles = StyleSheet.create({
   content: { gap: 14 },
   contents: { gap: spacing.md },
+  contentsHeader: { marginBottom: -spacing.md },
   totals: { gap: spacing.xs },
 });

@@ -65,7 +65,7 @@ test('cart with changed lines, then empty', async ({ shop, openApp, t }) => {
 
   await page.evaluate(() => localStorage.removeItem('rampa.cart'));
   await page.reload();
-  await expect(page.getByText('₺1.500')).toBeVisible();
+  await expect(page.getByText(t('cart.emptyShippingHint', { threshold: '₺1.500' }))).toBeVisible();
   await saveScreenshot(page, 'cart-empty');
 });
 
@@ -99,7 +99,7 @@ test('checkout by card', async ({ shop, openApp, t }) => {
   await saveScreenshot(page, 'checkout-bank-page');
   await getBankButton(page, 'Fail').click();
   await expect(page.getByText(t('checkout.failureReason.authentication_failed'))).toBeVisible();
-  await page.getByRole('radio').first().scrollIntoViewIfNeeded();
+  await page.getByLabel(t('checkout.card.number')).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'checkout-payment-failed');
 
   await getSubmitButton(page).click();

@@ -60,7 +60,9 @@ test('returns and refunds', async ({ shop, openApp, t }) => {
   await getButton(page, t('orders.returns.submit')).click();
   await expect(page.getByText(t('orders.returns.chooseItemsError'))).toBeVisible();
   await saveScreenshot(page, 'return-errors');
-  await getButton(page, t('cart.increaseQuantity', { itemName: '' })).last().click();
+  await getButton(page, t('cart.increaseQuantity', { itemName: '' }))
+    .last()
+    .click();
   await getButton(page, `${t('orders.returns.chooseReason')}:`).click();
   await page.getByRole('radio', { name: t('orders.returnReason.wrong_size') }).click();
   await expect(page.getByText(t('orders.returns.expectedRefund'))).toBeVisible();
