@@ -7,9 +7,9 @@ import { AppText } from '../../components/AppText';
 import { cardStyle } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { OrderStatusTag } from '../../components/OrderStatusTag';
+import { RemoteImage } from '../../components/RemoteImage';
 import { Row } from '../../components/Row';
-import { ThumbnailStack } from '../../components/ThumbnailStack';
-import { spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { formatDate, formatDateTime } from '../../i18n/dates';
 import { formatKurus } from '../../lib/money';
 
@@ -26,8 +26,8 @@ export function OrderCard({ order }: { order: OrderSummary }) {
         <AppText variant="title3">{order.reference}</AppText>
         <OrderStatusTag status={order.status} />
       </Row>
-      <Row gap={10}>
-        <ThumbnailStack images={order.images.slice(0, 2)} size={54} backgroundColor="surface" />
+      <Row>
+        <RemoteImage image={order.images[0]} size="small" style={styles.image} />
         <View style={styles.texts}>
           <AppText variant="label" numberOfLines={2}>
             {order.firstLineTitle}
@@ -52,5 +52,6 @@ export function OrderCard({ order }: { order: OrderSummary }) {
 const styles = StyleSheet.create({
   card: { gap: 10, padding: spacing.lg, paddingTop: 14 },
   heading: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  image: { width: 54, height: 54, borderRadius: radii.input },
   texts: { flex: 1, gap: 2 },
 });

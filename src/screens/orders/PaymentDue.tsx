@@ -28,13 +28,13 @@ export function PaymentDue({ order }: { order: Order }) {
             value={formatIban(bankAccount.iban)}
             clipboardText={bankAccount.iban}
           />
+          <CopyRow label={t('orders.transfer.reference')} value={reference} />
           <CopyRow label={t('orders.transfer.accountHolder')} value={bankAccount.accountHolder} />
           <CopyRow
             label={t('orders.transfer.amount')}
             value={formatKurus(totalKurus)}
             clipboardText={(totalKurus / 100).toFixed(2).replace('.', ',')}
           />
-          <CopyRow label={t('orders.transfer.reference')} value={reference} />
         </RowGroup>
       )}
     </>
