@@ -56,7 +56,7 @@ describe('stock changes', () => {
 
   it('keeps the stock equal to the sum of the accepted deltas under concurrent changes', async () => {
     const deltasArbitrary = fc.array(fc.integer({ min: -6, max: 6 }).filter(Boolean), { minLength: 1, maxLength: 10 });
-    const sum = (values) => values.reduce((total, value) => total + value, 0);
+    const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
     await fc.assert(
       fc.asyncProperty(deltasArbitrary, async (deltas) => {
@@ -64,9 +64,9 @@ describe('stock changes', () => {
 
         const responses = await Promise.all(deltas.map((delta) => postChange(variant, { delta })));
 
-        const expectedStock = 5 + sum(deltas.filter((_, index) => responses[index].ok));
+        const expectedStock = 5 + sumValues(deltas.filter((_, index) => responses[index].ok));
         expect(await getStock(server, variant)).toBe(expectedStock);
-        expect(sum((await getHistory(variant)).items.map((change) => change.delta))).toBe(expectedStock);
+        expect(sumValues((await getHistory(variant)).items.map((change) => change.delta))).toBe(expectedStock);
       }),
       { seed: 20_270_110, numRuns: 10 },
     );

@@ -11,7 +11,7 @@ const en = {
   lowStock: 'Only {{count}} left',
   inStock: '{{count}} in stock',
   noProducts: 'No products found',
-  noProductsHint: 'Check the spelling, or try fewer words and filters.',
+  noProductsHint: 'Check the spelling or use fewer filters.',
   showAllProducts: 'Show all products',
   searchAllCategories: 'Look in all categories',
   emptyShopTitle: 'The shelves are being stocked',

@@ -29,7 +29,7 @@ function renderCatalog(items = [buildProductSummary()], params = undefined) {
 const listRequests = () => api.history.get.filter((request) => request.url === '/products');
 const getLastParams = () => listRequests().at(-1).params;
 
-async function press(actor, role, name) {
+async function pressControl(actor, role, name) {
   await actor.press(screen.getByRole(role, { name }));
   await advanceTimers();
 }
@@ -65,8 +65,8 @@ it('sends one search after typing stops', async () => {
 it('sorts by price', async () => {
   const { actor } = await renderCatalog();
 
-  await press(actor, 'button', 'Sort: Newest first');
-  await press(actor, 'radio', 'Price, low to high');
+  await pressControl(actor, 'button', 'Sort: Newest first');
+  await pressControl(actor, 'radio', 'Price, low to high');
 
   expect(getLastParams()).toMatchObject({ sort: 'price_asc' });
 });
@@ -94,17 +94,17 @@ it('does not show a failed load as an empty list', async () => {
 describe('filters', () => {
   async function openFilters(params = undefined) {
     const { actor } = await renderCatalog(undefined, params);
-    await press(actor, 'button', 'Filters');
+    await pressControl(actor, 'button', 'Filters');
     return actor;
   }
 
   it('applies a brand, a dimension and a price typed the Turkish way', async () => {
     const actor = await openFilters();
 
-    await press(actor, 'checkbox', 'Tekir');
-    await press(actor, 'checkbox', '8.25"');
+    await pressControl(actor, 'checkbox', 'Tekir');
+    await pressControl(actor, 'checkbox', '8.25"');
     await actor.type(screen.getByLabelText('Highest price'), '1.299,90');
-    await press(actor, 'button', 'Show 16 products');
+    await pressControl(actor, 'button', 'Show 16 products');
 
     expect(getLastParams()).toMatchObject({ brand: ['Tekir'], deckWidthMils: [8250], maxPriceKurus: 129_990 });
   });
@@ -114,7 +114,7 @@ describe('filters', () => {
 
     await actor.type(screen.getByLabelText('Lowest price'), '500');
     await actor.type(screen.getByLabelText('Highest price'), '100');
-    await press(actor, 'button', 'Show 16 products');
+    await pressControl(actor, 'button', 'Show 16 products');
 
     expect(screen.getByRole('alert')).toHaveTextContent("This can't be below the lowest price.");
   });
@@ -122,8 +122,8 @@ describe('filters', () => {
   it('discards the choices when the sheet is closed', async () => {
     const actor = await openFilters();
 
-    await press(actor, 'checkbox', 'In stock');
-    await press(actor, 'button', 'Close');
+    await pressControl(actor, 'checkbox', 'In stock');
+    await pressControl(actor, 'button', 'Close');
 
     expect(screen.getByRole('button', { name: 'Filters' })).toBeOnTheScreen();
   });
@@ -131,7 +131,7 @@ describe('filters', () => {
   it('removes a filter through its chip', async () => {
     const { actor } = await renderCatalog(undefined, { onSale: 'true' });
 
-    await press(actor, 'button', 'Remove filter: On sale');
+    await pressControl(actor, 'button', 'Remove filter: On sale');
 
     expect(getLastParams().onSale).toBeUndefined();
   });
@@ -147,7 +147,7 @@ it('opens Product Detail from the list data before its request returns', async (
   api.onGet('/products/product-1').reply(() => new Promise(() => undefined));
   const { actor } = await renderCatalog();
 
-  await press(actor, 'button', /İznik Lale/);
+  await pressControl(actor, 'button', /İznik Lale/);
 
   expect(screen.getByRole('heading', { name: 'İznik Lale Tahta' })).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
@@ -6,7 +5,6 @@ import { useProductCountsQuery, useProductsQuery } from '../../api/products';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
-import { HeaderPill } from '../../components/HeaderPill';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -18,6 +16,7 @@ import { EmptyShopState } from '../shared/EmptyShopState';
 import { HeaderActions } from '../shared/HeaderActions';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { ActiveFilterChips } from './ActiveFilterChips';
+import { BuilderButton } from './BuilderButton';
 import { CategoryChips } from './CategoryChips';
 import { listActiveFilters } from './filters';
 import { FilterSheet } from './FilterSheet';
@@ -27,7 +26,6 @@ import { useCatalogCriteria } from './useCatalogCriteria';
 
 export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const searchRef = useRef<TextInput>(null);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const { searchText, category, sort, filters, updateState, resetState } = useCatalogCriteria(params);
@@ -60,12 +58,7 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
   return (
     <Screen>
       <TabHeader title={t('catalog.title')}>
-        <HeaderPill
-          icon="construct"
-          iconColor="accentCoral"
-          label={t('catalog.buildBoard')}
-          onPress={() => navigation.navigate('Builder')}
-        />
+        <BuilderButton />
         <HeaderActions />
       </TabHeader>
       <Row gap={spacing.sm} style={styles.toolbar}>

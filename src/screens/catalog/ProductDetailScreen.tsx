@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCachedProductSummary, useProductQuery } from '../../api/products';
 import { Header } from '../../components/Header';
@@ -10,12 +11,13 @@ import type { ScreenProps } from '../../lib/navigation';
 import { QueryFallback } from '../shared/QueryFallback';
 import { AddToCartBar } from './AddToCartBar';
 import { ProductHeading } from './ProductHeading';
-import { ProductLayout } from './ProductLayout';
+import { ProductLayout, type ProductLayoutHandle } from './ProductLayout';
 import { ProductSections } from './ProductSections';
 import { useVariantSelection } from './useVariantSelection';
 
 export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>) {
   const { productId } = route.params;
+  const layoutRef = useRef<ProductLayoutHandle>(null);
   const productQuery = useProductQuery(productId);
   const summary = useCachedProductSummary(productId);
   const { data: product, error } = productQuery;
@@ -39,8 +41,9 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>) {
       title={overview && `${overview.brand} ${overview.title}`}
       images={product?.images ?? (summary?.image ? [summary.image] : [])}
       shareUrl={product?.shareUrl}
-      renderFooter={(revealOptions) =>
-        product && <AddToCartBar product={product} selection={selection} onMissingSelection={revealOptions} />
+      ref={layoutRef}
+      footer={
+        product && <AddToCartBar product={product} selection={selection} onMissingSelection={() => layoutRef.current?.scrollToContent()} />
       }
     >
       {overview && price && <ProductHeading product={overview} price={price} />}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -21,18 +21,22 @@ const HEADER_HEIGHT = 56;
 const GALLERY_ASPECT_RATIO = 390 / 440;
 const MAX_GALLERY_SCREEN_FRACTION = 0.53;
 
+export interface ProductLayoutHandle {
+  scrollToContent: () => void;
+}
+
 interface ProductLayoutProps {
   productId: string;
   title: string | undefined;
   images: ImageReference[];
   shareUrl: string | undefined;
   children: ReactNode;
-  /** `revealOptions` scrolls to the top of `children`. */
-  renderFooter: (revealOptions: () => void) => ReactNode;
+  footer: ReactNode;
+  ref: Ref<ProductLayoutHandle>;
 }
 
 /** The gallery above the product's content. The header floats over it, and turns opaque once it has scrolled away. */
-export function ProductLayout({ productId, title, images, shareUrl, children, renderFooter }: ProductLayoutProps) {
+export function ProductLayout({ productId, title, images, shareUrl, children, footer, ref }: ProductLayoutProps) {
   const { t } = useTranslation();
   const { shareText } = useServices();
   const window = useWindowDimensions();
@@ -44,6 +48,8 @@ export function ProductLayout({ productId, title, images, shareUrl, children, re
   const galleryHeight = Math.min(window.width / GALLERY_ASPECT_RATIO, window.height * MAX_GALLERY_SCREEN_FRACTION);
   const contentOffset = galleryHeight - headerBottom;
   const hasDarkStatusBar = isFocused && !isGalleryHidden && isLightImage(images[0]?.placeholder);
+
+  useImperativeHandle(ref, () => ({ scrollToContent: () => scrollRef.current?.scrollTo({ y: contentOffset }) }));
 
   return (
     <Screen isFullBleed>
@@ -71,7 +77,7 @@ export function ProductLayout({ productId, title, images, shareUrl, children, re
         />
         <CartButton variant="overlay" />
       </Header>
-      {renderFooter(() => scrollRef.current?.scrollTo({ y: contentOffset }))}
+      {footer}
     </Screen>
   );
 }

@@ -10,28 +10,28 @@ const SECOND = buildStaffBanner({ id: 'second', title: 'Kargo', status: 'schedul
 async function renderBanners(items = [FIRST, SECOND]) {
   api.onGet('/staff/banners').reply(200, { items });
   const { actor } = await renderScreen('StaffBanners', { user: buildUser({ isStaff: true }) });
-  async function press(name, role = 'button') {
+  async function pressControl(name, role = 'button') {
     await actor.press(screen.getByRole(role, { name }));
     await advanceTimers();
   }
-  return { actor, press };
+  return { actor, pressControl };
 }
 
 it('moves a banner up', async () => {
   api.onPut('/staff/banner-order').reply(200, { items: [SECOND, FIRST] });
-  const { press } = await renderBanners();
+  const { pressControl } = await renderBanners();
 
-  await press('Move Kargo up');
+  await pressControl('Move Kargo up');
 
   expect(getRequestBodies('put', '/staff/banner-order')).toEqual([{ ids: ['second', 'first'] }]);
   expect(screen.getByRole('button', { name: 'Move Kargo up' })).toBeDisabled();
 });
 
 it('requires an image and a title', async () => {
-  const { press } = await renderBanners([]);
+  const { pressControl } = await renderBanners([]);
 
-  await press('Add a banner');
-  await press('Save');
+  await pressControl('Add a banner');
+  await pressControl('Save');
 
   expect(screen.getAllByText('This field is required.')).toHaveLength(2);
 });
@@ -40,16 +40,16 @@ it('creates a banner that opens a product, and lists it', async () => {
   api.onPost('/media').reply(201, FIRST.image);
   api.onGet('/products').reply(200, { items: [buildProductSummary()], nextCursor: null });
   api.onPost('/staff/banners').reply(201, { items: [FIRST] });
-  const { actor, press } = await renderBanners([]);
+  const { actor, pressControl } = await renderBanners([]);
 
-  await press('Add a banner');
-  await press('Library');
+  await pressControl('Add a banner');
+  await pressControl('Library');
   await actor.type(screen.getByLabelText('Title'), 'Seri');
-  await press('Opens: The shop');
-  await press('A product', 'radio');
-  await press('Product: Select');
-  await press(/İznik Lale/, 'radio');
-  await press('Save');
+  await pressControl('Opens: The shop');
+  await pressControl('A product', 'radio');
+  await pressControl('Product: Select');
+  await pressControl(/İznik Lale/, 'radio');
+  await pressControl('Save');
 
   expect(getRequestBodies('post', '/staff/banners')).toMatchObject([
     { imageId: 'image-1', title: 'Seri', target: { type: 'product', productId: 'product-1' }, endsAt: null },
@@ -60,21 +60,21 @@ it('creates a banner that opens a product, and lists it', async () => {
 it('saves the dates of an unchanged banner unchanged', async () => {
   const dates = { startsAt: '2027-01-09T21:00:00.000Z', endsAt: '2027-01-31T20:59:59.999Z' };
   api.onPut('/staff/banners/first').reply(200, { items: [FIRST] });
-  const { press } = await renderBanners([{ ...FIRST, ...dates }]);
+  const { pressControl } = await renderBanners([{ ...FIRST, ...dates }]);
 
-  await press('Edit Seri');
-  await press('Save');
+  await pressControl('Edit Seri');
+  await pressControl('Save');
 
   expect(getRequestBodies('put', '/staff/banners/first')).toMatchObject([dates]);
 });
 
 it('keeps the typed text when saving fails', async () => {
   api.onPut('/staff/banners/first').networkError();
-  const { actor, press } = await renderBanners();
-  await press('Edit Seri');
+  const { actor, pressControl } = await renderBanners();
+  await pressControl('Edit Seri');
   await actor.type(screen.getByLabelText('Title'), ' 2');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Seri 2');
   expect(screen.getByText('You are offline')).toBeOnTheScreen();
@@ -82,11 +82,11 @@ it('keeps the typed text when saving fails', async () => {
 
 it('deletes a banner after confirmation', async () => {
   api.onDelete('/staff/banners/first').reply(200, { items: [SECOND] });
-  const { press } = await renderBanners();
+  const { pressControl } = await renderBanners();
 
-  await press('Edit Seri');
-  await press('Delete banner');
-  await press('Delete');
+  await pressControl('Edit Seri');
+  await pressControl('Delete banner');
+  await pressControl('Delete');
 
   expect(screen.getAllByRole('button', { name: /^Edit / })).toEqual([
     screen.getByRole('button', { name: 'Edit Kargo' }),

@@ -19,7 +19,7 @@ test('browses from Home to a category, filters it and adds a deck to the cart', 
   await getButton(page, 'Add to cart').click();
   await expect(page.getByText('Added to your cart')).toBeVisible();
 
-  await getButton(page, 'Back').click();
+  await getButton(page, /^Back$/).click();
   await page.getByRole('tab', { name: 'Home' }).click();
   await getButton(page, /Anatolia Series/).click();
   await expect(page.getByRole('searchbox')).toHaveValue('Lodos tahta');
@@ -57,6 +57,6 @@ test('opens the cached catalog and a viewed product after a restart without the 
   await getButton(page, /İznik Lale/).click();
 
   await expect(page.getByRole('radio', { name: '8.25"' })).toBeVisible();
-  await getButton(page, 'Back').click();
+  await getButton(page, /^Back$/).click();
   await expect(page.getByText('Showing the last saved products')).toBeVisible();
 });

@@ -67,7 +67,7 @@ test('product detail', async ({ openApp, t }) => {
     ['Sahil Teker', 'product-sale'],
     ['Selçuklu', 'product-sold-out'],
   ]) {
-    await getButton(page, t('common.back')).click();
+    await page.getByRole('button', { name: t('common.back'), exact: true }).click();
     await openProduct(title);
     await saveScreenshot(page, name);
   }
