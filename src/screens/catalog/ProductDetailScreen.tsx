@@ -43,7 +43,13 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>) {
       shareUrl={product?.shareUrl}
       ref={layoutRef}
       footer={
-        product && <AddToCartBar product={product} selection={selection} onMissingSelection={() => layoutRef.current?.scrollToContent()} />
+        product && (
+          <AddToCartBar
+            product={product}
+            selection={selection}
+            onMissingSelection={() => layoutRef.current?.scrollToContent()}
+          />
+        )
       }
     >
       {overview && price && <ProductHeading product={overview} price={price} />}
