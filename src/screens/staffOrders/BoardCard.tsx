@@ -14,7 +14,7 @@ import { getPaymentState } from '../../components/PaymentStatusTag';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Row } from '../../components/Row';
 import { radii, spacing } from '../../constants/theme';
-import { formatDateTime } from '../../i18n/dates';
+import { formatShopTime } from '../../i18n/dates';
 import { formatKurus } from '../../lib/money';
 import { AdvanceOrderButton, findAdvanceAction } from './AdvanceOrderButton';
 import { FraudReviewNotice } from './FraudReviewNotice';
@@ -40,7 +40,7 @@ function CardSummary({ order, onOpen }: CardPartProps) {
       <Row gap={spacing.sm} style={styles.heading}>
         <AppText variant="title3">{order.reference}</AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.fill}>
-          {formatDateTime(order.createdAt)}
+          {formatShopTime(order.createdAt, 'd MMM')}
         </AppText>
         <OrderStatusTag status={order.status} />
       </Row>

@@ -84,7 +84,7 @@ describe('closing an order', () => {
     const pressButtons = await renderOrder({ status: 'shipped', allowedActions: ['return_parcel'] });
 
     await pressButtons('Parcel refused or lost');
-    fireEvent(screen.getByRole('switch', { name: 'Put back in stock' }), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Put back in stock'), 'valueChange', false);
     await pressButtons('Confirm');
 
     expect(getRequestBodies('post', `${ORDER_URL}/transitions`)).toMatchObject([

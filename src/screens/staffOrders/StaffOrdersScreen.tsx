@@ -11,7 +11,7 @@ import { SearchField } from '../../components/SearchField';
 import { CardsSkeleton } from '../../components/Skeleton';
 import { spacing } from '../../constants/theme';
 import { useDebouncedValue } from '../../lib/useDebouncedValue';
-import type { ScreenProps } from '../../lib/navigation';
+import { useStackNavigation, type ScreenProps } from '../../lib/navigation';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { PagedList } from '../shared/PagedList';
 import { BoardCard } from './BoardCard';
@@ -49,7 +49,8 @@ function EmptyBoard({ filter, isSearching }: { filter: BoardFilter; isSearching:
   );
 }
 
-export function StaffOrdersScreen({ route, navigation }: ScreenProps<'StaffOrders'>) {
+export function StaffOrdersScreen({ route }: ScreenProps<'StaffOrders'>) {
+  const navigation = useStackNavigation();
   const { t } = useTranslation();
   const filter = parseBoardFilter(route.params?.filter);
   const [searchText, setSearchText] = useState('');

@@ -37,7 +37,7 @@ export function StaffRefundCard({ orderId, refund }: { orderId: string; refund: 
         <RowContent
           {...PAYMENT_METHOD_STYLES[method === 'card' ? 'card' : 'transfer']}
           title={formatKurus(refund.amountKurus)}
-          subtitle={`${t(`staffOrders.refunds.method.${method}`)} · ${formatDateTime(refund.completedAt ?? refund.createdAt)}`}
+          subtitle={`${t(`staffOrders.refunds.method.${method}`)}\n${formatDateTime(refund.completedAt ?? refund.createdAt)}`}
         />
         <Tag label={t(`staffOrders.refunds.status.${state}`)} accent={ACCENT_BY_STATE[state]} />
       </Row>

@@ -20,7 +20,7 @@ test('points', async ({ openApp, t }) => {
   await saveScreenshot(page, 'points-history');
 
   await page.context().setOffline(true);
-  await page.getByText(t('common.offlineCached')).waitFor();
+  await page.getByRole('status').getByText(t('errors.offline')).waitFor();
   await saveScreenshot(page, 'points-offline');
 
   const newUserPage = await openApp('/points', { email: 'ada@example.com' });
