@@ -171,6 +171,13 @@ img.hero {
   object-fit: cover;
 }
 
+.illustration {
+  width: 252px;
+  height: 232px;
+  margin: 32px 0 8px;
+  border-radius: 24px;
+}
+
 .card,
 .row {
   border: 1px solid var(--border);

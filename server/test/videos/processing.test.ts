@@ -5,10 +5,11 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { ffmpegVideoTranscoder } from '../../src/adapters/video/ffmpegVideoTranscoder.ts';
+import { videos } from '../../src/modules/videos/tables.ts';
 import { SOURCE_FILE_NAME } from '../../src/modules/videos/videoFiles.ts';
 import { createTestStaff } from '../builders/users.ts';
 import { useTestServer } from '../support/testServer.ts';
-import { probeContent, renderClip, renderPortraitPhoneClip, submitVideo } from './videoFixtures.ts';
+import { probeContent, renderClip, renderPortraitPhoneClip, submitVideo, uploadVideo } from './videoFixtures.ts';
 
 const server = useTestServer();
 let clip;
@@ -133,6 +134,36 @@ describe('faults', () => {
     await server.runJobs();
     expect(callCountDuringLease).toBe(1);
     expect((await server.guest.get('/videos')).body.items).toHaveLength(2);
+  });
+
+  test('renews the lease during a long attempt', async ({ onTestFinished }) => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => vi.useRealTimers());
+    const { clock } = server.dependencies;
+    const isLeaseActive = async () => (await server.database.select().from(videos))[0].leaseExpiresAt > clock.now();
+    replaceTranscodeFile(async (...args) => {
+      clock.advanceMinutes(1);
+      vi.advanceTimersByTime(60_000);
+      await vi.waitUntil(isLeaseActive, { timeout: 10_000 });
+      await ffmpegVideoTranscoder.transcodeFile(...args);
+    });
+    await submitVideo(staff, clip);
+    await server.runJobs();
+    expect(await server.database.select().from(videos)).toMatchObject([{ status: 'ready', processingAttemptCount: 1 }]);
+  });
+
+  test('does not follow a playlist to another file', async () => {
+    const video = await submitVideo(staff, clip);
+    await writeFile(`${getSourcePath(video)}.mp4`, clip);
+    await writeFile(getSourcePath(video), `ffconcat version 1.0\nfile ${SOURCE_FILE_NAME}.mp4\n`);
+    await server.runJobs();
+    expect(await getStatus(video)).toBe('failed');
+  });
+
+  test('answers an upload with 503 when ffprobe is not on PATH', async ({ onTestFinished }) => {
+    vi.stubEnv('PATH', server.dependencies.config.mediaDirectory);
+    onTestFinished(() => vi.unstubAllEnvs());
+    expect(await uploadVideo(staff, clip)).toMatchObject({ status: 503, body: { code: 'video_tools_unavailable' } });
   });
 
   test('a video deleted during processing stays deleted', async () => {

@@ -10,7 +10,7 @@ jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 const user = buildStaff();
 const createPage = (items) => ({ items, nextCursor: null });
 
-async function press(actor, name) {
+async function pressButton(actor, name) {
   await actor.press(screen.getByRole('button', { name }));
   await advanceTimers();
 }
@@ -41,7 +41,7 @@ describe('a new video', () => {
     const asset = { uri: 'file:///clip.mov', fileName: 'clip.mov', fileSize: 1000, duration: 5000, ...assetOverrides };
     launchImageLibraryAsync.mockResolvedValue({ assets: [asset] });
     const rendered = await renderScreen('NewVideo', { user, services, parentScreen: 'StaffVideos' });
-    await press(rendered.actor, /^Choose a video/);
+    await pressButton(rendered.actor, /^Choose a video/);
     return rendered;
   }
 
@@ -63,11 +63,11 @@ describe('a new video', () => {
 
     await actor.paste(screen.getByLabelText('Title'), 'Moda manual');
     await actor.paste(screen.getByLabelText('Tags'), '#manual, sokak#moda ');
-    await press(actor, 'Add a spot');
-    await press(actor, /Moda rail/);
-    await press(actor, 'Add a product');
+    await pressButton(actor, 'Add a spot');
+    await pressButton(actor, /Moda rail/);
+    await pressButton(actor, 'Add a product');
     await actor.press(screen.getByRole('radio', { name: /İznik Lale Tahta/ }));
-    await press(actor, 'Publish');
+    await pressButton(actor, 'Publish');
 
     expect(getRequestBodies('post', '/staff/videos')).toEqual([
       {
@@ -92,7 +92,7 @@ describe('a new video', () => {
     stubUnfinishedUpload();
     const { actor } = await chooseVideo();
 
-    await press(actor, 'Cancel');
+    await pressButton(actor, 'Cancel');
 
     expect(api.history.post.find((request) => request.url === '/media').signal.aborted).toBe(true);
     expect(screen.getByRole('button', { name: /^Choose a video/ })).toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe('a new video', () => {
     const { actor } = await chooseVideo();
     await actor.paste(screen.getByLabelText('Title'), 'Moda manual');
 
-    await press(actor, 'Publish');
+    await pressButton(actor, 'Publish');
 
     expect(screen.getByText('Wait for the upload to finish.')).toBeOnTheScreen();
     expect(getRequestBodies('post', '/staff/videos')).toEqual([]);
@@ -131,7 +131,7 @@ describe('a new video', () => {
     api.onPost('/media').reply(201, { id: 'media-1' });
     const { actor } = await chooseVideo();
 
-    await press(actor, 'Try again');
+    await pressButton(actor, 'Try again');
 
     expect(screen.getByText('Uploaded')).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('a new video', () => {
   it('links to the settings when library access is denied', async () => {
     const { actor, services } = await chooseVideo({}, { requestLibraryPermission: async () => false });
 
-    await press(actor, 'Open settings');
+    await pressButton(actor, 'Open settings');
 
     expect(services.openSettings).toHaveBeenCalled();
   });
@@ -148,7 +148,7 @@ describe('a new video', () => {
     stubUnfinishedUpload();
     const { actor } = await chooseVideo();
 
-    await press(actor, 'Back');
+    await pressButton(actor, 'Back');
 
     expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
   });
@@ -168,8 +168,8 @@ describe('editing', () => {
       products: [{ id: 'product-1', title: 'Kilim' }],
     });
 
-    await press(actor, 'Remove Moda rail');
-    await press(actor, 'Save');
+    await pressButton(actor, 'Remove Moda rail');
+    await pressButton(actor, 'Save');
 
     expect(getRequestBodies('patch', '/staff/videos/video-1')).toEqual([
       { title: 'Galata ollie', tags: ['ollie', 'stairs'], published: true, spotId: null, productIds: ['product-1'] },
@@ -181,7 +181,7 @@ describe('editing', () => {
     api.onPatch('/staff/videos/video-1').reply(400, { code: 'validation_failed', message: '', details: { fields } });
     const { actor } = await renderEditor();
 
-    await press(actor, 'Save');
+    await pressButton(actor, 'Save');
 
     expect(screen.getByRole('alert', { name: 'Use 8 tags at most.' })).toBeOnTheScreen();
   });
@@ -190,7 +190,7 @@ describe('editing', () => {
     api.onDelete('/staff/videos/video-1').reply(204);
     const { actor } = await renderEditor();
 
-    await press(actor, 'Delete video');
+    await pressButton(actor, 'Delete video');
     expect(api.history.delete).toEqual([]);
     await actor.press(within(screen.getByLabelText('Delete this video?')).getByRole('button', { name: 'Delete' }));
 
@@ -202,7 +202,7 @@ describe('editing', () => {
     api.onPost('/staff/videos/video-1/retry').reply(200);
     api.onGet('/staff/videos/video-1').reply(200, buildStaffVideo({ status: 'processing', poster: null }));
 
-    await press(actor, 'Try again');
+    await pressButton(actor, 'Try again');
 
     expect(screen.getByText('Processing')).toBeOnTheScreen();
   });

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { SHOPPER_EMAIL, STAFF_EMAIL } from '../support/fixtures.ts';
 import { expect, saveScreenshot, test } from '../support/screenshots.ts';
 import { chooseFile, DEMO_CLIP_PATH, loadNewestVideo } from '../support/videos.ts';
@@ -49,11 +50,28 @@ test('Video Player', async ({ openApp, shop, t }) => {
   await page.reload();
   await expect(page.getByText(t('videos.playbackFailed'))).toBeVisible();
   await saveScreenshot(page, 'videos-player-failed');
+});
 
+test('Video Player with a portrait clip', async ({ openApp, shop, t }, testInfo) => {
   const title = 'Kadıköy’den Maltepe’ye bütün sahil boyunca tek seferde çekilmiş uzun bir line';
-  await patchResponse(page, `${shop.url}/videos/${video.id}`, (json) => ({ ...json, title, width: 720, height: 1280 }));
-  await page.route(shop.url + video.videoUrl, holdRequest);
-  await page.reload();
+  const clipPath = testInfo.outputPath('portrait.mp4');
+  execFileSync('ffmpeg', ['-loglevel', 'error', '-i', DEMO_CLIP_PATH, '-vf', 'crop=304:540', clipPath]);
+  const page = await openApp('/staff/videos/new', { email: STAFF_EMAIL });
+  await chooseFile(page, t('staffVideos.chooseVideo'), clipPath);
+  await page.getByRole('textbox', { name: t('staffVideos.title') }).fill(title);
+  await page
+    .getByRole('textbox', { name: t('staffVideos.tags') })
+    .fill('frontside-tailslide nollie-heelflip sokak line');
+  await expect(page.getByText(t('staffVideos.uploaded'), { exact: true })).toBeVisible();
+  await saveScreenshot(page, 'staff-videos-new-uploaded');
+  await page.getByRole('button', { name: t('staffVideos.publish'), exact: true }).click();
+  await expect.poll(async () => (await loadNewestVideo(shop)).title, { timeout: 90_000 }).toBe(title);
+
+  await page.goto('/videos');
+  await expect(page.getByText(title)).toBeVisible();
+  await saveScreenshot(page, 'videos-list-long-title');
+  await page.route(`${shop.url}/media/videos/*`, holdRequest);
+  await page.getByText(title).click();
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
   await saveScreenshot(page, 'videos-player-portrait-buffering');
 });

@@ -16,6 +16,7 @@ const TEXTS = {
 export function createNotFoundPage(language: Language): PageContent {
   const { title, explanation } = TEXTS[language];
   const body = html`
+    <img class="illustration" src="/static/not-found.webp" alt="" />
     <h1>${title}</h1>
     <p>${explanation}</p>
     ${renderOpenInAppLink(language, '')}

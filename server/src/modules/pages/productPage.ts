@@ -1,10 +1,8 @@
-import { and, eq } from 'drizzle-orm';
-import { getFirstRow } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { Language } from '../../lib/language.ts';
 import { formatKurus } from '../../lib/money.ts';
+import { loadProduct } from '../catalog/loadProduct.ts';
 import { loadProductSummaries } from '../catalog/productSummaries.ts';
-import { products, variants } from '../catalog/tables.ts';
 import { html } from './html.ts';
 import { renderHeroImage } from './pageParts.ts';
 import { renderOpenInAppLink, type PageContent } from './sendPage.ts';
@@ -15,25 +13,20 @@ const TEXTS = {
 };
 
 export async function createProductPage(
-  { database, clock, config }: ServerDependencies,
+  dependencies: ServerDependencies,
   productId: string,
   language: Language,
 ): Promise<PageContent | null> {
+  const { database, clock, config } = dependencies;
   const [product] = await loadProductSummaries(database, [productId], clock.now());
   if (!product) return null;
-
-  const { description } = getFirstRow(await database.select().from(products).where(eq(products.id, productId)));
-  const options = await database
-    .select({ label: variants.label, stock: variants.stock })
-    .from(variants)
-    .where(and(eq(variants.productId, productId), eq(variants.active, true)))
-    .orderBy(variants.position);
+  const { description, variants } = await loadProduct(dependencies, productId);
 
   const texts = TEXTS[language];
   const lowestPrice = formatKurus(product.priceKurus);
   const price = product.hasPriceRange ? texts.formatLowestPrice(lowestPrice) : lowestPrice;
   const previousPrice = product.previousPriceKurus !== null && html`<s>${formatKurus(product.previousPriceKurus)}</s>`;
-  const optionItems = options.map(({ label, stock }) =>
+  const optionItems = variants.map(({ label, stock }) =>
     stock > 0 ? html`<li>${label}</li>` : html`<li class="sold-out">${label} · ${texts.soldOut}</li>`,
   );
 

@@ -13,6 +13,7 @@ const STATIC_FILE_NAMES = [
   'page.css',
   'icon.png',
   'wordmark.png',
+  'not-found.webp',
   'outfit-600.ttf',
   'manrope-500.ttf',
   'manrope-800.ttf',

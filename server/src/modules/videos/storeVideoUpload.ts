@@ -10,11 +10,14 @@ import { getVideoUrl, MAX_VIDEO_DURATION_MS, SOURCE_FILE_NAME } from './videoFil
  * MAX_VIDEO_BYTES and deletes `uploadPath`. The returned `url` answers once a video of this upload is published.
  */
 export async function storeVideoUpload(
-  { database, mediaStorage, videoTranscoder, clock }: ServerDependencies,
+  { database, mediaStorage, videoTranscoder, clock, logger }: ServerDependencies,
   uploadPath: string,
   uploaderId: string,
 ): Promise<{ id: string; url: string }> {
-  const metadata = await videoTranscoder.probeFile(uploadPath);
+  const metadata = await videoTranscoder.probeFile(uploadPath).catch((error: unknown) => {
+    logger.error({ err: error }, 'probing a video upload failed');
+    throw new ApiError(503, 'video_tools_unavailable', 'ffprobe is not on PATH, or it timed out');
+  });
   if (!metadata) throw new ApiError(415, 'video_unreadable', 'file is not a readable MP4 or MOV with a video stream');
   if (metadata.durationMs > MAX_VIDEO_DURATION_MS) {
     const message = `Video duration must be at most ${MAX_VIDEO_DURATION_MS} ms; received ${metadata.durationMs} ms`;
