@@ -9,7 +9,7 @@ import { renderOpenInAppLink, type PageContent } from './sendPage.ts';
 
 const TEXTS = {
   tr: { surfaceNotes: 'Zemin notu', types: { park: 'Park', stair: 'Merdiven', rail: 'Rail', street: 'Sokak' } },
-  en: { surfaceNotes: 'Surface', types: { park: 'Park', stair: 'Stairs', rail: 'Rail', street: 'Street' } },
+  en: { surfaceNotes: 'Surface', types: { park: 'Park', stair: 'Stair', rail: 'Rail', street: 'Street' } },
 };
 
 /** The page leaves out the submitter's name, because search engines can index it. */
