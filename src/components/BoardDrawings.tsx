@@ -1,7 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { colors } from '../constants/theme';
 
+const SIDE_VIEW_HEIGHT = 96;
 const TRUCK_POSITIONS = [82, 244];
 const BOLT_HOLE_POSITIONS = [262, 338, 862, 938];
 const PLACEHOLDER_STROKE = { fill: 'none', stroke: colors.track, opacity: 0.55, strokeLinecap: 'round' } as const;
@@ -10,7 +12,7 @@ const DECK_PROFILE = 'M10 6 L44 19 Q52 22 62 22 H264 Q274 22 282 19 L316 5';
 /** The underside of a deck that is not chosen yet, on the canvas of the underside layers. */
 export function DeckOutline() {
   return (
-    <Svg viewBox="0 0 1200 384" style={StyleSheet.absoluteFill}>
+    <Svg viewBox="0 0 1200 384" width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Rect
         x={24}
         y={44}
@@ -29,6 +31,7 @@ export function DeckOutline() {
 }
 
 interface BoardSideViewProps {
+  isCollapsed: boolean;
   hasDeck: boolean;
   hasTrucks: boolean;
   hasWheels: boolean;
@@ -37,14 +40,16 @@ interface BoardSideViewProps {
 }
 
 /** A schematic of the board's height: the wheels are to scale, and a part that is not chosen is dashed. */
-export function BoardSideView({ hasDeck, hasTrucks, hasWheels, hasRisers, wheelDiameterMm = 54 }: BoardSideViewProps) {
+export function BoardSideView(props: BoardSideViewProps) {
+  const { isCollapsed, hasDeck, hasTrucks, hasWheels, hasRisers, wheelDiameterMm = 54 } = props;
+  const collapseStyle = useAnimatedStyle(() => ({ height: withTiming(isCollapsed ? 0 : SIDE_VIEW_HEIGHT) }));
   const wheelRadius = Math.min(wheelDiameterMm, 70) * 0.23;
   const riserHeight = hasRisers ? 3 : 0;
   const axleY = 48 + riserHeight;
 
   return (
-    <View style={styles.sideView}>
-      <Svg viewBox="0 -14 326 96" style={StyleSheet.absoluteFill}>
+    <Animated.View style={[styles.sideView, collapseStyle]}>
+      <Svg viewBox={`0 -14 326 ${SIDE_VIEW_HEIGHT}`} width="100%" height={SIDE_VIEW_HEIGHT}>
         {hasWheels && (
           <Ellipse cx={163} cy={axleY + wheelRadius} rx={128} ry={3.5} fill={colors.track} opacity={0.22} />
         )}
@@ -75,7 +80,7 @@ export function BoardSideView({ hasDeck, hasTrucks, hasWheels, hasRisers, wheelD
           </G>
         ))}
       </Svg>
-    </View>
+    </Animated.View>
   );
 }
 
@@ -94,7 +99,7 @@ function WheelProfile({ centerY, radius }: { centerY: number; radius: number }) 
   return (
     <G transform={`translate(0 ${centerY})`}>
       <Circle r={radius} fill={colors.textPrimary} stroke={colors.borderStrong} strokeWidth={0.5} />
-      <Circle r={radius * 0.66} fill="none" stroke={colors.accentCoral} strokeWidth={3} />
+      <Circle r={radius * 0.66} fill="none" stroke={colors.textSecondary} strokeWidth={1.2} />
       <Circle r={4} fill={colors.textSecondary} />
       <Circle r={1.8} fill={colors.track} />
     </G>
@@ -102,5 +107,5 @@ function WheelProfile({ centerY, radius }: { centerY: number; radius: number }) 
 }
 
 const styles = StyleSheet.create({
-  sideView: { aspectRatio: 326 / 96 },
+  sideView: { overflow: 'hidden' },
 });

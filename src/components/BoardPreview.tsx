@@ -15,7 +15,7 @@ interface BoardPreviewProps {
   /** In assembly order, which is also the order of the layers. */
   parts: BoardPart[];
   hasRisers?: boolean;
-  /** Omits the side view. */
+  /** Collapses the side view. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,7 +23,7 @@ interface BoardPreviewProps {
 const BACKDROP = [colors.builderBackdropStart, colors.builderBackdropEnd] as const;
 
 /** The board from below, stacked from its parts' underside layers. A part without a layer appears as its photo. */
-export function BoardPreview({ parts, hasRisers = false, isCompact, style }: BoardPreviewProps) {
+export function BoardPreview({ parts, hasRisers = false, isCompact = false, style }: BoardPreviewProps) {
   const { t } = useTranslation();
   const [deck, trucks, wheels] = ['deck', 'trucks', 'wheels'].map((slot) => parts.find((part) => part.slot === slot));
   const visibleParts = [deck, trucks, wheels].filter((part) => part !== undefined);
@@ -55,8 +55,9 @@ export function BoardPreview({ parts, hasRisers = false, isCompact, style }: Boa
       />
       {hasOnlyPhotos ? <PartPhotos parts={visibleParts} size={92} /> : <UndersideLayers parts={visibleParts} />}
       {!hasOnlyPhotos && photoParts.length > 0 && <PartPhotos parts={photoParts} size={isCompact ? 44 : 72} />}
-      {!isCompact && photoParts.length === 0 && (
+      {photoParts.length === 0 && (
         <BoardSideView
+          isCollapsed={isCompact}
           hasDeck={Boolean(deck)}
           hasTrucks={Boolean(trucks)}
           hasWheels={Boolean(wheels)}

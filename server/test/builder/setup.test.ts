@@ -112,6 +112,15 @@ describe('GET /builder/options', () => {
     expect(option.bestVariant.dimensions.axleWidthMils).toBe(8250);
   });
 
+  it('lists a product that fits before a cheaper one that does not', async () => {
+    const { deck, trucks } = await createTestBoardParts(server);
+    const wideTrucks = await createTestPart(server, 'trucks', { axleWidthMils: 9125, priceKurus: 100 });
+
+    const { items } = await readOptions({ slot: 'trucks', variantIds: deck.id });
+
+    expect(items.map((option) => option.id)).toEqual([trucks.productId, wideTrucks.productId]);
+  });
+
   it('omits sold-out variants and products', async () => {
     await createTestPart(server, 'deck', { stock: 0 });
     const product = await createTestProduct(server, { variants: [{ stock: 0 }, { stock: 1 }] });

@@ -19,7 +19,7 @@ import { StepIndicator } from './StepIndicator';
 
 const MIN_HEIGHT_FOR_SIDE_VIEW = 780;
 
-/** The preview stays above the options. It drops its side view on a short screen, and once the user scrolls. */
+/** The preview stays above the options. It collapses its side view on a short screen, and once the user scrolls. */
 export function PartStep({ slot, setup }: { slot: Slot; setup: Setup }) {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
@@ -57,7 +57,7 @@ export function PartStep({ slot, setup }: { slot: Slot; setup: Setup }) {
           ListEmptyComponent={
             <Notice tone="info" title={t('builder.noOptionsTitle')} message={t('builder.noOptionsBody')} />
           }
-          onScrollBeginDrag={() => setScrolledSlot(slot)}
+          onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledSlot(slot)}
           contentContainerStyle={styles.list}
         />
       </View>

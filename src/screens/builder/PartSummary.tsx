@@ -24,15 +24,13 @@ export function PartSummary({ part, reason, tag }: PartSummaryProps) {
             {part.brand} {part.title}
           </AppText>
           <Row gap={6} style={styles.details}>
-            {tag}
-            <AppText variant="caption" color="textSecondary">
-              {part.label}
-            </AppText>
+            {tag ?? <AppText color="textSecondary">{part.label}</AppText>}
+            <PriceText priceKurus={part.priceKurus} previousPriceKurus={part.previousPriceKurus} style={styles.price} />
           </Row>
         </View>
-        <PriceText priceKurus={part.priceKurus} previousPriceKurus={part.previousPriceKurus} style={styles.price} />
       </Row>
       <AppText variant="caption" color="textMuted">
+        {tag && <AppText variant="tagLabel">{part.label} · </AppText>}
         {reason}
       </AppText>
     </View>
@@ -43,6 +41,6 @@ const styles = StyleSheet.create({
   summary: { flex: 1, gap: spacing.sm },
   image: { width: 52, height: 52, borderRadius: radii.small },
   texts: { flex: 1, gap: spacing.xs },
-  details: { flexWrap: 'wrap', rowGap: 2 },
-  price: { flexDirection: 'column', alignItems: 'flex-end', marginLeft: -spacing.sm },
+  details: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  price: { flexDirection: 'column', alignItems: 'flex-end' },
 });

@@ -8,7 +8,6 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { FieldError } from '../../components/FieldFrame';
 import { OptionRow } from '../../components/OptionRow';
-import { Row } from '../../components/Row';
 import { ScrollBody } from '../../components/ScrollBody';
 import { spacing } from '../../constants/theme';
 import { parseKurus } from '../../lib/parseKurus';
@@ -24,7 +23,7 @@ export interface RiderFormValues {
 const SHOE_SIZES = Array.from({ length: 18 }, (_, index) => 29 + index);
 const MAX_BUDGET_KURUS = 100_000_000;
 const TERRAINS = [
-  { value: 'mixed', icon: 'complete', accent: 'accentCoral' },
+  { value: 'mixed', icon: 'deck', accent: 'accentCoral' },
   { value: 'street', icon: 'street', accent: 'accentViolet' },
   { value: 'park', icon: 'park', accent: 'accentLime' },
   { value: 'rough', icon: 'trail-sign', accent: 'accentBlue' },
@@ -57,7 +56,7 @@ export function RiderQuestions({ form: { control, handleSubmit }, onSubmit }: Ri
           <AppText variant="caption" color="textMuted">
             {t('builder.shoeSizeHint')}
           </AppText>
-          <Row role="radiogroup" aria-label={t('builder.shoeSizeQuestion')} gap={0} style={styles.sizes}>
+          <View role="radiogroup" aria-label={t('builder.shoeSizeQuestion')} style={styles.sizes}>
             {SHOE_SIZES.map((size) => (
               <View key={size} style={styles.size}>
                 <Chip
@@ -67,7 +66,7 @@ export function RiderQuestions({ form: { control, handleSubmit }, onSubmit }: Ri
                 />
               </View>
             ))}
-          </Row>
+          </View>
           <FieldError message={shoeSize.fieldState.error?.message} />
         </View>
         <View style={styles.question}>
@@ -113,6 +112,6 @@ function QuestionTitle({ position, title }: { position: number; title: string })
 const styles = StyleSheet.create({
   content: { gap: spacing.screen },
   question: { gap: spacing.sm },
-  sizes: { flexWrap: 'wrap', rowGap: spacing.sm },
+  sizes: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   size: { width: '16.66%', alignItems: 'center' },
 });

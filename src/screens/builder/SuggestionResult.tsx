@@ -35,7 +35,6 @@ export function SuggestionResult({ answers, onChangeAnswers }: SuggestionResultP
     <Button
       label={t('builder.browseCompletes')}
       variant="secondary"
-      icon="complete"
       onPress={() =>
         navigation.navigate('Tabs', { screen: 'Catalog', params: { category: 'complete' } }, { pop: true })
       }

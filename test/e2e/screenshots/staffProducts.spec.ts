@@ -9,7 +9,7 @@ test('the product list, editor, stock and sale', async ({ openApp, t }) => {
   await saveScreenshot(page, 'staff-products-1-list');
   await page.getByRole('searchbox').fill('riso');
   await pressButton(/^Riso Tahta/);
-  await expect(page.getByLabel(t('staffProducts.fields.title'))).toHaveValue('Riso Tahta');
+  await expect(page.getByRole('textbox', { name: t('staffProducts.fields.title') })).toHaveValue('Riso Tahta');
   await saveScreenshot(page, 'staff-products-2-editor');
   await page.getByRole('button', { name: t('staffProducts.variants.add') }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'staff-products-3-variants');

@@ -48,6 +48,7 @@ export async function listProductsInStock({ database, clock }: ServerDependencie
   return { productIds, parts, nextCursor };
 }
 
+/** Pages follow the price; within a page, the products that fit come first. */
 export async function listOptions(
   dependencies: ServerDependencies,
   { slot, variantIds, cursor }: OptionsQuery,
@@ -61,5 +62,6 @@ export async function listOptions(
     const bestVariant = findBestVariant(board, productParts);
     return bestVariant ? { id: productId, bestVariant, variants: productParts } : [];
   });
-  return { items, nextCursor };
+  const getRank = (option: BuilderOption) => FIT_RANKS[option.bestVariant.fit.level];
+  return { items: items.sort((first, second) => getRank(first) - getRank(second)), nextCursor };
 }

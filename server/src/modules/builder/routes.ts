@@ -19,7 +19,7 @@ export const builderRoutes = [
   defineRoute({
     method: 'get',
     path: '/builder/options',
-    summary: "List a slot's products in stock, cheapest first, with their fit to the chosen variants",
+    summary: "List a slot's products in stock, with their fit to the chosen variants",
     access: 'public',
     query: optionsQuery,
     response: createPageSchema(builderOptionSchema),

@@ -1,0 +1,199 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildError, buildFieldError } from '../../../test/builders/errors';
+import { buildStaffProduct, buildStaffProductSummary, buildStaffVariant } from '../../../test/builders/staffProducts';
+import { buildStaff } from '../../../test/builders/users';
+import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { parseDimension } from './dimensionInput';
+
+const PRODUCT_PATH = '/staff/products/product-1';
+const STOCK_PATH = '/staff/variants/variant-1/stock-changes';
+
+function renderProductScreen(name, product = buildStaffProduct()) {
+  api.onGet(PRODUCT_PATH).reply(200, product);
+  return renderScreen(name, { params: { productId: product.id }, user: buildStaff(), parentScreen: 'StaffProducts' });
+}
+
+function fillFields(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+async function pressButton(actor, name) {
+  await actor.press(await screen.findByRole('button', { name }));
+  await advanceTimers();
+}
+
+beforeEach(() => {
+  api.onGet('/staff/products').reply(200, { items: [buildStaffProductSummary()], nextCursor: null });
+  api.onGet(STOCK_PATH).reply(200, { items: [], nextCursor: null });
+  api.onPost('/staff/products').reply(201, buildStaffProduct());
+  api.onPatch(PRODUCT_PATH).reply(200, buildStaffProduct());
+});
+
+it.each([
+  ['deckWidthMils', '8.25', 8250],
+  ['deckWidthMils', '8,125"', 8125],
+  ['wheelDiameterMm', '54 mm', 54],
+  ['wheelHardnessA', '99a', 99],
+  ['wheelHardnessA', '83B', null],
+  ['boltLengthMils', '1 1/8', null],
+])('parses %s "%s" as %s', (name, text, expectedValue) => {
+  expect(parseDimension(name, text)).toBe(expectedValue);
+});
+
+it('lists the products of the filter in the link', async () => {
+  await renderScreen('StaffProducts', { params: { filter: 'low_stock' }, user: buildStaff() });
+
+  expect(api.history.get.find(({ url }) => url === '/staff/products').params.status).toBe('low_stock');
+  expect(screen.getByRole('button', { name: 'Stock 10, Kilim Tahta' })).toBeOnTheScreen();
+});
+
+describe('a new product', () => {
+  async function publishProduct(overrides) {
+    const { actor } = await renderScreen('StaffNewProduct', { user: buildStaff(), parentScreen: 'StaffProducts' });
+    fillFields({ Title: 'Kilim Tahta', Brand: 'Lodos', 'Size or colour': '8.25"', Price: '1.299,90', ...overrides });
+    await pressButton(actor, 'Publish');
+  }
+
+  it('sends the price in kuruş, the opening stock and the width in mils', async () => {
+    await publishProduct({ 'Opening stock': '7', 'Deck width': '8,25' });
+
+    expect(getRequestBodies('post', '/staff/products')).toMatchObject([
+      { active: true, variants: [{ priceKurus: 129_990, stock: 7, dimensions: { deckWidthMils: 8250 } }] },
+    ]);
+  });
+
+  it('refuses an ambiguous price with the reason', async () => {
+    await publishProduct({ Price: '1,299' });
+
+    expect(screen.getByText(/This could mean two amounts/)).toBeOnTheScreen();
+    expect(getRequestBodies('post', '/staff/products')).toEqual([]);
+  });
+});
+
+describe('the editor', () => {
+  it('sends no field when it is saved again unchanged', async () => {
+    const { actor } = await renderProductScreen('StaffEditProduct');
+
+    await pressButton(actor, 'Save');
+
+    expect(getRequestBodies('patch', PRODUCT_PATH)).toEqual([{}]);
+  });
+
+  it('sends only the title when only the title changed', async () => {
+    const { actor } = await renderProductScreen('StaffEditProduct');
+
+    fillFields({ Title: 'Kilim II' });
+    await pressButton(actor, 'Save');
+
+    expect(getRequestBodies('patch', PRODUCT_PATH)).toEqual([{ title: 'Kilim II' }]);
+  });
+
+  it('sends a changed price without the stock', async () => {
+    const { actor } = await renderProductScreen('StaffEditProduct');
+
+    fillFields({ Price: '1.299' });
+    await pressButton(actor, 'Save');
+
+    const [{ variants }] = getRequestBodies('patch', PRODUCT_PATH);
+    expect(variants).toEqual([{ id: 'variant-1', label: '8.25"', priceKurus: 129_900, dimensions: expect.anything() }]);
+  });
+
+  it('sends the photos in their new order', async () => {
+    const images = ['a', 'b'].map((id) => ({ id, url: `/media/images/${id}`, placeholder: '' }));
+    const { actor } = await renderProductScreen('StaffEditProduct', buildStaffProduct({ images }));
+
+    await pressButton(actor, 'Move photo 2 earlier');
+    await pressButton(actor, 'Save');
+
+    expect(getRequestBodies('patch', PRODUCT_PATH)).toEqual([{ imageIds: ['b', 'a'] }]);
+  });
+
+  it('sends reordered variants with their own values', async () => {
+    const variants = [buildStaffVariant(), buildStaffVariant({ id: 'variant-2', label: '8.5"', priceKurus: 140_000 })];
+    const { actor } = await renderProductScreen('StaffEditProduct', buildStaffProduct({ variants }));
+
+    await pressButton(actor, 'Move up: Variant 2');
+    await pressButton(actor, 'Save');
+
+    expect(getRequestBodies('patch', PRODUCT_PATH)[0].variants).toMatchObject([
+      { id: 'variant-2', label: '8.5"', priceKurus: 140_000 },
+      { id: 'variant-1', label: '8.25"', priceKurus: 129_990 },
+    ]);
+  });
+
+  it('archives the product after a confirmation', async () => {
+    const { actor } = await renderProductScreen('StaffEditProduct');
+
+    fireEvent(screen.getByRole('switch', { name: 'Published' }), 'valueChange', false);
+    await pressButton(actor, 'Save');
+    await pressButton(actor, 'Archive');
+
+    expect(getRequestBodies('patch', PRODUCT_PATH)).toEqual([{ active: false }]);
+  });
+
+  it('can be saved again after the server refuses the variant list', async () => {
+    api.onPatch(PRODUCT_PATH).reply(400, buildFieldError('variants', 'duplicate_label'));
+    const { actor } = await renderProductScreen('StaffEditProduct');
+
+    await pressButton(actor, 'Save');
+    await pressButton(actor, 'Save');
+
+    expect(getRequestBodies('patch', PRODUCT_PATH)).toHaveLength(2);
+  });
+});
+
+describe('stock', () => {
+  async function removeDamagedStock(amount) {
+    const { actor } = await renderProductScreen('StaffStock');
+    await pressButton(actor, 'Remove stock');
+    fillFields({ Quantity: amount });
+    await actor.press(screen.getByRole('radio', { name: 'Damaged or lost' }));
+    await pressButton(actor, 'Save');
+  }
+
+  it('sends a removal as a negative delta with its reason', async () => {
+    api.onPost(STOCK_PATH).reply(200, buildStaffProduct());
+
+    await removeDamagedStock('2');
+
+    expect(getRequestBodies('post', STOCK_PATH)).toEqual([{ delta: -2, reason: 'damage', note: '' }]);
+  });
+
+  it('keeps the sheet open with the reason when the stock is too low', async () => {
+    api.onPost(STOCK_PATH).reply(409, buildError('insufficient_stock'));
+
+    await removeDamagedStock('11');
+
+    expect(screen.getByText('There is not that much in stock.')).toBeOnTheScreen();
+  });
+});
+
+describe('a sale', () => {
+  beforeEach(() => api.onPut(`${PRODUCT_PATH}/sale`).reply(200, buildStaffProduct()));
+
+  it('covers seven whole Istanbul days at the chosen discount', async () => {
+    jest.setSystemTime(new Date('2027-03-01T22:00:00Z'));
+    const { actor } = await renderProductScreen('StaffSale');
+
+    await pressButton(actor, '−20%');
+    await pressButton(actor, 'Save the sale');
+
+    expect(getRequestBodies('put', `${PRODUCT_PATH}/sale`)).toEqual([
+      {
+        startsAt: '2027-03-01T21:00:00.000Z',
+        endsAt: '2027-03-08T20:59:59.999Z',
+        prices: [{ variantId: 'variant-1', salePriceKurus: 103_992 }],
+        notify: false,
+      },
+    ]);
+  });
+
+  it('refuses a sale price equal to the regular price', async () => {
+    const { actor } = await renderProductScreen('StaffSale');
+
+    fillFields({ 'Sale price: 8.25"': '1.299,90' });
+    await pressButton(actor, 'Save the sale');
+
+    expect(screen.getByText('Enter at most ₺1.299,89.')).toBeOnTheScreen();
+  });
+});
