@@ -69,7 +69,6 @@ function VariantStock({ product }: { product: StaffProduct }) {
       <ActionBar isRow>
         <Button
           label={t('staffProducts.stock.remove')}
-          icon="remove"
           variant="secondary"
           isDisabled={variant.stock === 0}
           onPress={() => setDirection('remove')}
@@ -77,7 +76,7 @@ function VariantStock({ product }: { product: StaffProduct }) {
         />
         <Button
           label={t('staffProducts.stock.add')}
-          icon="add"
+
           onPress={() => setDirection('add')}
           style={styles.action}
         />
