@@ -67,6 +67,8 @@ export const PREVIEW_MAP_STYLE: StyleSpecification = {
     ...OUTLINE_STYLE.layers,
     { id: 'provinces', type: 'line', source: 'provinces', paint: { 'line-color': colors.mapRoad, 'line-width': 0.6 } },
     { id: 'border', type: 'line', source: 'turkiye', paint: { 'line-color': colors.mapOutline, 'line-width': 1 } },
+    // The outlines are off by up to a kilometer, so at street level they give way to plain land.
+    { id: 'land', type: 'background', minzoom: 13, paint: { 'background-color': colors.mapLand } },
     {
       id: 'seas',
       type: 'symbol',

@@ -7,11 +7,11 @@ import { insertSpot } from '../../src/modules/spots/writeSpot.ts';
 import { DEMO_SCENES, DEMO_SPOTS, DEMO_SURFACE_NOTES } from './demoSpots.ts';
 import { getAssetPath, type SeedContext } from './seedContext.ts';
 
-// Each 1200 x 900 scene yields a gallery: the whole scene, the obstacle and the skater.
+// Each 1200 x 900 scene yields a gallery: the whole scene and two closer views.
 const SCENE_CROPS = [
   { left: 0, top: 0, width: 1200, height: 900 },
-  { left: 120, top: 360, width: 720, height: 540 },
-  { left: 340, top: 80, width: 640, height: 480 },
+  { left: 200, top: 150, width: 1000, height: 750 },
+  { left: 40, top: 110, width: 840, height: 630 },
 ];
 const REJECT_REASON = 'Fotoğraflarda spotun tamamı görünmüyor. Girişi ve inişi de çekip yeniden gönderir misin?';
 const REPORTED_SPOT_NAME = 'Batıpark';

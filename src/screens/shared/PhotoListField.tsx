@@ -7,7 +7,8 @@ import { AppText } from '../../components/AppText';
 import { FieldFrame, type FieldProps } from '../../components/FieldFrame';
 import { Icon, type IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
-import { colors, spacing } from '../../constants/theme';
+import { Row } from '../../components/Row';
+import { colors, radii, spacing } from '../../constants/theme';
 import type { PhotoItem, UploadedImage } from '../../lib/photoItems';
 import type { PhotoFormat } from '../../services/MapServices';
 import { useServices } from '../../services/ServicesContext';
@@ -23,11 +24,11 @@ interface PhotoListFieldProps extends FieldProps {
   format?: PhotoFormat;
 }
 
-function AddTile({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
+function SourceButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
   return (
-    <AnimatedPressable onPress={onPress} style={[photoTileStyle, styles.addTile]}>
-      <Icon name={icon} size={24} color="textSecondary" />
-      <AppText variant="chipLabel" color="textSecondary" align="center">
+    <AnimatedPressable onPress={onPress} style={styles.sourceButton}>
+      <Icon name={icon} size={22} color="textSecondary" />
+      <AppText variant="label" color="textSecondary">
         {label}
       </AppText>
     </AnimatedPressable>
@@ -104,22 +105,22 @@ export function PhotoListField({ photos, onChange, maxCount, format = 'jpeg', ..
           <ActivityIndicator
             aria-label={t('common.loading')}
             color={colors.textMuted}
-            style={[photoTileStyle, styles.addTile]}
+            style={[photoTileStyle, styles.placeholderTile]}
           />
         )}
         {!isResizing && photos.length < maxCount && (
-          <>
-            <AddTile
+<Row gap={spacing.sm} style={[styles.sources, photos.length === 0 && styles.tallSources]}>
+            <SourceButton
               icon="images-outline"
               label={t('media.library')}
               onPress={() => void openSource('library').catch(showErrorToast)}
             />
-            <AddTile
+            <SourceButton
               icon="camera-outline"
               label={t('media.camera')}
               onPress={() => void openSource('camera').catch(showErrorToast)}
             />
-          </>
+</Row>
         )}
       </View>
       {deniedSource && (
@@ -139,10 +140,14 @@ export function PhotoListField({ photos, onChange, maxCount, format = 'jpeg', ..
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  addTile: {
+  placeholderTile: { backgroundColor: colors.skeleton },
+  sources: { width: '100%', minHeight: 52, alignItems: 'stretch' },
+  tallSources: { minHeight: 88 },
+  sourceButton: {
+ flex: 1, flexDirection: 'row', borderRadius: radii.thumbnail,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: spacing.sm,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.borderStrong,

@@ -14,6 +14,7 @@ import { SpotRow } from '../../components/SpotRow';
 import { SpotStatusTag } from '../../components/SpotStatusTag';
 import { spacing } from '../../constants/theme';
 import { formatDate } from '../../i18n/dates';
+import { useServices } from '../../services/ServicesContext';
 import { confirmAction, showToast } from '../../stores/overlays';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { PagedList } from '../shared/PagedList';
@@ -21,6 +22,7 @@ import { PagedList } from '../shared/PagedList';
 function OwnSpotCard({ spot, onDelete }: { spot: Spot; onDelete: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { MapView } = useServices();
   const { id: spotId, name, status } = spot;
 
   return (
@@ -41,8 +43,8 @@ function OwnSpotCard({ spot, onDelete }: { spot: Spot; onDelete: () => void }) {
           message={spot.rejectReason}
         />
       ) : null}
-      <Row gap={spacing.sm}>
-        {status === 'approved' ? (
+      <Row gap={spacing.sm} style={styles.actions}>
+        {status === 'approved' && MapView && (
           <Button
             label={t('spots.detail.showOnMap')}
             icon="map-outline"
@@ -51,7 +53,8 @@ function OwnSpotCard({ spot, onDelete }: { spot: Spot; onDelete: () => void }) {
             onPress={() => navigation.navigate('Tabs', { screen: 'Spots', params: { spotId } }, { pop: true })}
             style={styles.wide}
           />
-        ) : (
+        )}
+{status !== 'approved' && (
           <Button
             label={t(status === 'rejected' ? 'spots.mine.fixAndResubmit' : 'common.edit')}
             icon="create-outline"
@@ -111,5 +114,6 @@ export function MySpotsScreen() {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
+  actions: { justifyContent: 'flex-end' },
   wide: { flex: 1 },
 });

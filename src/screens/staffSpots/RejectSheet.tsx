@@ -31,7 +31,7 @@ export function RejectSheet({
   const { t } = useTranslation();
   const { mutate: reviewSpot, isPending } = useReviewSpotMutation();
   const [reason, setReason] = useState('');
-  const actionLabel = t(isPublished ? 'staffSpots.unpublish' : 'staffSpots.reject');
+  const actionLabel = t(isPublished ? 'staffSpots.confirmUnpublish' : 'staffSpots.confirmReject');
 
   function rejectSpot() {
     const onSuccess = () => {

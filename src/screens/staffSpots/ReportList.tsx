@@ -74,7 +74,7 @@ export function ReportList({ onReject }: { onReject: (target: RejectionTarget) =
 
   async function confirmResolve(reportId: string) {
     const texts = { title: t('staffSpots.resolveTitle'), message: t('staffSpots.resolveBody') };
-    if (await confirmAction({ ...texts, confirmLabel: t('staffSpots.resolve') })) resolveReport(reportId);
+    if (await confirmAction({ ...texts, confirmLabel: t('staffSpots.confirmResolve') })) resolveReport(reportId);
   }
 
   return (

@@ -6,7 +6,7 @@ import type { MapPin } from '../MapServices';
 import neighboursJson from './neighbours.geo.json';
 import turkiyeJson from './turkiye.geo.json';
 
-export const CLUSTER_RADIUS = 40;
+export const CLUSTER_RADIUS = 34;
 export const CLUSTER_MAX_ZOOM = 14;
 export const MIN_ZOOM = 3;
 export const CAMERA_ANIMATION_MS = 600;
