@@ -15,7 +15,7 @@ export const STREET_ZOOM = 15;
 const EARTH_RADIUS_METERS = 6_371_000;
 const TURKIYE_CENTER = { lat: 39, lng: 35.2 };
 const TURKIYE_VIEW_WIDTH_DEGREES = 21.5;
-const WORLD_WIDTH_AT_ZOOM_0 = 512;
+const TILE_SIZE = 512;
 
 const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
@@ -29,7 +29,7 @@ export function calculateDistanceMeters(from: Position, to: Position): number {
 
 /** Shows all of Türkiye on a map that is `mapWidth` points wide. */
 export function createOverviewCamera(mapWidth: number): MapCamera {
-  const zoom = Math.log2((mapWidth / WORLD_WIDTH_AT_ZOOM_0) * (360 / TURKIYE_VIEW_WIDTH_DEGREES));
+  const zoom = Math.log2((mapWidth / TILE_SIZE) * (360 / TURKIYE_VIEW_WIDTH_DEGREES));
   return { center: TURKIYE_CENTER, zoom };
 }
 

@@ -14,8 +14,8 @@ export interface MapViewProps {
   camera: MapCamera;
   /** Clustered. Keep the array's identity stable: a new one is sent to the renderer in full. */
   pins: MapPin[];
-  /** Drawn large, above the pins. */
-  marker?: Position & { type: SpotType };
+  /** Drawn large, in place of the pin with the same `id`. */
+  marker?: Position & { id?: string; type: SpotType };
   userPosition?: Position;
   /** The height of the controls that cover the bottom edge; the attribution stays above them. */
   bottomInset?: number;

@@ -25,4 +25,12 @@ export function buildSpot(overrides = {}) {
   };
 }
 
-export const toPinTuple = ({ id, type, lat, lng, name, province, revision }) => [id, type, lat, lng, name, province, revision];
+export const toPinTuple = ({ id, type, lat, lng, name, province, revision }) => [
+  id,
+  type,
+  lat,
+  lng,
+  name,
+  province,
+  revision,
+];

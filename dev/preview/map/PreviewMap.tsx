@@ -50,7 +50,7 @@ function ClusterButton({ map, cluster, center }: { map: MaplibreMap; cluster: Cl
   );
 }
 
-function Pins({ map, pins, onPinPress }: LayerProps) {
+function Pins({ map, pins, marker, onPinPress }: LayerProps) {
   // A feature near a tile edge is reported once per tile.
   const features = new Map(
     map.queryRenderedFeatures({ layers: [PIN_SOURCE_ID] }).map((feature) => {
@@ -59,6 +59,7 @@ function Pins({ map, pins, onPinPress }: LayerProps) {
       return ['id' in properties ? properties.id : properties.cluster_id, { properties, position }];
     }),
   );
+  if (marker?.id) features.delete(marker.id);
   return [...features].map(([key, { properties, position }]) =>
     'id' in properties ? (
       <button

@@ -11,14 +11,14 @@ const LONG_PRESS_MS = 500;
 function subscribeToLongPress(map: MaplibreMap, listener: NonNullable<MapViewProps['onLongPress']>): void {
   const canvas = map.getCanvas();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const cancel = () => clearTimeout(timer);
+  const cancelLongPress = () => clearTimeout(timer);
   canvas.addEventListener('pointerdown', ({ offsetX, offsetY }) => {
-    cancel();
+    cancelLongPress();
     const { lat, lng } = map.unproject([offsetX, offsetY]);
     timer = setTimeout(() => listener({ lat, lng }), LONG_PRESS_MS);
   });
-  canvas.addEventListener('pointerup', cancel);
-  map.on('movestart', cancel);
+  canvas.addEventListener('pointerup', cancelLongPress);
+  map.on('movestart', cancelLongPress);
 }
 
 /** Returns the map once it has loaded, and renders the caller again after each frame of the map. */

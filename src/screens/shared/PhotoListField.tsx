@@ -109,7 +109,7 @@ export function PhotoListField({ photos, onChange, maxCount, format = 'jpeg', ..
           />
         )}
         {!isResizing && photos.length < maxCount && (
-<Row gap={spacing.sm} style={[styles.sources, photos.length === 0 && styles.tallSources]}>
+          <Row gap={spacing.sm} style={[styles.sources, photos.length === 0 && styles.tallSources]}>
             <SourceButton
               icon="images-outline"
               label={t('media.library')}
@@ -120,7 +120,7 @@ export function PhotoListField({ photos, onChange, maxCount, format = 'jpeg', ..
               label={t('media.camera')}
               onPress={() => void openSource('camera').catch(showErrorToast)}
             />
-</Row>
+          </Row>
         )}
       </View>
       {deniedSource && (
@@ -144,7 +144,9 @@ const styles = StyleSheet.create({
   sources: { width: '100%', minHeight: 52, alignItems: 'stretch' },
   tallSources: { minHeight: 88 },
   sourceButton: {
- flex: 1, flexDirection: 'row', borderRadius: radii.thumbnail,
+    flex: 1,
+    flexDirection: 'row',
+    borderRadius: radii.thumbnail,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,

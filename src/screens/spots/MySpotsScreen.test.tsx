@@ -30,7 +30,9 @@ describe('My Spots', () => {
     await actor.press(getButton('Send again'));
     await advanceTimers();
 
-    expect(getRequestBodies('put', '/spots/spot-1')).toMatchObject([{ name: 'Falez Havuzu', photoIds: ['photo-1'], revision: 2 }]);
+    expect(getRequestBodies('put', '/spots/spot-1')).toMatchObject([
+      { name: 'Falez Havuzu', photoIds: ['photo-1'], revision: 2 },
+    ]);
     expect(screen.getByText('Sent for review')).toBeOnTheScreen();
   });
 

@@ -54,7 +54,7 @@ function OwnSpotCard({ spot, onDelete }: { spot: Spot; onDelete: () => void }) {
             style={styles.wide}
           />
         )}
-{status !== 'approved' && (
+        {status !== 'approved' && (
           <Button
             label={t(status === 'rejected' ? 'spots.mine.fixAndResubmit' : 'common.edit')}
             icon="create-outline"

@@ -4,7 +4,14 @@ import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
 import { queryClient } from '../../api/queryClient';
 
 const BOWL = buildSpot();
-const RAIL = buildSpot({ id: 'spot-2', name: 'Moda Rayı', type: 'rail', province: 'İstanbul', lat: 40.981, lng: 29.022 });
+const RAIL = buildSpot({
+  id: 'spot-2',
+  name: 'Moda Rayı',
+  type: 'rail',
+  province: 'İstanbul',
+  lat: 40.981,
+  lng: 29.022,
+});
 const TURKIYE_CENTER = { lat: 39, lng: 35.2 };
 
 const getMap = () => screen.getByLabelText('Spot map');
@@ -73,7 +80,7 @@ describe('the map', () => {
     await actor.press(getButton('Open settings'));
 
     expect(getMap().props.camera.center).toEqual(TURKIYE_CENTER);
- expect(services.getCurrentPosition).not.toHaveBeenCalled();
+    expect(services.getCurrentPosition).not.toHaveBeenCalled();
     expect(services.openSettings).toHaveBeenCalled();
   });
 

@@ -77,11 +77,20 @@ it('unpublishes an approved spot with a common reason', async () => {
 
   await pressButton(actor, 'Take off the map');
 
-  expect(getRequestBodies('post', REVIEW_URL)).toEqual([{ status: 'rejected', rejectReason: 'This spot is already on the map.' }]);
+  expect(getRequestBodies('post', REVIEW_URL)).toEqual([
+    { status: 'rejected', rejectReason: 'This spot is already on the map.' },
+  ]);
 });
 
 it('resolves a report after a confirmation', async () => {
-  const report = { id: 'report-1', spot: buildSpot(), reporterName: 'Mert', reason: 'other', note: '', createdAt: '2027-01-01T09:00:00.000Z' };
+  const report = {
+    id: 'report-1',
+    spot: buildSpot(),
+    reporterName: 'Mert',
+    reason: 'other',
+    note: '',
+    createdAt: '2027-01-01T09:00:00.000Z',
+  };
   stubPage('/staff/spot-reports', [report]);
   api.onDelete('/staff/spot-reports/report-1').reply(() => (stubPage('/staff/spot-reports', []), [204]));
   const { actor } = await renderReview('reports');

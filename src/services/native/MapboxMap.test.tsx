@@ -40,7 +40,9 @@ describe('pins', () => {
 
     expect(getPinSource().props).toMatchObject({
       cluster: true,
-      shape: { features: [{ properties: { id: 'spot-1', type: 'rail' }, geometry: { coordinates: [29.022, 40.981] } }] },
+      shape: {
+        features: [{ properties: { id: 'spot-1', type: 'rail' }, geometry: { coordinates: [29.022, 40.981] } }],
+      },
     });
   });
 
@@ -50,7 +52,9 @@ describe('pins', () => {
       [''],
     );
 
-    expect(Object.keys(PIN_IMAGES)).toEqual(expect.arrayContaining(suffixes.slice(1).map((suffix) => `cluster${suffix}`)));
+    expect(Object.keys(PIN_IMAGES)).toEqual(
+      expect.arrayContaining(suffixes.slice(1).map((suffix) => `cluster${suffix}`)),
+    );
   });
 
   it('are not serialized again when only the marker changes', () => {
@@ -60,6 +64,12 @@ describe('pins', () => {
     screen.rerender(createMap({ marker: MARKER }));
 
     expect(getPinSource().props.shape).toBe(shape);
+  });
+
+  it('exclude the pin that the marker replaces', () => {
+    render(createMap({ marker: PINS[0] }));
+
+    expect(screen.getByTestId('SymbolLayer:spot-pins').props.filter).toContainEqual(['!=', ['get', 'id'], 'spot-1']);
   });
 
   it('report the id of the pressed pin', () => {
@@ -158,6 +168,8 @@ describe('openDirections', () => {
 
     await nativeMapServices.openDirections({ lat: 41.5, lng: 29.25 });
 
-    expect(openUrl).toHaveBeenCalledWith(Platform.select({ ios: 'maps://?daddr=41.5,29.25', android: 'geo:0,0?q=41.5,29.25' }));
+    expect(openUrl).toHaveBeenCalledWith(
+      Platform.select({ ios: 'maps://?daddr=41.5,29.25', android: 'geo:0,0?q=41.5,29.25' }),
+    );
   });
 });

@@ -16,7 +16,7 @@ import {
 } from '../map/mapData';
 import { PIN_IMAGE_SCALE, PIN_IMAGES } from '../map/pinImages';
 import type { MapViewProps } from '../MapServices';
-import { MapboxPins } from './MapboxPins';
+import { HiddenPinIdContext, MapboxPins } from './MapboxPins';
 
 const DARK_STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
 const OUTLINE_STYLE_JSON = JSON.stringify(OUTLINE_STYLE);
@@ -92,11 +92,11 @@ function useBaseStyle(isOffline = false) {
     if (!isOffline && status === 'failed') setStatus('loading');
   }
   // Loading errors also fire for single tiles after the style has loaded, so only the first outcome counts.
-  const settle = (outcome: typeof status) => setStatus((current) => (current === 'loading' ? outcome : current));
+  const recordOutcome = (outcome: typeof status) => setStatus((current) => (current === 'loading' ? outcome : current));
   return {
     hasFailed: status === 'failed',
-    onDidFinishLoadingStyle: () => settle('loaded'),
-    onMapLoadingError: () => settle('failed'),
+    onDidFinishLoadingStyle: () => recordOutcome('loaded'),
+    onMapLoadingError: () => recordOutcome('failed'),
   };
 }
 
@@ -128,14 +128,16 @@ export function MapboxMap(props: MapViewProps) {
     >
       <Camera ref={cameraRef} defaultSettings={initialStop} minZoomLevel={MIN_ZOOM} />
       {turkiyeBorder}
-      <MapboxPins
-        // A layer keeps a style property that a later render omits, so it is recreated with the base style.
-        key={String(hasFailed)}
-        pins={pins}
-        canDrawText={!hasFailed}
-        onPinPress={props.onPinPress}
-        onClusterPress={moveCamera}
-      />
+      <HiddenPinIdContext value={marker?.id ?? ''}>
+        <MapboxPins
+          // A layer keeps a style property that a later render omits, so it is recreated with the base style.
+          key={String(hasFailed)}
+          pins={pins}
+          canDrawText={!hasFailed}
+          onPinPress={props.onPinPress}
+          onClusterPress={moveCamera}
+        />
+      </HiddenPinIdContext>
       {userPosition && <UserDot position={userPosition} />}
       {marker &&
         (onMarkerDrag ? <DraggableMarker marker={marker} onDrag={onMarkerDrag} /> : <FixedMarker marker={marker} />)}

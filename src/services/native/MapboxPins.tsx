@@ -1,6 +1,6 @@
 import { Images, ShapeSource, SymbolLayer, type SymbolLayerStyle } from '@rnmapbox/maps';
 import type { Feature, Point } from 'geojson';
-import { memo, useRef } from 'react';
+import { createContext, memo, use, useRef } from 'react';
 import { SPOT_TYPES } from '../../constants/spotTypes';
 import { colors, MIN_TOUCH_SIZE } from '../../constants/theme';
 import type { MapCamera } from '../../lib/geography';
@@ -30,6 +30,17 @@ const CLUSTER_WITH_COUNT_STYLE: SymbolLayerStyle = {
   textColor: colors.textPrimary,
   textAllowOverlap: true,
 };
+
+/** A context, so that selecting a pin renders only its layer again, and not the source. */
+export const HiddenPinIdContext = createContext('');
+
+/** The enclosing ShapeSource supplies `sourceID`. */
+function SinglePinLayer({ sourceID }: { sourceID?: string }) {
+  const isShown = ['!=', ['get', 'id'], use(HiddenPinIdContext)] as const;
+  return (
+    <SymbolLayer id="spot-pins" sourceID={sourceID} filter={['all', ['!', IS_CLUSTER], isShown]} style={PIN_STYLE} />
+  );
+}
 
 interface MapboxPinsProps {
   pins: MapPin[];
@@ -64,7 +75,7 @@ export const MapboxPins = memo(function MapboxPins({ pins, canDrawText, onPinPre
         hitbox={{ width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE }}
         onPress={({ features }) => void handlePress(features)}
       >
-        <SymbolLayer id="spot-pins" filter={['!', IS_CLUSTER]} style={PIN_STYLE} />
+        <SinglePinLayer />
         <SymbolLayer
           id="spot-clusters"
           filter={IS_CLUSTER}

@@ -1,18 +1,18 @@
 import { expect, SHOPPER_EMAIL, STAFF_EMAIL, test } from '../support/fixtures.ts';
 import { longPressMap, pickScenePhotos, waitForMap } from '../support/spotActions.ts';
 
-const SPOT_NAME = 'Van Sahil Rayı';
-const IN_VAN = { permissions: ['geolocation'], geolocation: { latitude: 38.5, longitude: 43.38 } };
+const SPOT_NAME = 'Balıklıgöl Rayı';
+const IN_SANLIURFA = { permissions: ['geolocation'], geolocation: { latitude: 37.15, longitude: 38.79 } };
 const PIXELS_TO_EGYPT = 200;
 
 test('acceptance check 7: a rail spot is invisible to others until staff approve it', async ({ openApp }) => {
-  const submitter = await openApp('/spots', { email: SHOPPER_EMAIL, ...IN_VAN });
+  const submitter = await openApp('/spots', { email: SHOPPER_EMAIL, ...IN_SANLIURFA });
   await submitter.getByRole('button', { name: 'Add a spot' }).click();
   await pickScenePhotos(submitter, 'Library', ['rail-sinop-kinked-bar']);
   await submitter.getByRole('textbox', { name: 'Name' }).fill(SPOT_NAME);
   await submitter.getByRole('radiogroup', { name: 'Type' }).getByRole('radio', { name: 'Rail' }).click();
   await submitter.getByRole('button', { name: 'Use my location' }).click();
-  await expect(submitter.getByText('Van', { exact: true })).toBeVisible();
+  await expect(submitter.getByText('Şanlıurfa', { exact: true })).toBeVisible();
   await expect(submitter.getByRole('group', { name: 'Photos' }).locator('img[src*="/media/"]')).toBeVisible();
   await submitter.getByRole('button', { name: 'Send for review' }).click();
   await expect(submitter.getByRole('heading', { name: 'Sent for review' })).toBeVisible();

@@ -7,7 +7,7 @@ const IN_BESIKTAS = { permissions: ['geolocation'], geolocation: { latitude: 41.
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('the spot map and a spot', async ({ openApp, t }) => {
-  const page = await openApp('/spots', { email: SHOPPER_EMAIL, permissions: [] });
+  const page = await openApp('/spots', { email: 'ece@rampa.test', permissions: [] });
   await expect(page.getByText(t('spots.location.deniedTitle'))).toBeVisible();
   await waitForMap(page, t('spots.map.label'));
   await saveScreenshot(page, 'spots-map-location-denied');
@@ -23,12 +23,12 @@ test('the spot map and a spot', async ({ openApp, t }) => {
   const map = await waitForMap(page, t('spots.map.label'));
   await map.locator('canvas').press('+');
   await map.locator('canvas').press('ArrowLeft');
-  await map.getByRole('button', { name: 'Falez Bowl' }).click();
+  await map.getByRole('button', { name: 'Kapadokya Quarter Pipe' }).click();
   await expect(page.getByText(t('spots.surface.smooth'))).toBeVisible();
   await saveScreenshot(page, 'spots-map-card');
 
   await pressButton(page, t('spots.surface.smooth'));
-  await expect(page.getByRole('heading', { name: 'Falez Bowl' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Kapadokya Quarter Pipe' })).toBeVisible();
   await saveScreenshot(page, 'spots-detail');
   await pressButton(page, t('spots.detail.enlargePhoto', { number: 1 }));
   await saveScreenshot(page, 'spots-photo-viewer');

@@ -13,11 +13,14 @@ function renderSpot(spot = buildSpot()) {
   return renderScreen('SpotDetail', { params: { spotId: spot.id }, user: buildUser(), parentScreen: 'MySpots' });
 }
 
-it.each(['A deep bowl by the sea.', 'Antalya', 'Smooth surface', 'Polished concrete', 'Çağla Aksoy'])('shows "%s"', async (text) => {
-  await renderSpot();
+it.each(['A deep bowl by the sea.', 'Antalya', 'Smooth surface', 'Polished concrete', 'Çağla Aksoy'])(
+  'shows "%s"',
+  async (text) => {
+    await renderSpot();
 
-  expect(screen.getByText(text)).toBeOnTheScreen();
-});
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
 
 it("opens directions in the device's maps app", async () => {
   const { actor, services } = await renderSpot();

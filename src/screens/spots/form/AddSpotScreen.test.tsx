@@ -212,7 +212,9 @@ describe('the position', () => {
   });
 
   it('shows the spot that it may duplicate', async () => {
-    api.onPost('/spot-pins/check').reply(200, { province: 'Antalya', duplicates: [{ spot: buildSpot(), distanceMeters: 12 }] });
+    api
+      .onPost('/spot-pins/check')
+      .reply(200, { province: 'Antalya', duplicates: [{ spot: buildSpot(), distanceMeters: 12 }] });
     const { actor } = await renderForm();
 
     await fillForm(actor);

@@ -73,8 +73,8 @@ export function SpotList({ pins, location, onRefresh }: SpotListProps) {
         />
       ) : (
         <FlashList
- // A new order starts at the top, and recycled rows would keep the old order for screen readers.
- key={`${query} ${Boolean(position)}`}
+          // A new order starts at the top, and recycled rows would keep the old order for screen readers.
+          key={`${query} ${Boolean(position)}`}
           data={matches}
           keyExtractor={({ pin }) => pin.id}
           renderItem={({ item: { pin, distanceMeters } }) => (
