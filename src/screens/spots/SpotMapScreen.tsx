@@ -21,6 +21,8 @@ import { SpotMap } from './map/SpotMap';
 import { TypeFilter } from './map/TypeFilter';
 import { useUserPosition } from './useUserPosition';
 
+const SCRIM_HEIGHT = 200;
+
 export function SpotMapScreen({ route: { params } }: TabScreenProps<'Spots'>) {
   const { t } = useTranslation();
   const { MapView } = useServices();
@@ -48,7 +50,7 @@ export function SpotMapScreen({ route: { params } }: TabScreenProps<'Spots'>) {
     <Screen isFullBleed>
       {MapView && (
         // Hidden, not unmounted, under the list: the map keeps its camera and Mapbox does not load again.
-        <View aria-hidden={isList} style={[StyleSheet.absoluteFill, isList && styles.hidden]}>
+        <View aria-hidden={isList} style={[StyleSheet.absoluteFill, styles.map, isList && styles.hidden]}>
           <SpotMap MapView={MapView} pins={pins} location={location} focusedSpot={focusedSpot} isActive={!isList} />
         </View>
       )}
@@ -86,8 +88,10 @@ export function SpotMapScreen({ route: { params } }: TabScreenProps<'Spots'>) {
 }
 
 const styles = StyleSheet.create({
+  // Starts where the scrim begins to fade, which centres the map below the header and its banners.
+  map: { top: SCRIM_HEIGHT / 2 },
   hidden: { opacity: 0, pointerEvents: 'none' },
   top: { gap: spacing.xs, paddingBottom: spacing.xs, pointerEvents: 'box-none' },
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 200, pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: SCRIM_HEIGHT, pointerEvents: 'none' },
   notice: { marginHorizontal: spacing.screen },
 });
