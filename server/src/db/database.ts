@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createTransactionRunner } from './transactions.ts';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -21,7 +22,7 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
   const logConnectionError = (error: Error) => logger.warn({ err: error }, 'database connection failed');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+  return Object.assign(drizzle(pool, { casing: 'snake_case' }), { transaction: createTransactionRunner(pool) });
 }
 
 /** Returns the row of a query that always yields one, such as `insert ... returning`. */
@@ -29,14 +30,4 @@ export function getFirstRow<Row>(rows: Row[]): Row {
   const [row] = rows;
   if (row === undefined) throw new Error('Expected at least 1 row; received 0');
   return row;
-}
-
-/** Builds a prepared statement once per Database. Use it on hot paths, where building the SQL dominates. */
-export function definePreparedQuery<Query>(prepareQuery: (database: Database) => Query) {
-  const queries = new WeakMap<Database, Query>();
-  return (database: Database): Query => {
-    const query = queries.get(database) ?? prepareQuery(database);
-    queries.set(database, query);
-    return query;
-  };
 }

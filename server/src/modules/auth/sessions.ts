@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { definePreparedQuery, type QueryExecutor } from '../../db/database.ts';
+import type { QueryExecutor } from '../../db/database.ts';
+import { definePreparedStatement } from '../../db/preparedStatements.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { hashSha256 } from '../../lib/hash.ts';
 import { users, type User } from '../users/tables.ts';
 import { sessions } from './tables.ts';
 
-const getSessionUserQuery = definePreparedQuery((database) =>
+const selectSessionUser = definePreparedStatement((database) =>
   database
     .select(getTableColumns(users))
     .from(sessions)
@@ -23,7 +24,7 @@ export async function createSession(executor: QueryExecutor, userId: string, now
 }
 
 export async function findSessionUser({ database }: ServerDependencies, token: string): Promise<User | undefined> {
-  const [user] = await getSessionUserQuery(database).execute({ tokenHash: hashSha256(token) });
+  const [user] = await selectSessionUser(database).execute({ tokenHash: hashSha256(token) });
   return user;
 }
 

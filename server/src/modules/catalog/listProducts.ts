@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { definePreparedQuery, type Database } from '../../db/database.ts';
+import type { Database } from '../../db/database.ts';
+import { definePreparedStatement } from '../../db/preparedStatements.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { idField, timestampInputField } from '../../http/fields.ts';
 import { createPage, decodeCursor, PAGE_SIZE, pageQuery, type Page } from '../../http/pagination.ts';
@@ -48,7 +49,7 @@ function buildPageQuery(database: Database, { sort, category, cursor }: ProductL
 
 type PreparedPageQuery = ReturnType<ReturnType<typeof buildPageQuery>['prepare']>;
 
-const getPreparedPageQueries = definePreparedQuery(() => new Map<string, PreparedPageQuery>());
+const getPreparedPageQueries = definePreparedStatement(() => new Map<string, PreparedPageQuery>());
 
 /** An unfiltered page has 12 possible statements, each prepared on first use. */
 function prepareUnfilteredQuery(database: Database, query: ProductListQuery): PreparedPageQuery {

@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../db/database.ts';
+import { definePreparedStatement } from '../../db/preparedStatements.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { FREE_SHIPPING_THRESHOLD_KURUS } from '../cart/calculateTotals.ts';
@@ -10,7 +10,7 @@ import { selectProductImages } from './productImages.ts';
 import type { ProductDetail } from './schemas.ts';
 import { products, variants } from './tables.ts';
 
-const getProductQuery = definePreparedQuery((database) =>
+const selectProduct = definePreparedStatement((database) =>
   database
     .select({
       product: {
@@ -43,7 +43,7 @@ export async function loadProduct(
   { database, clock, config }: ServerDependencies,
   productId: string,
 ): Promise<ProductDetail> {
-  const rows = await getProductQuery(database).execute({ productId, now: clock.now() });
+  const rows = await selectProduct(database).execute({ productId, now: clock.now() });
   if (!rows[0]) throw createNotFoundError('product', productId);
 
   const { startsAt, endsAt } = rows.find((row) => row.variant.previousPriceKurus !== null)?.sale ?? {};

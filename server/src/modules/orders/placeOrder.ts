@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { definePreparedStatement, runPreparedTransaction } from '../../db/preparedStatements.ts';
+import { definePreparedStatement } from '../../db/preparedStatements.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { enqueueJob } from '../../jobs/defineJob.ts';
@@ -88,7 +88,7 @@ export function placeOrder(
   const { idempotencyKey } = request;
   const requestHash = hashSha256(JSON.stringify({ ...request, couponId: request.couponId ?? undefined }));
 
-  return runPreparedTransaction(database, async (transaction) => {
+  return database.transaction(async (transaction) => {
     await lockUser(transaction, userId);
     const now = clock.now();
     const context: OrderContext = { transaction, now, logger, actor: { role: 'shopper', userId } };
