@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildUser } from '../../../test/builders/users';
 import { createFakePushServices } from '../../../test/fakes/createFakePushServices';
 import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
-import { queryClient } from '../../api/queryClient';
-import { CURRENT_USER_KEY, endSession, startSession } from '../../api/session';
+import { isSwitchOn, setSwitch } from '../../../test/switches';
+import { endSession, startSession } from '../../api/session';
 
 const DEVICE = { token: 'device-token', platform: 'ios' };
 const TAP = { notificationId: 'notification-1', deepLink: 'rampa://notifications' };
@@ -127,7 +127,8 @@ describe('the opt-in prompt', () => {
 
     await signIn(services);
 
-    expect(screen.getByRole('switch', { checked: true })).toHaveAccessibleName('Order updates');
+    const labels = ['Order updates', 'New products', 'Discounts', 'Campaigns'];
+    expect(labels.filter(isSwitchOn)).toEqual(['Order updates']);
   });
 
   it('saves the choices and then requests permission', async () => {
@@ -135,7 +136,7 @@ describe('the opt-in prompt', () => {
     const { services, actor } = await renderHome({ permission: 'undetermined' });
     await signIn(services);
 
-    fireEvent(screen.getByRole('switch', { name: 'Discounts' }), 'valueChange', true);
+    await setSwitch('Discounts', true);
     await actor.press(screen.getByRole('button', { name: 'Save my choices' }));
     await advanceTimers();
 
@@ -167,10 +168,12 @@ describe('the opt-in prompt', () => {
   });
 
   it('waits until a new account has a display name', async () => {
-    await renderHome({ user: buildUser({ displayName: '' }) });
+    api.onPatch('/me').reply(200, buildUser());
+    const { actor } = await renderHome({ user: buildUser({ displayName: '' }) });
     expect(queryPrompt()).toBeNull();
 
-    act(() => void queryClient.setQueryData(CURRENT_USER_KEY, buildUser()));
+    fireEvent.changeText(screen.getByLabelText('Display name'), 'Deniz Yılmaz');
+    await actor.press(screen.getByRole('button', { name: 'Continue' }));
     await advanceTimers();
 
     expect(queryPrompt()).toBeOnTheScreen();

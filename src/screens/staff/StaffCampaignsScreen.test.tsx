@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCampaign } from '../../../test/builders/notifications';
 import { buildStaff } from '../../../test/builders/users';
 import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { setSwitch } from '../../../test/switches';
 
 const stubCampaigns = (items) => api.onGet('/staff/campaigns').reply(200, { items, nextCursor: null });
 
@@ -75,7 +76,7 @@ describe('the form', () => {
   it('sends once after a double tap, with its link', async () => {
     api.onPost('/staff/campaigns').reply(201, buildCampaign());
     const pressButton = await renderForm();
-    fireEvent(screen.getByRole('switch', { name: 'Add a link' }), 'valueChange', true);
+    await setSwitch('Add a link', true);
 
     const sendButton = screen.getByRole('button', { name: 'Send' });
     fireEvent.press(sendButton);
