@@ -4,6 +4,8 @@ import { advanceTimers } from './renderScreen';
 /** Presses the element and lets the requests that it starts finish. */
 export async function pressByRole(actor, name, role = 'button') {
   await actor.press(screen.getByRole(role, { name }));
+  // The second pass runs the effects and requests that the first one's responses start.
+  await advanceTimers();
   await advanceTimers();
 }
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useCartStore } from '../src/stores/cart';
+import { pressByRole } from './actions';
 import { buildCartLine, buildQuote } from './builders/carts';
 import { buildUnpaidOrder, DELIVERY_ADDRESS } from './builders/orders';
 import { buildUser } from './builders/users';
@@ -42,12 +43,6 @@ export function renderCheckout({
   return renderScreen('Checkout', { user, parentScreen: 'Cart' });
 }
 
-export async function pressAndSettle(actor, role, name) {
-  await actor.press(screen.getByRole(role, { name }));
-  await advanceTimers();
-  await advanceTimers();
-}
-
 export async function fillCard({ cardNumber = CARD_NUMBER, expiry = '1299', cvc = CVC } = {}) {
   fireEvent.changeText(screen.getByLabelText('Card number'), cardNumber);
   fireEvent.changeText(screen.getByLabelText('Expiry date'), expiry);
@@ -58,5 +53,5 @@ export async function fillCard({ cardNumber = CARD_NUMBER, expiry = '1299', cvc 
 
 export async function acceptTermsAndSubmit(actor) {
   await actor.press(screen.getByRole('checkbox'));
-  await pressAndSettle(actor, 'button', /^(Pay ₺|Confirm order)/);
+  await pressByRole(actor, /^(Pay ₺|Confirm order)/);
 }

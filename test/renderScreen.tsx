@@ -12,6 +12,9 @@ import { useOverlayStore } from '../src/stores/overlays';
 import { useSessionStore } from '../src/stores/session';
 import { createFakeServices } from './fakes/createFakeServices';
 
+/** Longer than the interval at which the cache persister writes. */
+export const PERSISTER_THROTTLE_MS = 2000;
+
 /** Stubs the API. A request without a stub gets 404. */
 export const api = new AxiosMockAdapter(httpClient);
 
@@ -56,6 +59,13 @@ export async function renderScreen(name, { params, user, services: serviceOverri
   return { services, actor: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }) };
 }
 
+/** Unmounts the app and empties the query cache in memory. What the app has stored on the phone stays. */
+export async function closeApp() {
+  await advanceTimers(PERSISTER_THROTTLE_MS);
+  await screen.unmountAsync();
+  queryClient.clear();
+}
+
 afterEach(async () => {
   if (screen.isDetached !== true) await screen.unmountAsync();
   api.reset();
@@ -66,6 +76,6 @@ afterEach(async () => {
   useSessionStore.setState(useSessionStore.getInitialState());
   useOverlayStore.setState(useOverlayStore.getInitialState());
   // The cache persister throttles its writes; the last one must finish before the storage is cleared.
-  await jest.advanceTimersByTimeAsync(2000);
+  await jest.advanceTimersByTimeAsync(PERSISTER_THROTTLE_MS);
   await AsyncStorage.clear();
 });

@@ -6,7 +6,7 @@ import { queryClient } from './queryClient';
 export type Quote = Schemas['Quote'];
 export type PaymentMethod = Schemas['Order']['paymentMethod'];
 
-export const QUOTE_KEY = ['quote'];
+const QUOTE_KEY = ['quote'];
 
 /** The server's prices, stock, coupons and totals for the cart on this phone. */
 export function useQuoteQuery(paymentMethod?: PaymentMethod) {

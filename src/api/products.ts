@@ -21,6 +21,12 @@ export async function invalidateProducts(): Promise<void> {
   await Promise.all([PRODUCTS_KEY, HOME_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
+/** The count of `category`, or the total without one. */
+export function countProducts(counts: ProductCounts, category: ProductCriteria['category']): number {
+  if (!category) return counts.total;
+  return counts.categories.find((entry) => entry.category === category)?.count ?? 0;
+}
+
 const isEmpty = (filters: object) => Object.values(filters).every((value) => value === undefined);
 
 /** Plain browsing is kept for offline use; searches and filtered lists are not. */

@@ -5,6 +5,7 @@ import type { PersistQueryClientProviderProps } from '@tanstack/react-query-pers
 import Constants from 'expo-constants';
 import { ApiError } from '../lib/ApiError';
 import { showErrorToast } from '../stores/overlays';
+import { serializeCache } from './serializeCache';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -39,7 +40,7 @@ export const queryClient = new QueryClient({
 });
 
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'rampa.queryCache' }),
+  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'rampa.queryCache', serialize: serializeCache }),
   maxAge: CACHE_LIFETIME_MS,
   // The cache is a copy of server data, so a new app version refetches instead of migrating it.
   buster: Constants.expoConfig?.version,

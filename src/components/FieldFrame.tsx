@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, spacing } from '../constants/theme';
+import { useAnnouncement } from '../lib/useAnnouncement';
 import { AppText } from './AppText';
 import { Row } from './Row';
 
@@ -16,6 +17,7 @@ export function getFieldBoxStyle(hasError: boolean, isFocused = false): StylePro
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <AppText role="alert" variant="caption" color="accentCoral">

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, getTint, MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme';
+import { useAnnouncement } from '../lib/useAnnouncement';
 import { AnimatedPressable } from './AnimatedPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -23,6 +24,7 @@ interface NoticeProps {
 /** An inline banner. It is opaque, so it can also float over the map. */
 export function Notice({ tone, title, message, icon = TONES[tone].icon, action, style }: NoticeProps) {
   const { accent } = TONES[tone];
+  useAnnouncement(tone === 'error' ? [title, message].filter(Boolean).join('. ') : undefined);
 
   return (
     <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.base, style]}>

@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors } from '../constants/theme';
 import { useServices } from '../services/ServicesContext';
@@ -26,7 +27,13 @@ interface RemoteImageProps {
 export function RemoteImage({ image, size, label = '', contentFit = 'cover', style }: RemoteImageProps) {
   const { apiUrl } = useServices();
   const [failedUrl, setFailedUrl] = useState<string>();
-  const isMissing = !image || (failedUrl === image.url && !image.placeholder);
+  const hasFailed = failedUrl !== undefined && failedUrl === image?.url;
+  const isMissing = !image || (hasFailed && !image.placeholder);
+
+  // expo-image does not retry, so a failed source is removed and then set again once the connection returns.
+  useEffect(() => {
+    if (hasFailed) return onlineManager.subscribe((isOnline) => isOnline && setFailedUrl(undefined));
+  }, [hasFailed]);
 
   return (
     <View style={[styles.frame, style]}>
@@ -34,7 +41,7 @@ export function RemoteImage({ image, size, label = '', contentFit = 'cover', sty
         <Icon name="logo" size={size === 'small' ? 24 : 44} color="track" />
       ) : (
         <Image
-          source={`${apiUrl}${image.url}?size=${size}`}
+          source={hasFailed ? null : `${apiUrl}${image.url}?size=${size}`}
           placeholder={image.placeholder ? { thumbhash: image.placeholder } : undefined}
           placeholderContentFit={contentFit}
           contentFit={contentFit}

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { enGB } from 'date-fns/locale/en-GB';
 import { tr } from 'date-fns/locale/tr';
+import { min } from 'date-fns/min';
 import { getLanguage } from './i18n';
 
 // Europe/Istanbul has had no daylight saving time since 2016. Hermes lacks the Intl support that time zone libraries need.
@@ -27,9 +28,9 @@ export const formatDate = (instant: string | Date) =>
 export const formatDateTime = (instant: string | Date) =>
   formatShopTime(instant, isThisYear(instant) ? 'd MMM, HH:mm' : 'd MMM yyyy, HH:mm');
 
-/** "2 gün önce" */
+/** "2 gün önce". A past instant never reads as a future one, even when the phone's clock is slow. */
 export const formatRelativeTime = (instant: string | Date) =>
-  formatDistanceToNowStrict(instant, { addSuffix: true, locale: getLocale() });
+  formatDistanceToNowStrict(min([instant, new Date()]), { addSuffix: true, locale: getLocale() });
 
 /** The Istanbul calendar day of an instant, as "2027-01-10". */
 export const toShopDay = (instant: string | Date) => formatShopTime(instant, 'yyyy-MM-dd');

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { queryClient } from '../api/queryClient';
 import { colors } from '../constants/theme';
 import { SessionEffects } from '../screens/auth/SessionEffects';
 import { CheckoutEffects } from '../screens/checkout/CheckoutEffects';
@@ -27,7 +28,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   if (useIsRestoring()) return null;
 
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen}>
+    // A cached response can be the cause of a crash, so the retry starts without any.
+    <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => queryClient.removeQueries()}>
       <NavigationContainer
         theme={theme}
         linking={linking}
@@ -36,12 +38,11 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          {Object.entries(stackScreens).map(([name, { component, access, options }]) => (
+          {Object.entries(stackScreens).map(([name, { component, access }]) => (
             <Stack.Screen
               key={name}
               name={name as keyof StackParamList}
               component={component as ComponentType}
-              options={options}
               layout={({ children }) => <AccessGate access={access}>{children}</AccessGate>}
             />
           ))}

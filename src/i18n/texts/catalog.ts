@@ -175,7 +175,7 @@ const tr: typeof en = {
     width: 'Genişlik',
     selected: '{{label}} seçili',
     chooseOption: 'Seçimini yap',
-    chooseOptionFirst: 'Önce seçeneklerden birini seç.',
+    chooseOptionFirst: 'Sepete eklemeden önce seçimini yap.',
     freeShipping: 'Kargo bedava',
     vatIncluded: 'KDV dahil',
     addToCart: 'Sepete ekle',

@@ -63,7 +63,7 @@ const en = {
     paid_transfer: 'Paid by transfer',
     unpaid_card: 'Not paid yet',
     unpaid_cod: 'Pay on delivery',
-    unpaid_transfer: 'Transfer awaited',
+    unpaid_transfer: 'Awaiting transfer',
     failed: 'Payment failed',
     refunded: 'Refunded',
     not_charged: 'Not charged',
@@ -90,7 +90,7 @@ const en = {
     accountHolder: 'Account holder',
     iban: '{{bankName}} · IBAN',
     amount: 'Amount',
-    reference: 'Reference for the description',
+    reference: 'Put this in the transfer description',
   },
   documents: {
     title: 'Accepted terms',

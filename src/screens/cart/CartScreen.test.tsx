@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildCartLine, buildQuote, buildQuoteCoupon, buildQuoteLine } from '../../../test/builders/carts';
 import { buildUser } from '../../../test/builders/users';
-import { pressAndSettle } from '../../../test/checkoutActions';
 import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
 import { QuantityStepper } from '../../components/QuantityStepper';
 import { useCartStore } from '../../stores/cart';
@@ -44,7 +44,7 @@ it('shows the amount left to free shipping', async () => {
 it('requests a new quote when a quantity changes', async () => {
   const { actor } = await renderCart();
 
-  await pressAndSettle(actor, 'button', /^Add one/);
+  await pressByRole(actor, /^Add one/);
 
   expect(getLastQuoteRequest().lines).toEqual([{ variantId: 'variant-1', qty: 2 }]);
 });
@@ -54,7 +54,7 @@ it('re-renders only the row whose quantity changed', async () => {
   const { actor } = await renderCart({ lines: [buildCartLine(), buildCartLine(WHEELS)], quote });
   QuantityStepper.mockClear();
 
-  await pressAndSettle(actor, 'button', /^Add one: Misket/);
+  await pressByRole(actor, /^Add one: Misket/);
 
   expect(QuantityStepper.mock.calls.map(([props]) => props.itemName)).toEqual(['Misket Sokak Teker, 54 mm']);
 });
@@ -69,8 +69,8 @@ it('restores a removed line at its index on Undo', async () => {
   const lines = [buildCartLine(), buildCartLine(WHEELS)];
   const { actor } = await renderCart({ lines });
 
-  await pressAndSettle(actor, 'button', /^Remove from cart: Lodos/);
-  await pressAndSettle(actor, 'button', 'Undo');
+  await pressByRole(actor, /^Remove from cart: Lodos/);
+  await pressByRole(actor, 'Undo');
 
   expect(useCartStore.getState().lines).toEqual(lines);
 });
@@ -94,7 +94,7 @@ it('lowers a quantity above the stock to the stock in one press', async () => {
   const quote = buildQuote({ lines: [buildQuoteLine({ qty: 5, maxQty: 2, problem: 'insufficient_stock' })] });
   const { actor } = await renderCart({ lines: [buildCartLine({ qty: 5 })], quote });
 
-  await pressAndSettle(actor, 'button', /^Remove one/);
+  await pressByRole(actor, /^Remove one/);
 
   expect(getLastQuoteRequest().lines).toEqual([{ variantId: 'variant-1', qty: 2 }]);
 });
@@ -102,8 +102,8 @@ it('lowers a quantity above the stock to the stock in one press', async () => {
 it('sends the coupon chosen in the picker', async () => {
   const { actor } = await renderCart({ quote: buildQuote({ coupons: [buildQuoteCoupon()] }), user: buildUser() });
 
-  await pressAndSettle(actor, 'button', /Use a coupon/);
-  await pressAndSettle(actor, 'radio', /Saves you ₺50 on this cart/);
+  await pressByRole(actor, /Use a coupon/);
+  await pressByRole(actor, /Saves you ₺50 on this cart/, 'radio');
 
   expect(getLastQuoteRequest().couponId).toBe('coupon-1');
 });
@@ -112,7 +112,7 @@ it('disables a coupon that would not lower the total, with the reason', async ()
   const coupons = [buildQuoteCoupon({ savingKurus: 0, problem: 'would_lose_free_shipping' })];
   const { actor } = await renderCart({ quote: buildQuote({ coupons }), user: buildUser() });
 
-  await pressAndSettle(actor, 'button', /Use a coupon/);
+  await pressByRole(actor, /Use a coupon/);
 
   expect(screen.getByRole('radio', { name: /It would cost you free shipping/ })).toBeDisabled();
 });
@@ -126,7 +126,7 @@ it('says why the selected coupon is not applied', async () => {
 it('opens Sign In when a guest presses Checkout', async () => {
   const { actor } = await renderCart();
 
-  await pressAndSettle(actor, 'button', 'Checkout');
+  await pressByRole(actor, 'Checkout');
 
   expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
 });

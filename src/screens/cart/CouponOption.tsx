@@ -4,15 +4,10 @@ import type { Schemas } from '../../api/client';
 import { AppText } from '../../components/AppText';
 import { IconCircle } from '../../components/IconCircle';
 import { OptionCard } from '../../components/OptionRow';
-import { formatDate } from '../../i18n/dates';
-import { i18n } from '../../i18n/i18n';
+import { formatCouponExpiry, formatCouponTitle } from '../../i18n/coupons';
 import { formatKurus } from '../../lib/money';
 
 type Coupon = Schemas['QuoteCoupon'];
-
-export function formatCouponTitle({ kind, amountKurus }: Coupon): string {
-  return i18n.t(`cart.couponTitle.${kind}`, { amount: formatKurus(amountKurus ?? 0) });
-}
 
 interface CouponOptionProps {
   coupon: Coupon;
@@ -23,7 +18,7 @@ interface CouponOptionProps {
 /** A coupon with its effect on this cart. One that would not lower the total is disabled and says why. */
 export function CouponOption({ coupon, isSelected, onPress }: CouponOptionProps) {
   const { t } = useTranslation();
-  const { kind, code, problem, savingKurus, expiresAt } = coupon;
+  const { kind, problem, savingKurus } = coupon;
 
   return (
     <OptionCard isSelected={isSelected} isDisabled={problem !== null} onPress={onPress}>
@@ -36,7 +31,7 @@ export function CouponOption({ coupon, isSelected, onPress }: CouponOptionProps)
           {problem ? t(`cart.couponProblem.${problem}`) : t('cart.couponSaving', { amount: formatKurus(savingKurus) })}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {t('cart.couponExpiry', { code, date: formatDate(expiresAt) })}
+          {formatCouponExpiry(coupon)}
         </AppText>
       </View>
     </OptionCard>

@@ -9,11 +9,12 @@ import { RowGroup } from '../../components/Card';
 import { ListRow, RowContent, rowStyle } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { spacing } from '../../constants/theme';
+import { formatCouponTitle } from '../../i18n/coupons';
 import { selectCoupon } from '../../stores/cart';
 import { useIsSignedIn } from '../../stores/session';
 import { Sheet } from '../shared/Sheet';
 import { useRequireSignIn } from '../shared/useRequireSignIn';
-import { CouponOption, formatCouponTitle } from './CouponOption';
+import { CouponOption } from './CouponOption';
 
 export function CouponPicker({ quote }: { quote: Quote }) {
   const { t } = useTranslation();

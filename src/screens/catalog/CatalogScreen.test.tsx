@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildProductSummary } from '../../../test/builders/products';
 import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
 
@@ -28,11 +29,6 @@ function renderCatalog(items = [buildProductSummary()], params = undefined) {
 
 const listRequests = () => api.history.get.filter((request) => request.url === '/products');
 const getLastParams = () => listRequests().at(-1).params;
-
-async function pressControl(actor, role, name) {
-  await actor.press(screen.getByRole(role, { name }));
-  await advanceTimers();
-}
 
 it.each([
   [{ stock: 0 }, '₺2.450, Sold out'],
@@ -65,8 +61,8 @@ it('sends one search after typing stops', async () => {
 it('sorts by price', async () => {
   const { actor } = await renderCatalog();
 
-  await pressControl(actor, 'button', 'Sort: Newest first');
-  await pressControl(actor, 'radio', 'Price, low to high');
+  await pressByRole(actor, 'Sort: Newest first');
+  await pressByRole(actor, 'Price, low to high', 'radio');
 
   expect(getLastParams()).toMatchObject({ sort: 'price_asc' });
 });
@@ -94,17 +90,17 @@ it('does not show a failed load as an empty list', async () => {
 describe('filters', () => {
   async function openFilters(params = undefined) {
     const { actor } = await renderCatalog(undefined, params);
-    await pressControl(actor, 'button', 'Filters');
+    await pressByRole(actor, 'Filters');
     return actor;
   }
 
   it('applies a brand, a dimension and a price typed the Turkish way', async () => {
     const actor = await openFilters();
 
-    await pressControl(actor, 'checkbox', 'Tekir');
-    await pressControl(actor, 'checkbox', '8.25"');
+    await pressByRole(actor, 'Tekir', 'checkbox');
+    await pressByRole(actor, '8.25"', 'checkbox');
     await actor.type(screen.getByLabelText('Highest price'), '1.299,90');
-    await pressControl(actor, 'button', 'Show 16 products');
+    await pressByRole(actor, 'Show 16 products');
 
     expect(getLastParams()).toMatchObject({ brand: ['Tekir'], deckWidthMils: [8250], maxPriceKurus: 129_990 });
   });
@@ -114,7 +110,7 @@ describe('filters', () => {
 
     await actor.type(screen.getByLabelText('Lowest price'), '500');
     await actor.type(screen.getByLabelText('Highest price'), '100');
-    await pressControl(actor, 'button', 'Show 16 products');
+    await pressByRole(actor, 'Show 16 products');
 
     expect(screen.getByRole('alert')).toHaveTextContent("This can't be below the lowest price.");
   });
@@ -122,8 +118,8 @@ describe('filters', () => {
   it('discards the choices when the sheet is closed', async () => {
     const actor = await openFilters();
 
-    await pressControl(actor, 'checkbox', 'In stock');
-    await pressControl(actor, 'button', 'Close');
+    await pressByRole(actor, 'In stock', 'checkbox');
+    await pressByRole(actor, 'Close');
 
     expect(screen.getByRole('button', { name: 'Filters' })).toBeOnTheScreen();
   });
@@ -131,7 +127,7 @@ describe('filters', () => {
   it('removes a filter through its chip', async () => {
     const { actor } = await renderCatalog(undefined, { onSale: 'true' });
 
-    await pressControl(actor, 'button', 'Remove filter: On sale');
+    await pressByRole(actor, 'Remove filter: On sale');
 
     expect(getLastParams().onSale).toBeUndefined();
   });
@@ -147,7 +143,19 @@ it('opens Product Detail from the list data before its request returns', async (
   api.onGet('/products/product-1').reply(() => new Promise(() => undefined));
   const { actor } = await renderCatalog();
 
-  await pressControl(actor, 'button', /İznik Lale/);
+  await pressByRole(actor, /İznik Lale/);
 
   expect(screen.getByRole('heading', { name: 'İznik Lale Tahta' })).toBeOnTheScreen();
+});
+
+it('opens Product Detail once on a double tap', async () => {
+  const { actor } = await renderCatalog();
+  const card = screen.getByRole('button', { name: /İznik Lale/ });
+  fireEvent.press(card);
+  fireEvent.press(card);
+  await advanceTimers();
+
+  await pressByRole(actor, 'Back');
+
+  expect(screen.getByRole('heading', { name: 'Shop' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { useProductCountsQuery, useProductsQuery } from '../../api/products';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -37,13 +37,11 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
   const isNarrowed = Boolean(query ?? category) || activeFilters.length > 0;
 
   useEffect(() => {
-    if (params?.focus === 'search') searchRef.current?.focus();
+    if (params?.focus !== 'search') return;
+    // A native input ignores `focus` until its tab is attached to the window.
+    const frame = requestAnimationFrame(() => searchRef.current?.focus());
+    return () => cancelAnimationFrame(frame);
   }, [params]);
-
-  function openFilterSheet() {
-    Keyboard.dismiss();
-    setIsFilterSheetOpen(true);
-  }
 
   const noMatchesState = (
     <EmptyState illustration="emptySearch" title={t('catalog.noProducts')} message={t('catalog.noProductsHint')}>
@@ -82,7 +80,7 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
               : t('catalog.filters.title')
           }
           badgeCount={activeFilters.length}
-          onPress={openFilterSheet}
+          onPress={() => setIsFilterSheetOpen(true)}
         />
       </Row>
       {productsQuery.data && <OfflineBanner message={t('catalog.offlineCached')} />}

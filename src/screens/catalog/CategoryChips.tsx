@@ -1,14 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import type { ProductCounts } from '../../api/products';
-import { Chip } from '../../components/Chip';
-import { Row } from '../../components/Row';
+import { StyleSheet } from 'react-native';
+import { countProducts, type ProductCounts } from '../../api/products';
+import { Chip, ChipRow } from '../../components/Chip';
 import { Skeleton } from '../../components/Skeleton';
 import { CATEGORIES, CATEGORY_STYLES, type Category } from '../../constants/categories';
 import { spacing } from '../../constants/theme';
-
-const SELECTED_CHIP_INSET = 120;
 
 interface CategoryChipsProps {
   /** Without counts, as when offline, every category is offered. */
@@ -20,39 +16,23 @@ interface CategoryChipsProps {
 
 export function CategoryChips({ counts, isLoading, selectedCategory, onSelect }: CategoryChipsProps) {
   const { t } = useTranslation();
-  const scrollRef = useRef<ScrollView>(null);
-  const [chipOffsets, setChipOffsets] = useState<Partial<Record<Category, number>>>({});
-  const selectedOffset = (selectedCategory && chipOffsets[selectedCategory]) ?? 0;
-
-  // Home and links can select a category whose chip lies beyond the right edge.
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0) });
-  }, [selectedOffset]);
 
   if (isLoading) {
     return (
-      <Row style={[styles.scroll, styles.row]}>
+      <ChipRow style={styles.row}>
         {Array.from({ length: 4 }, (_, index) => (
           <Skeleton key={index} width={96} height={36} />
         ))}
-      </Row>
+      </ChipRow>
     );
   }
   if (counts?.total === 0 && !selectedCategory) return null;
 
-  const getCount = (category: Category) =>
-    counts && (counts.categories.find((entry) => entry.category === category)?.count ?? 0);
+  const getCount = (category: Category) => counts && countProducts(counts, category);
   const categories = CATEGORIES.filter((category) => category === selectedCategory || getCount(category) !== 0);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.row}
-    >
+    <ChipRow style={styles.row}>
       <Chip
         icon="grid"
         label={t('common.all')}
@@ -61,26 +41,19 @@ export function CategoryChips({ counts, isLoading, selectedCategory, onSelect }:
         onPress={() => onSelect(undefined)}
       />
       {categories.map((category) => (
-        <View
+        <Chip
           key={category}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setChipOffsets((offsets) => ({ ...offsets, [category]: layout.x }))
-          }
-        >
-          <Chip
-            {...CATEGORY_STYLES[category]}
-            label={t(`catalog.categories.${category}`)}
-            count={getCount(category)}
-            isSelected={category === selectedCategory}
-            onPress={() => onSelect(category)}
-          />
-        </View>
+          {...CATEGORY_STYLES[category]}
+          label={t(`catalog.categories.${category}`)}
+          count={getCount(category)}
+          isSelected={category === selectedCategory}
+          onPress={() => onSelect(category)}
+        />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 0, marginTop: spacing.xs },
-  row: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs, overflow: 'hidden' },
+  row: { marginTop: spacing.xs },
 });

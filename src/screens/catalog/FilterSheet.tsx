@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFilterOptionsQuery, useProductCountsQuery, type ProductFilters } from '../../api/products';
+import { countProducts, useFilterOptionsQuery, useProductCountsQuery, type ProductFilters } from '../../api/products';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { RetryNotice } from '../../components/RetryNotice';
@@ -33,8 +33,7 @@ export function FilterSheet({ query, category, initialFilters, onApply, onClose 
   const minPriceKurus = useDebouncedValue(priceRange.bounds.minPriceKurus);
   const maxPriceKurus = useDebouncedValue(priceRange.bounds.maxPriceKurus);
   const counts = useProductCountsQuery({ ...choices, minPriceKurus, maxPriceKurus, query }).data;
-  const matchCount =
-    counts && (category ? (counts.categories.find((entry) => entry.category === category)?.count ?? 0) : counts.total);
+  const matchCount = counts && countProducts(counts, category);
 
   function clearFilters() {
     setChoices({});

@@ -4,6 +4,7 @@ import type { FilterOptions } from '../../api/products';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { TextField } from '../../components/TextField';
+import { AMOUNT_INPUT_PROPS } from '../../constants/inputProps';
 import { spacing } from '../../constants/theme';
 import { formatKurusInput } from '../../lib/parseKurus';
 import { PRICE_BOUNDS, type PriceRange } from './usePriceRange';
@@ -20,7 +21,7 @@ export function PriceRangeFields({ priceRange, options }: { priceRange: PriceRan
           value={priceRange.texts[bound]}
           placeholder={options?.[bound] ? formatKurusInput(options[bound]) : undefined}
           error={priceRange.errors[bound]}
-          inputMode="decimal"
+          {...AMOUNT_INPUT_PROPS}
           maxLength={12}
           leading={
             <AppText variant="bodyLarge" color="textSecondary">

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildProductDetail, buildVariant } from '../../../test/builders/products';
 import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
 import { invalidateProducts } from '../../api/products';
@@ -130,4 +130,20 @@ it('replaces a cached product that has been archived', async () => {
   await advanceTimers();
 
   expect(screen.getByRole('heading', { name: 'This is no longer here' })).toBeOnTheScreen();
+});
+
+it('resets the chosen variant when a link opens another product', async () => {
+  const { actor, services } = await renderProduct();
+  await actor.press(screen.getByRole('radio', { name: '8.0"' }));
+  api.onGet('/products/product-2').reply(200, buildProductDetail({ id: 'product-2', variants: [WIDE] }));
+
+  act(() =>
+    services.push.subscribeToTaps.mock.lastCall[0]({
+      notificationId: 'push-1',
+      deepLink: 'rampa://products/product-2',
+    }),
+  );
+  await advanceTimers();
+
+  expect(screen.getByRole('radio', { name: '8.25"' })).toBeChecked();
 });

@@ -16,7 +16,11 @@ import { ProductSections } from './ProductSections';
 import { useVariantSelection } from './useVariantSelection';
 
 export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>) {
-  const { productId } = route.params;
+  // A link to another product reuses this route; the key resets the chosen variant and the gallery.
+  return <ProductContent key={route.params.productId} productId={route.params.productId} />;
+}
+
+function ProductContent({ productId }: { productId: string }) {
   const layoutRef = useRef<ProductLayoutHandle>(null);
   const productQuery = useProductQuery(productId);
   const summary = useCachedProductSummary(productId);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import type { ProductSort } from '../../api/products';
 import { HeaderPill } from '../../components/HeaderPill';
 import { IconButton } from '../../components/IconButton';
@@ -24,10 +23,7 @@ export function SortButton({ sort, isCompact, onChange }: SortButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const accessibilityLabel = t('catalog.sort.button', { sort: t(`catalog.sort.options.${sort}`) });
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
+  const openSheet = () => setIsOpen(true);
 
   return (
     <>

@@ -11,7 +11,7 @@ export const DIMENSION_FILTERS = [
   'wheelHardnessA',
   'gripWidthMils',
 ] as const;
-export const LIST_FILTERS = [...DIMENSION_FILTERS, 'size', 'brand'] as const;
+const LIST_FILTERS = [...DIMENSION_FILTERS, 'size', 'brand'] as const;
 
 export type ListFilterName = (typeof LIST_FILTERS)[number];
 export type FilterValue = string | number;

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildCartLine } from '../../../test/builders/carts';
 import { buildOrder, buildUnpaidOrder, DELIVERY_ADDRESS } from '../../../test/builders/orders';
 import { buildUser } from '../../../test/builders/users';
@@ -10,7 +12,6 @@ import {
   CARD_NUMBER,
   CVC,
   fillCard,
-  pressAndSettle,
   renderCheckout,
   stubCardPayment,
   stubOrder,
@@ -89,6 +90,16 @@ describe('card form', () => {
     ]);
   });
 
+  it('announces an error to the screen reader', async () => {
+    const { actor } = await renderCheckout();
+    await fillCard({ expiry: '0121' });
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await acceptTermsAndSubmit(actor);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('This card has expired.');
+  });
+
   it('shows the reason when 3D Secure does not start', async () => {
     stubCardPayment();
     api.onPost(PAYMENTS_URL).reply(402, { code: 'payment_failed', details: { reason: 'bank_unreachable' } });
@@ -150,7 +161,7 @@ describe("the bank's page", () => {
       .onPost(PAYMENTS_URL)
       .reply(201, { attemptId: 'attempt-2', html: '<p>Bank</p>', resultPath: '/payments/result' });
 
-    await pressAndSettle(actor, 'button', 'Pay ₺975');
+    await pressByRole(actor, 'Pay ₺975');
 
     const [firstRequest, secondRequest] = getRequestBodies('post', '/orders');
     expect(secondRequest).toEqual(firstRequest);
@@ -181,11 +192,21 @@ describe("the bank's page", () => {
     expect(screen.getByRole('heading', { name: 'Order confirmed' })).toBeOnTheScreen();
   });
 
+  it('does not close a screen that a push opened above it when the payment fails', async () => {
+    const { services } = await openBankPage();
+    act(() => services.push.subscribeToTaps.mock.lastCall[0]({ notificationId: 'push-1', deepLink: 'rampa://points' }));
+
+    stubOrder(DECLINED_ORDER);
+    await advanceTimers(2000);
+
+    expect(screen.getByRole('heading', { name: 'Points' })).toBeOnTheScreen();
+  });
+
   it('asks before leaving', async () => {
     const { actor } = await openBankPage();
 
-    await pressAndSettle(actor, 'button', 'Back');
-    await pressAndSettle(actor, 'button', 'Leave');
+    await pressByRole(actor, 'Back');
+    await pressByRole(actor, 'Leave');
 
     expect(screen.getByRole('heading', { name: 'Checkout' })).toBeOnTheScreen();
   });
@@ -235,9 +256,9 @@ it('pays an unpaid order from Order Detail, and leaves a cart that it did not co
   stubCardPayment();
   const { actor } = await renderScreen('OrderDetail', { params: { orderId: 'order-1' }, user: buildUser() });
 
-  await pressAndSettle(actor, 'button', 'Pay now');
+  await pressByRole(actor, 'Pay now');
   await fillCard();
-  await pressAndSettle(actor, 'button', 'Pay ₺975');
+  await pressByRole(actor, 'Pay ₺975');
   await reachResultPage(PAID_ORDER);
 
   expect(screen.getByRole('heading', { name: 'Order confirmed' })).toBeOnTheScreen();
@@ -250,7 +271,7 @@ it('says so when an order cannot be paid because its stock is gone', async () =>
   const { actor } = await renderScreen('PayOrder', { params: { orderId: 'order-1' }, user: buildUser() });
   await fillCard();
 
-  await pressAndSettle(actor, 'button', 'Pay ₺975');
+  await pressByRole(actor, 'Pay ₺975');
 
   expect(screen.getByText(/^Prices or stock changed, so you weren't charged/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -24,6 +24,7 @@ import { useOrderConfirmation } from './useOrderConfirmation';
 export function BankVerificationScreen({ route }: ScreenProps<'BankVerification'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { BankPage, apiUrl } = useServices();
   const paddingBottom = useSafeAreaInsets().bottom;
   const challenge = useChallengeStore((state) => state.challenge);
@@ -42,8 +43,9 @@ export function BankVerificationScreen({ route }: ScreenProps<'BankVerification'
     if (isCancelled) showErrorToast(t('checkout.failureReason.order_not_payable'));
   }, [isCancelled, t]);
   useEffect(() => {
-    if (shouldClose) navigation.goBack();
-  }, [shouldClose, navigation]);
+    // `goBack` closes the top screen, which is another one after a tap on a push.
+    if (shouldClose && isFocused) navigation.goBack();
+  }, [shouldClose, isFocused, navigation]);
 
   usePreventRemove(pageState === 'open' && !isConfirming && !shouldClose, ({ data }) => {
     // A reset is the move to Order Confirmed, which can precede this screen's next render.

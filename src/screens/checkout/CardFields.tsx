@@ -8,6 +8,7 @@ import { Footnote } from '../../components/Footnote';
 import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
 import { FormTextField } from '../../components/TextField';
+import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../../constants/inputProps';
 import { detectCardBrand, extractDigits, formatCardNumber, formatExpiry } from '../../lib/paymentCard';
 import { CardBrandMark } from './CardBrandMark';
 import { CARD_RULES, type CardValues } from './cardValues';
@@ -36,6 +37,7 @@ export function CardFields({ form: { control, setFocus }, lastPayment }: CardFie
           formatText={formatCardNumber}
           inputMode="numeric"
           autoComplete="cc-number"
+          {...NEXT_FIELD_PROPS}
           onSubmitEditing={() => setFocus('expiry')}
           trailing={<CardBrandMark brand={detectCardBrand(cardNumber)} />}
         />
@@ -49,6 +51,7 @@ export function CardFields({ form: { control, setFocus }, lastPayment }: CardFie
             formatText={formatExpiry}
             inputMode="numeric"
             autoComplete="cc-exp"
+            {...NEXT_FIELD_PROPS}
             onSubmitEditing={() => setFocus('cvc')}
             containerStyle={styles.column}
           />
@@ -62,6 +65,7 @@ export function CardFields({ form: { control, setFocus }, lastPayment }: CardFie
             maxLength={4}
             inputMode="numeric"
             autoComplete="cc-csc"
+            {...NEXT_FIELD_PROPS}
             onSubmitEditing={() => setFocus('cardHolderName')}
             containerStyle={styles.column}
           />
@@ -83,11 +87,7 @@ export function CardFields({ form: { control, setFocus }, lastPayment }: CardFie
             rules={CARD_RULES.email}
             label={t('checkout.card.email')}
             hint={t('checkout.card.emailHint')}
-            maxLength={254}
-            inputMode="email"
-            autoCapitalize="none"
-            autoComplete="email"
-            autoCorrect={false}
+            {...EMAIL_INPUT_PROPS}
           />
         )}
         <Footnote icon="lock-closed-outline" text={t('checkout.card.notStored')} />

@@ -76,6 +76,12 @@ export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, 
     if (hasErrorCode(error, 'cart_changed') && (error.details.lines as unknown[]).length > 0) navigation.popTo('Cart');
   }
 
+  // Cart's own quote predates the change, and would show nothing to review.
+  function reviewCart() {
+    void invalidateQuote();
+    navigation.popTo('Cart');
+  }
+
   function submitOrder() {
     if (!address) return navigation.navigate('AddressForm');
     if (!request) return showErrorToast(t('checkout.methodRequired'));
@@ -110,7 +116,7 @@ export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, 
       {isCartChanged && !isAuthorizing ? (
         <ActionBar>
           <Notice tone="warning" title={t('errors.cart_changed')} />
-          <Button label={t('checkout.reviewCart')} onPress={() => navigation.popTo('Cart')} />
+          <Button label={t('checkout.reviewCart')} onPress={reviewCart} />
         </ActionBar>
       ) : (
         <ActionBar>

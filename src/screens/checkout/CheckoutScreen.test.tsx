@@ -1,15 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildCartLine, buildQuote, buildQuoteLine } from '../../../test/builders/carts';
 import { BANK_ACCOUNT, buildOrder, buildUnpaidOrder, DELIVERY_ADDRESS } from '../../../test/builders/orders';
 import { buildUser } from '../../../test/builders/users';
-import {
-  acceptTermsAndSubmit,
-  pressAndSettle,
-  renderCheckout,
-  stubOrder,
-  stubPlacedOrder,
-} from '../../../test/checkoutActions';
+import { acceptTermsAndSubmit, renderCheckout, stubOrder, stubPlacedOrder } from '../../../test/checkoutActions';
 import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
 import { useCartStore } from '../../stores/cart';
 import { useCheckoutStore } from '../../stores/checkout';
@@ -21,7 +16,7 @@ const stubLookup = (items) => api.onGet('/orders').reply(200, { items, nextCurso
 
 async function renderCashCheckout(options) {
   const { actor } = await renderCheckout(options);
-  await pressAndSettle(actor, 'radio', /Cash on delivery/);
+  await pressByRole(actor, /Cash on delivery/, 'radio');
   return actor;
 }
 
@@ -49,7 +44,7 @@ describe('options', () => {
     api.onGet('/provinces').reply(200, { items: [], nextCursor: null });
     const { actor } = await renderCheckout({ addresses: [] });
 
-    await pressAndSettle(actor, 'button', /Add an address/);
+    await pressByRole(actor, /Add an address/);
 
     expect(screen.getByLabelText('Full name')).toBeOnTheScreen();
   });
@@ -62,8 +57,8 @@ describe('options', () => {
     stubPlacedOrder(CASH_ORDER);
     const actor = await renderCashCheckout({ addresses });
 
-    await pressAndSettle(actor, 'button', 'Delivery address: Change');
-    await pressAndSettle(actor, 'radio', /Üsküdar/);
+    await pressByRole(actor, 'Delivery address: Change');
+    await pressByRole(actor, /Üsküdar/, 'radio');
     await acceptTermsAndSubmit(actor);
 
     expect(getOrderRequests()).toMatchObject([{ addressId: 'address-2' }]);
@@ -74,7 +69,7 @@ describe('terms', () => {
   it('sends no order while the box is unticked', async () => {
     const actor = await renderCashCheckout();
 
-    await pressAndSettle(actor, 'button', /^Confirm order/);
+    await pressByRole(actor, /^Confirm order/);
 
     expect(screen.getByRole('alert', { name: 'Tick the box to place your order.' })).toBeOnTheScreen();
     expect(getOrderRequests()).toEqual([]);
@@ -84,7 +79,7 @@ describe('terms', () => {
     const { actor } = await renderCheckout();
     await actor.press(screen.getByRole('checkbox'));
 
-    await pressAndSettle(actor, 'radio', /Cash on delivery/);
+    await pressByRole(actor, /Cash on delivery/, 'radio');
 
     expect(screen.getByRole('checkbox')).not.toBeChecked();
   });
@@ -94,7 +89,7 @@ describe('terms', () => {
     api.onPost('/orders/documents').reply(200, documents);
     const { actor } = await renderCheckout();
 
-    await pressAndSettle(actor, 'button', 'Distance sales contract');
+    await pressByRole(actor, 'Distance sales contract');
 
     expect(screen.getByText('One deck')).toBeOnTheScreen();
   });
@@ -151,6 +146,24 @@ describe('placing an order', () => {
     expect(screen.getByText('Price changed from ₺900 to ₺950')).toBeOnTheScreen();
   });
 
+  it('marks the line in Cart when a price changes between Cart and Checkout', async () => {
+    const { actor } = await renderCheckout();
+    api.onPost('/cart/quote').reply(200, buildQuote({ lines: [buildQuoteLine({ unitPriceKurus: 95000 })] }));
+    await pressByRole(actor, /Bank transfer/, 'radio');
+
+    await pressByRole(actor, 'Review cart');
+
+    expect(screen.getByText('Price changed from ₺900 to ₺950')).toBeOnTheScreen();
+  });
+
+  it('says that a retry is safe when the response is lost', async () => {
+    api.onPost('/orders').timeout();
+
+    await acceptTermsAndSubmit(await renderCashCheckout());
+
+    expect(screen.getByText("It's safe to try again. You won't order or pay twice.")).toBeOnTheScreen();
+  });
+
   it('shows the reason of a refusal', async () => {
     api.onPost('/orders').reply(409, { code: 'too_many_open_orders', details: { maxCount: 5 } });
 
@@ -179,7 +192,7 @@ describe('idempotency', () => {
     const actor = await renderCashCheckout();
     await acceptTermsAndSubmit(actor);
 
-    await pressAndSettle(actor, 'button', /^Confirm order/);
+    await pressByRole(actor, /^Confirm order/);
 
     const [firstRequest, secondRequest] = getOrderRequests();
     expect(secondRequest).toEqual(firstRequest);
@@ -205,7 +218,7 @@ describe('idempotency', () => {
     stubLookup([]);
     await acceptTermsAndSubmit(actor);
     api.onPost('/orders').reply(409, { code: 'idempotency_key_reused' });
-    await pressAndSettle(actor, 'radio', /Bank transfer/);
+    await pressByRole(actor, /Bank transfer/, 'radio');
     stubLookup([CASH_ORDER]);
     stubOrder(CASH_ORDER);
 

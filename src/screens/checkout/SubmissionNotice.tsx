@@ -4,7 +4,7 @@ import type { Schemas } from '../../api/client';
 import type { Order } from '../../api/orders';
 import { Notice } from '../../components/Notice';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import { hasErrorCode } from '../../lib/ApiError';
+import { ApiError, hasErrorCode } from '../../lib/ApiError';
 import { PaymentNotice } from '../shared/PaymentNotice';
 
 type FailureReason = NonNullable<Schemas['PaymentAttempt']['failureReason']>;
@@ -21,6 +21,11 @@ export function SubmissionNotice({ submission: { error, isPending }, order }: Su
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (isPending || isKeyboardVisible) return null;
   if (!error) return order && <PaymentNotice order={order} />;
+
+  // The request may have reached the server although its response was lost.
+  if (error instanceof ApiError && error.code === 'offline') {
+    return <Notice tone="error" title={t('errors.offline')} message={t('checkout.safeToRetry')} />;
+  }
 
   const reason = hasErrorCode(error, 'payment_failed') ? (error.details.reason as FailureReason) : undefined;
   return (

@@ -12,7 +12,6 @@ const CARD_GAP = 10;
 
 /** Leaves vertical drags to the screen's scroll view. */
 function configurePanGesture(gesture: CarouselPanGesture) {
-  gesture.config.touchAction = 'pan-y';
   gesture.activeOffsetX([-10, 10]);
 }
 

@@ -8,12 +8,12 @@ import { useRefreshControl } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../constants/theme';
 import { EmptyShopState } from '../shared/EmptyShopState';
+import { useOpenCatalog } from '../shared/useOpenCatalog';
 import { useOpenProduct } from '../shared/useOpenProduct';
 import { VideoRail } from '../shared/VideoRail';
 import { BannerCarousel } from './BannerCarousel';
 import { CategoryTiles } from './CategoryTiles';
 import { HelpMeChooseCard } from './HelpMeChooseCard';
-import { useOpenCatalog } from './useOpenCatalog';
 
 export function HomeFeed({ home, onRefresh }: { home: Home; onRefresh: () => Promise<unknown> }) {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildBanner } from '../../../test/builders/banners';
 import { buildProductSummary } from '../../../test/builders/products';
 import { buildUser } from '../../../test/builders/users';
 import { buildVideo } from '../../../test/builders/videos';
-import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
+import { advanceTimers, api, closeApp, renderScreen } from '../../../test/renderScreen';
 
 function stubHome(overrides = {}) {
   const home = { banners: [buildBanner()], newProducts: [buildProductSummary()], latestVideos: [buildVideo()] };
@@ -12,7 +13,7 @@ function stubHome(overrides = {}) {
 
 const getLastCatalogParams = () => api.history.get.findLast((request) => request.url === '/products').params;
 
-it('shows the banner, products and videos from one request', async () => {
+it('shows the banner, products and videos', async () => {
   stubHome({ latestVideos: [buildVideo({ title: 'Galata nine set' })] });
 
   await renderScreen('Home');
@@ -20,7 +21,48 @@ it('shows the banner, products and videos from one request', async () => {
   expect(screen.getByRole('button', { name: /Anatolia Series/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Lodos İznik Lale Tahta, ₺2.450' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Galata nine set/ })).toBeOnTheScreen();
+});
+
+it('makes one content request', async () => {
+  stubHome();
+
+  await renderScreen('Home');
+
   expect(api.history.get.map((request) => request.url)).toEqual(['/home']);
+});
+
+it('shows the stored content of the previous start before the network answers', async () => {
+  stubHome();
+  await renderScreen('Home');
+  await closeApp();
+  api.onGet('/home').reply(() => new Promise(() => undefined));
+
+  await renderScreen('Home');
+
+  expect(screen.getByRole('button', { name: /Anatolia Series/ })).toBeOnTheScreen();
+});
+
+it('replaces the stored content when the network answers', async () => {
+  stubHome();
+  await renderScreen('Home');
+  await closeApp();
+  stubHome({ newProducts: [buildProductSummary({ title: 'Kilim Tahta' })] });
+
+  await renderScreen('Home');
+
+  expect(screen.getByRole('button', { name: /Kilim Tahta/ })).toBeOnTheScreen();
+});
+
+it('recovers from a response that crashes the screen', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  stubHome({ banners: null });
+  const { actor } = await renderScreen('Home');
+  stubHome();
+
+  await pressByRole(actor, 'Try again');
+
+  logError.mockRestore();
+  expect(screen.getByRole('heading', { name: 'New arrivals' })).toBeOnTheScreen();
 });
 
 it("shows a signed-in user's points", async () => {

@@ -17,9 +17,9 @@ import { formatInteger } from '../../lib/money';
 import { HeaderActions } from '../shared/HeaderActions';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryFallback } from '../shared/QueryFallback';
+import { useOpenCatalog } from '../shared/useOpenCatalog';
 import { HomeFeed } from './HomeFeed';
 import { HomeSkeleton } from './HomeSkeleton';
-import { useOpenCatalog } from './useOpenCatalog';
 
 export function HomeScreen() {
   const { t } = useTranslation();

@@ -20,12 +20,14 @@ import { useStackNavigation, type ScreenProps } from '../../lib/navigation';
 import { CopyRow } from '../shared/CopyRow';
 import { PushPermissionNotice } from '../shared/PushPermissionNotice';
 import { QueryFallback } from '../shared/QueryFallback';
+import { useOpenCatalog } from '../shared/useOpenCatalog';
 import { PaymentDue } from './PaymentDue';
 import { PointsFootnote } from './PointsFootnote';
 
 export function OrderConfirmedScreen({ route }: ScreenProps<'OrderConfirmed'>) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const openCatalog = useOpenCatalog();
   const { orderId } = route.params;
   const orderQuery = useOrderQuery(orderId);
   useEffect(() => triggerHaptic('success'), []);
@@ -35,12 +37,7 @@ export function OrderConfirmedScreen({ route }: ScreenProps<'OrderConfirmed'>) {
       {orderQuery.data ? <Confirmation order={orderQuery.data} /> : <QueryFallback query={orderQuery} />}
       <ActionBar>
         <Button label={t('orders.confirmed.viewOrder')} onPress={() => navigation.popTo('OrderDetail', { orderId })} />
-        <Button
-          isCompact
-          variant="plain"
-          label={t('orders.confirmed.continueShopping')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' }, { pop: true })}
-        />
+        <Button isCompact variant="plain" label={t('orders.confirmed.continueShopping')} onPress={openCatalog} />
       </ActionBar>
     </Screen>
   );

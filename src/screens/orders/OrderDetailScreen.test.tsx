@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
+import { pressByRole } from '../../../test/actions';
 import {
   BANK_ACCOUNT,
   buildDeliveredOrder,
@@ -10,7 +11,7 @@ import {
   buildUnpaidOrder,
 } from '../../../test/builders/orders';
 import { buildUser } from '../../../test/builders/users';
-import { pressAndSettle, stubOrder } from '../../../test/checkoutActions';
+import { stubOrder } from '../../../test/checkoutActions';
 import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -66,7 +67,7 @@ describe('Orders', () => {
     stubOrder(SHIPPED_ORDER);
     const { actor } = await renderScreen('Orders', { user: buildUser() });
 
-    await pressAndSettle(actor, 'button', 'Shipped');
+    await pressByRole(actor, 'Shipped');
 
     expect(screen.getByRole('heading', { name: 'Order RP-10482' })).toBeOnTheScreen();
   });
@@ -85,13 +86,13 @@ describe('a shipped order', () => {
   it("opens the carrier's tracking page", async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 
-    await pressAndSettle(await renderOrder(SHIPPED_ORDER), 'button', 'Track shipment');
+    await pressByRole(await renderOrder(SHIPPED_ORDER), 'Track shipment');
 
     expect(openUrl).toHaveBeenCalledWith(SHIPPED_ORDER.trackingUrl);
   });
 
   it('copies the tracking number', async () => {
-    await pressAndSettle(await renderOrder(SHIPPED_ORDER), 'button', /^Copy .*Tracking number/);
+    await pressByRole(await renderOrder(SHIPPED_ORDER), /^Copy .*Tracking number/);
 
     expect(setStringAsync).toHaveBeenLastCalledWith('734011829056');
   });
@@ -106,11 +107,11 @@ describe('a shipped order', () => {
 it.each([
   [/^Copy .*IBAN/, BANK_ACCOUNT.iban],
   ['Copy Amount', '1454,90'],
-  [/^Copy Reference/, 'RP-10482'],
+  [/^Copy .*transfer description/, 'RP-10482'],
 ])("%s copies a transfer's detail as %s", async (buttonName, expectedText) => {
   const order = buildUnpaidOrder({ paymentMethod: 'transfer', bankAccount: BANK_ACCOUNT, totalKurus: 145490 });
 
-  await pressAndSettle(await renderOrder(order), 'button', buttonName);
+  await pressByRole(await renderOrder(order), buttonName);
 
   expect(setStringAsync).toHaveBeenLastCalledWith(expectedText);
 });
@@ -118,7 +119,7 @@ it.each([
 it('opens the accepted pre-information form', async () => {
   api.onGet('/orders/order-1/documents').reply(200, { preInformationForm: 'Seller\nRampa Ltd.' });
 
-  await pressAndSettle(await renderOrder(buildOrder()), 'button', 'Pre-information form');
+  await pressByRole(await renderOrder(buildOrder()), 'Pre-information form');
 
   expect(screen.getByText('Rampa Ltd.')).toBeOnTheScreen();
 });
@@ -127,8 +128,8 @@ describe('cancelling', () => {
   it('sends nothing when the shopper keeps the order', async () => {
     const actor = await renderOrder(buildOrder());
 
-    await pressAndSettle(actor, 'button', 'Cancel order');
-    await pressAndSettle(actor, 'button', 'Keep order');
+    await pressByRole(actor, 'Cancel order');
+    await pressByRole(actor, 'Keep order');
 
     expect(getRequestBodies('post', CANCEL_URL)).toEqual([]);
   });
@@ -137,8 +138,8 @@ describe('cancelling', () => {
     api.onPost(CANCEL_URL).reply(replyWithOrder(CANCELLED_ORDER));
     const actor = await renderOrder(buildOrder());
 
-    await pressAndSettle(actor, 'button', 'Cancel order');
-    await pressAndSettle(actor, 'button', 'Yes, cancel it');
+    await pressByRole(actor, 'Cancel order');
+    await pressByRole(actor, 'Yes, cancel it');
 
     expect(screen.getByRole('heading', { name: 'Order cancelled' })).toBeOnTheScreen();
   });
@@ -148,8 +149,8 @@ describe('cancelling', () => {
     api.onPost(CANCEL_URL).reply(409, { code: 'order_state_changed' });
     stubOrder(SHIPPED_ORDER);
 
-    await pressAndSettle(actor, 'button', 'Cancel order');
-    await pressAndSettle(actor, 'button', 'Yes, cancel it');
+    await pressByRole(actor, 'Cancel order');
+    await pressByRole(actor, 'Yes, cancel it');
 
     expect(screen.getByText(/^This order has changed/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Track shipment' })).toBeOnTheScreen();
@@ -159,9 +160,9 @@ describe('cancelling', () => {
     api.onPost(CANCEL_URL).reply(replyWithOrder(CANCELLED_ORDER));
     const actor = await renderOrder(buildOrder({ paymentMethod: 'transfer', isRefundIbanRequired: true }));
 
-    await pressAndSettle(actor, 'button', 'Cancel order');
+    await pressByRole(actor, 'Cancel order');
     fireEvent.changeText(screen.getByLabelText('IBAN for your refund'), BANK_ACCOUNT.iban.toLowerCase());
-    await pressAndSettle(actor, 'button', 'Yes, cancel it');
+    await pressByRole(actor, 'Yes, cancel it');
 
     expect(getRequestBodies('post', CANCEL_URL)).toEqual([{ refundIban: FORMATTED_IBAN }]);
   });
@@ -181,9 +182,9 @@ describe('refunds', () => {
     api.onPut('/orders/order-1/refund-account').reply(400, { code: 'validation_failed', details });
     const actor = await renderOrder({ ...CANCELLED_ORDER, refunds: [REFUND], allowedActions: ['provide_iban'] });
 
-    await pressAndSettle(actor, 'button', 'Enter IBAN');
+    await pressByRole(actor, 'Enter IBAN');
     fireEvent.changeText(screen.getByLabelText('IBAN for your refund'), 'TR12');
-    await pressAndSettle(actor, 'button', 'Save');
+    await pressByRole(actor, 'Save');
 
     expect(screen.getByRole('alert', { name: /IBAN/ })).toBeOnTheScreen();
     expect(screen.getByLabelText('IBAN for your refund')).toHaveDisplayValue('TR12');
@@ -196,19 +197,19 @@ describe('returns', () => {
   async function openReturnForm() {
     api.onPost(`${RETURNS_URL}/quote`).reply(200, { refundKurus: 23990, reversedPoints: 24 });
     const actor = await renderOrder(buildDeliveredOrder({ lines: [buildOrderLine(), WHEELS_LINE] }));
-    await pressAndSettle(actor, 'button', /Request a return/);
+    await pressByRole(actor, /Request a return/);
     return actor;
   }
 
   it('requires an item and a reason', async () => {
-    await pressAndSettle(await openReturnForm(), 'button', 'Send request');
+    await pressByRole(await openReturnForm(), 'Send request');
 
     expect(screen.getByRole('alert', { name: 'Choose at least one item.' })).toBeOnTheScreen();
     expect(screen.getByRole('alert', { name: 'Choose a reason.' })).toBeOnTheScreen();
   });
 
   it("shows the server's refund for the chosen items", async () => {
-    await pressAndSettle(await openReturnForm(), 'button', /^Add one: Misket/);
+    await pressByRole(await openReturnForm(), /^Add one: Misket/);
 
     expect(screen.getByLabelText('Expected refund: ₺239,90')).toBeOnTheScreen();
   });
@@ -217,10 +218,10 @@ describe('returns', () => {
     api.onPost(RETURNS_URL).reply(replyWithOrder(buildDeliveredOrder({ returns: [RETURN], allowedActions: [] })));
     const actor = await openReturnForm();
 
-    await pressAndSettle(actor, 'button', /^Add one: Misket/);
-    await pressAndSettle(actor, 'button', /^Reason/);
-    await pressAndSettle(actor, 'radio', 'Wrong size');
-    await pressAndSettle(actor, 'button', 'Send request');
+    await pressByRole(actor, /^Add one: Misket/);
+    await pressByRole(actor, /^Reason/);
+    await pressByRole(actor, 'Wrong size', 'radio');
+    await pressByRole(actor, 'Send request');
 
     expect(getRequestBodies('post', RETURNS_URL)).toEqual([
       { lines: [{ orderLineId: 'line-2', qty: 1 }], reason: 'wrong_size', comment: '' },

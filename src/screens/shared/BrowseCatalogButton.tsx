@@ -1,15 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { useOpenCatalog } from './useOpenCatalog';
 
 export function BrowseCatalogButton() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Button
-      label={t('cart.browseCatalog')}
-      icon="storefront-outline"
-      onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' }, { pop: true })}
-    />
-  );
+  const openCatalog = useOpenCatalog();
+  return <Button label={t('cart.browseCatalog')} icon="storefront-outline" onPress={openCatalog} />;
 }

@@ -1,27 +1,21 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Entrance } from '../../components/Entrance';
 import { colors, radii, spacing } from '../../constants/theme';
 import { answerConfirmation, type Confirmation } from '../../stores/overlays';
+import { useBackButton } from './useBackButton';
 
 /** An overlay rather than a Modal: iOS drops a Modal that is presented while a Sheet's Modal is being dismissed. */
 export function ConfirmationDialog({ confirmation }: { confirmation: Confirmation }) {
   const { t } = useTranslation();
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), isDestructive } = confirmation;
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      answerConfirmation(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackButton(() => answerConfirmation(false));
 
   return (
     <View role="alertdialog" aria-modal aria-label={title} style={[StyleSheet.absoluteFill, styles.backdrop]}>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import type { FieldProps } from '../../components/FieldFrame';
 import { PickerField } from '../../components/PickerField';
 import { OptionSheet, type Option } from './OptionSheet';
@@ -20,17 +19,12 @@ export function SelectField<Value extends string>({
 }: SelectFieldProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <PickerField
         {...fieldProps}
         valueText={options.find((option) => option.value === value)?.title}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       <OptionSheet
         isOpen={isOpen}

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
@@ -8,6 +9,7 @@ import { Entrance } from '../../components/Entrance';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { colors, radii, spacing } from '../../constants/theme';
+import { answerConfirmation, useOverlayStore } from '../../stores/overlays';
 import { OverlayHost } from './OverlayHost';
 
 interface SheetProps {
@@ -26,10 +28,29 @@ interface SheetProps {
 export function Sheet({ isOpen, title, onClose, children, header, footer }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  if (!isOpen) return null;
+  // A Modal covers every screen, so it must give way when a link or a 401 opens another one.
+  const isVisible = useIsFocused() && isOpen;
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
+  if (!isVisible) return null;
+
+  // Android sends its back button to the Modal, not to the dialog inside it.
+  function handleBackButton() {
+    if (useOverlayStore.getState().confirmation) answerConfirmation(false);
+    else onClose();
+  }
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={handleBackButton}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Entrance riseDistance={64} style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -8,16 +9,21 @@ import { Icon } from '../../components/Icon';
 import { colors, FLOATING_SHADOW, radii, spacing } from '../../constants/theme';
 import { dismissToast, type ToastContent } from '../../stores/overlays';
 
-const VISIBLE_DURATION_MS = { success: 3000, error: 5000 };
-// Clears the tab bar and an ActionBar.
+const SHORT_DURATION_MS = 3000;
+// For a toast that has to be read or acted on.
+const LONG_DURATION_MS = 5000;
+// Clears the tab bar and an ActionBar, which also rides on the keyboard.
 const BOTTOM_OFFSET = 88;
 
 export function Toast({ toast }: { toast: ToastContent }) {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
   const { kind, message, action } = toast;
 
   useEffect(() => {
-    const timer = setTimeout(dismissToast, VISIBLE_DURATION_MS[toast.kind]);
+    const durationMs = toast.kind === 'error' || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(dismissToast, durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -27,7 +33,7 @@ export function Toast({ toast }: { toast: ToastContent }) {
   }
 
   return (
-    <Entrance style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }, !action && styles.passive]}>
+    <Entrance style={[styles.container, { bottom }, !action && styles.passive]}>
       <View role={kind === 'error' ? 'alert' : 'status'} style={styles.toast}>
         <Icon
           name={kind === 'error' ? 'alert-circle' : 'checkmark-circle'}

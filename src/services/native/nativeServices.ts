@@ -4,9 +4,9 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
 import type { AppServices } from '../AppServices';
+import { NativeBankPage } from './NativeBankPage';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeMapServices } from './nativeMapServices';
-import { nativePaymentServices } from './nativePaymentServices';
 import { nativePushServices } from './nativePushServices';
 
 const TOKEN_KEY = 'sessionToken';
@@ -18,9 +18,9 @@ export function createNativeServices(apiUrl: string): AppServices {
 
   return {
     ...nativeMapServices,
-    ...nativePaymentServices,
     ...nativePushServices,
     apiUrl: apiUrl.replace(/\/+$/, ''),
+    BankPage: NativeBankPage,
     DatePicker: NativeDatePicker,
     tokenStorage: {
       read: () => SecureStore.getItemAsync(TOKEN_KEY),
