@@ -1,7 +1,7 @@
 import type { AppServices } from '../../src/services/AppServices';
+import { PreviewBankPage } from './PreviewBankPage';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { previewMapServices } from './previewMapServices';
-import { previewPaymentServices } from './previewPaymentServices';
 import { previewPushServices } from './previewPushServices';
 import { showBanner } from './showBanner';
 
@@ -9,7 +9,7 @@ const TOKEN_KEY = 'preview.token';
 
 export const previewServices: AppServices = {
   ...previewMapServices,
-  ...previewPaymentServices,
+  BankPage: PreviewBankPage,
   ...previewPushServices,
   // Each Chromium flow starts its own server and stores its address here.
   apiUrl: localStorage.getItem('preview.apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',

@@ -57,7 +57,7 @@ function markCachedEntriesRead(isMarked: (entry: Notification) => boolean) {
 }
 
 /** A failure is silent: the entry stays unread, and its target opens regardless. */
-export function useMarkNotificationRead() {
+export function useMarkNotificationReadMutation() {
   return useMutation({
     mutationFn: (id: string) => sendRequest('post', '/notifications/{id}/read', { path: { id } }),
     onSuccess: (_result, id) => markCachedEntriesRead((entry) => entry.id === id),
@@ -65,14 +65,14 @@ export function useMarkNotificationRead() {
   });
 }
 
-export function useMarkAllNotificationsRead() {
+export function useMarkAllNotificationsReadMutation() {
   return useMutation({
     mutationFn: () => sendRequest('post', '/notifications/read', {}),
     onSuccess: () => markCachedEntriesRead(() => true),
   });
 }
 
-export function useUpdateNotificationPreferences() {
+export function useUpdateNotificationPreferencesMutation() {
   return useMutation({
     mutationKey: PREFERENCES_MUTATION_KEY,
     // Mutations of one scope run in order, so the last change of a switch wins.

@@ -5,6 +5,7 @@ import { AnimatedPressable } from './AnimatedPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { Spinner } from './Spinner';
 
 export interface RowContentProps {
   title: string;
@@ -48,16 +49,19 @@ interface ListRowProps extends RowContentProps {
   trailing?: ReactNode;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
 }
 
-export function ListRow({ trailing, onPress, ...contentProps }: ListRowProps) {
+export function ListRow({ trailing, onPress, isLoading, ...contentProps }: ListRowProps) {
   const content = (
     <>
       <RowContent {...contentProps} />
       {typeof trailing === 'string' ? <AppText color="textMuted">{trailing}</AppText> : trailing}
+      {isLoading && <Spinner />}
     </>
   );
-  if (!onPress) return <View style={rowStyle}>{content}</View>;
+  if (!onPress || isLoading) return <View style={rowStyle}>{content}</View>;
 
   return (
     <AnimatedPressable onPress={() => onPress()} style={rowStyle}>

@@ -56,7 +56,7 @@ export function QuantityStepper({ itemName, qty, maxQty, onChange, onRemove }: Q
           onPress={() => onChange(qty - 1)}
         />
       )}
-      <AppText variant="price" align="center" aria-live="polite" style={styles.quantity}>
+      <AppText variant="price" align="center" accessibilityLiveRegion="polite" style={styles.quantity}>
         {qty}
       </AppText>
       <StepButton

@@ -13,7 +13,8 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...contentProps }: Switc
     <View style={rowStyle}>
       <RowContent {...contentProps} />
       <Switch
-        aria-label={contentProps.title}
+        // Switch ignores `aria-label` on a phone.
+        accessibilityLabel={contentProps.title}
         value={isOn}
         onValueChange={onChange}
         disabled={isDisabled}

@@ -1,3 +1,5 @@
+import { extractDigits } from './text';
+
 export type CardBrand = 'visa' | 'mastercard' | 'troy' | 'amex';
 
 const BRAND_PATTERNS: [CardBrand, RegExp][] = [
@@ -8,8 +10,6 @@ const BRAND_PATTERNS: [CardBrand, RegExp][] = [
 ];
 const MIN_NUMBER_LENGTH = 13;
 const MAX_NUMBER_LENGTH = 19;
-
-export const extractDigits = (text: string) => text.replace(/\D/g, '');
 
 export function detectCardBrand(cardNumber: string): CardBrand | undefined {
   return BRAND_PATTERNS.find(([, pattern]) => pattern.test(extractDigits(cardNumber)))?.[0];

@@ -7,3 +7,5 @@ export function foldText(text: string): string {
     .toLowerCase()
     .trim();
 }
+
+export const extractDigits = (text: string) => text.replace(/\D/g, '');

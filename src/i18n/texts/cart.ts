@@ -90,7 +90,7 @@ const tr: typeof en = {
   couponProblem: {
     unavailable: 'Kullanılmış, süresi dolmuş ya da bu sepette geçmiyor.',
     shipping_already_free: 'Kargon zaten bedava, kuponun sende kalıyor.',
-    would_lose_free_shipping: 'Bedava kargoyu kaybettirirdi, kuponun sende kalıyor.',
+    would_lose_free_shipping: 'Bu kuponla kargo ücretli olurdu, kuponun sende kalıyor.',
   },
   errors: {
     cart_changed: 'Fiyat ya da stok değişti, lütfen sepetini gözden geçir',

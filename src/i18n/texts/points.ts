@@ -29,7 +29,6 @@ const en = {
   },
   emptyTitle: 'No points yet',
   emptyBody: 'Your first points arrive with your first delivery.',
-  browse: 'Browse the shop',
   errors: {
     insufficient_points: "You don't have enough points for this yet.",
   },
@@ -66,7 +65,6 @@ const tr: typeof en = {
   },
   emptyTitle: 'Henüz puanın yok',
   emptyBody: 'İlk puanların ilk teslimatınla gelir.',
-  browse: 'Mağazaya göz at',
   errors: {
     insufficient_points: 'Bunun için puanın henüz yetmiyor.',
   },

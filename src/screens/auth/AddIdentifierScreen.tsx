@@ -35,7 +35,7 @@ export function AddIdentifierScreen() {
 
   return (
     <Screen>
-      <Header />
+      <Header onBack={isEnteringCode ? () => setIsEnteringCode(false) : undefined} />
       <ScrollBody>
         {isEnteringCode && sentCode ? (
           <CodeStep

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { textInputTheme } from '../../components/TextField';
 import { colors, radii, spacing } from '../../constants/theme';
+import { extractDigits } from '../../lib/text';
 
 export const CODE_LENGTH = 6;
 
@@ -33,7 +34,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
         {...textInputTheme}
         aria-label={t('auth.codeLabel')}
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(extractDigits(text).slice(0, CODE_LENGTH))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus

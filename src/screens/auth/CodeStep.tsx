@@ -13,6 +13,7 @@ import { hasErrorCode } from '../../lib/ApiError';
 import { triggerHaptic } from '../../lib/haptics';
 import { formatPhone } from '../../lib/phone';
 import { showErrorToast, showToast } from '../../stores/overlays';
+import { useBackButton } from '../shared/useBackButton';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 import { StepHeading } from './StepHeading';
@@ -41,6 +42,8 @@ export function CodeStep({ sentCode, requestPath, submitLabel, onVerify, onChang
     },
     meta: { hasInlineError: true },
   });
+
+  useBackButton(onChangeRecipient);
 
   function changeCode(newCode: string) {
     if (verify.isPending || newCode === code) return;

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { formatDuration } from '../../lib/duration';
 import { TextButton } from './TextButton';
 
 const TICK_INTERVAL_MS = 500;
@@ -24,10 +25,9 @@ export function ResendButton({ resendAt, isSending, onPress }: ResendButtonProps
 
   if (isSending) return <AppText color="textMuted">{t('auth.sending')}</AppText>;
   if (remainingSeconds === 0) return <TextButton label={t('auth.resend')} onPress={onPress} />;
-  const timeText = `${Math.floor(remainingSeconds / 60)}:${String(remainingSeconds % 60).padStart(2, '0')}`;
   return (
     <AppText color="textMuted">
-      {t('auth.resend')}: <AppText variant="label">{timeText}</AppText>
+      {t('auth.resend')}: <AppText variant="label">{formatDuration(remainingSeconds * 1000)}</AppText>
     </AppText>
   );
 }

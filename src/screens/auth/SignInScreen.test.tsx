@@ -121,6 +121,14 @@ describe('code step', () => {
     expect(getRequestBodies('post', '/auth/request-code').at(-1)).toEqual({ email });
   });
 
+  it("returns to the recipient step on Android's back button", async () => {
+    const { services } = await renderCodeStep();
+
+    act(() => services.interceptBackButton.mock.lastCall[0]());
+
+    expect(screen.getByRole('heading', { name: 'Sign in to Rampa' })).toBeOnTheScreen();
+  });
+
   it('keeps the email when the user goes back to change it', async () => {
     const { actor } = await renderCodeStep();
 

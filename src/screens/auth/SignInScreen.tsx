@@ -3,12 +3,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignInMutation, type SentCode, type Verification } from '../../api/account';
 import { useCurrentUser } from '../../api/session';
+import { Footnote } from '../../components/Footnote';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { triggerHaptic } from '../../lib/haptics';
+import { useCartItemCount } from '../../stores/cart';
 import { useSessionStore } from '../../stores/session';
-import { CartReminder } from './CartReminder';
 import { CodeStep } from './CodeStep';
 import { DisplayNameStep } from './DisplayNameStep';
 import { RecipientStep } from './RecipientStep';
@@ -23,6 +24,7 @@ export function SignInScreen() {
     isDisplayNameMissing ? 'displayName' : 'recipient',
   );
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const hasCartItems = useCartItemCount() > 0;
   const signIn = useSignInMutation();
   useEffect(() => clearPendingAction, []);
 
@@ -61,7 +63,7 @@ export function SignInScreen() {
           />
         )}
         {step === 'displayName' && <DisplayNameStep onSaved={finishSignIn} />}
-        <CartReminder />
+        {hasCartItems && <Footnote isCentered icon="bag-check-outline" text={t('auth.cartReminder')} />}
       </ScrollBody>
     </Screen>
   );

@@ -9,7 +9,8 @@ import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
 import { FormTextField } from '../../components/TextField';
 import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../../constants/inputProps';
-import { detectCardBrand, extractDigits, formatCardNumber, formatExpiry } from '../../lib/paymentCard';
+import { detectCardBrand, formatCardNumber, formatExpiry } from '../../lib/paymentCard';
+import { extractDigits } from '../../lib/text';
 import { CardBrandMark } from './CardBrandMark';
 import { CARD_RULES, type CardValues } from './cardValues';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/client';
 import { useRestockAlertsQuery, useSetFavouriteMutation } from '../../api/favourites';
-import { useNotificationPreferences, useUpdateNotificationPreferences } from '../../api/notifications';
+import { useNotificationPreferences, useUpdateNotificationPreferencesMutation } from '../../api/notifications';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -61,7 +61,7 @@ function RestockAlertCard({ alert }: { alert: Schemas['RestockAlert'] }) {
 /** Says why an alert would not reach the user, if anything prevents it. */
 function DeliveryNotice() {
   const { t } = useTranslation();
-  const { mutate: updatePreferences } = useUpdateNotificationPreferences();
+  const { mutate: updatePreferences } = useUpdateNotificationPreferencesMutation();
   if (useNotificationPreferences()?.products !== false) return <PushPermissionNotice style={styles.notice} />;
   return (
     <Notice

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { refreshNotifiedData, useMarkNotificationRead, type Notification } from '../../api/notifications';
+import { refreshNotifiedData, useMarkNotificationReadMutation, type Notification } from '../../api/notifications';
 import { AnimatedPressable } from '../../components/AnimatedPressable';
 import { AppText } from '../../components/AppText';
 import { cardStyle } from '../../components/Card';
@@ -15,7 +15,7 @@ import { useOpenDeepLink } from '../shared/useOpenDeepLink';
 export const InboxRow = memo(function InboxRow({ notification }: { notification: Notification }) {
   const { t } = useTranslation();
   const openDeepLink = useOpenDeepLink();
-  const markRead = useMarkNotificationRead();
+  const markRead = useMarkNotificationReadMutation();
   const { id, topic, title, body, deepLink, sentAt, read } = notification;
   // A newer server can send a topic that this version of the app does not have.
   const { icon, accent } = TOPIC_STYLES[topic] ?? TOPIC_STYLES.campaigns;

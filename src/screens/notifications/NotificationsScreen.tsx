@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMarkAllNotificationsRead, useUnreadCount } from '../../api/notifications';
+import { useMarkAllNotificationsReadMutation, useUnreadCount } from '../../api/notifications';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -15,7 +15,7 @@ export function NotificationsScreen() {
   const { t } = useTranslation();
   const [section, setSection] = useState<'inbox' | 'preferences'>('inbox');
   const unreadCount = useUnreadCount({ staleTime: 0 });
-  const markAllRead = useMarkAllNotificationsRead();
+  const markAllRead = useMarkAllNotificationsReadMutation();
 
   return (
     <Screen>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateNotificationPreferences, type NotificationPreferences } from '../../api/notifications';
+import { useUpdateNotificationPreferencesMutation, type NotificationPreferences } from '../../api/notifications';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Sheet } from '../shared/Sheet';
@@ -15,7 +15,7 @@ interface OptInSheetProps {
 export function OptInSheet({ initialPreferences, onClose }: OptInSheetProps) {
   const { t } = useTranslation();
   const [preferences, setPreferences] = useState(initialPreferences);
-  const updatePreferences = useUpdateNotificationPreferences();
+  const updatePreferences = useUpdateNotificationPreferencesMutation();
   const { requestPermission } = usePushPermission();
 
   function handleSaved() {

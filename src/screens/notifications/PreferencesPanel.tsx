@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   useNotificationPreferences,
-  useUpdateNotificationPreferences,
+  useUpdateNotificationPreferencesMutation,
   type NotificationPreferences,
 } from '../../api/notifications';
 import { useCurrentUserQuery } from '../../api/session';
@@ -15,7 +15,7 @@ export function PreferencesPanel() {
   const { t } = useTranslation();
   const userQuery = useCurrentUserQuery();
   const preferences = useNotificationPreferences();
-  const updatePreferences = useUpdateNotificationPreferences();
+  const updatePreferences = useUpdateNotificationPreferencesMutation();
   const { permission, requestPermission } = usePushPermission();
 
   function changePreferences(changes: Partial<NotificationPreferences>) {

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { refreshNotifiedData, useMarkNotificationRead } from '../../api/notifications';
+import { refreshNotifiedData, useMarkNotificationReadMutation } from '../../api/notifications';
 import { DEEP_LINK_PREFIX } from '../../lib/navigation';
 import type { PushTap } from '../../services/PushServices';
 import { useServices } from '../../services/ServicesContext';
@@ -13,7 +13,7 @@ export function useIncomingPushes() {
   const { push } = useServices();
   const isSignedIn = useIsSignedIn();
   const openDeepLink = useOpenDeepLink();
-  const markRead = useMarkNotificationRead();
+  const markRead = useMarkNotificationReadMutation();
 
   const openPush = useEffectEvent(({ notificationId, deepLink }: PushTap) => {
     if (!claimPushTap(notificationId)) return;

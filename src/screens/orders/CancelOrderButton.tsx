@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useCancelOrderMutation, type Order } from '../../api/orders';
 import { ListRow } from '../../components/ListRow';
-import { colors } from '../../constants/theme';
 import { formatKurus } from '../../lib/money';
 import { confirmAction, showErrorToast, showToast } from '../../stores/overlays';
 import { IbanSheet } from './IbanSheet';
@@ -37,8 +35,8 @@ export function CancelOrderButton({ order }: { order: Order }) {
         isDestructive
         icon="close"
         title={t('orders.cancel.action')}
-        trailing={isPending && <ActivityIndicator aria-label={t('common.loading')} color={colors.accentCoral} />}
-        onPress={isPending ? undefined : () => void confirmCancellation()}
+        isLoading={isPending}
+        onPress={() => void confirmCancellation()}
       />
       {isIbanSheetOpen && (
         <IbanSheet

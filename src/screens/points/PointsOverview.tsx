@@ -1,26 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Coupon, PointsSummary } from '../../api/points';
+import type { PointsSummary } from '../../api/points';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../constants/theme';
-import { formatDate } from '../../i18n/dates';
-import { formatKurus } from '../../lib/money';
+import { formatCouponExpiry, formatCouponTitle } from '../../i18n/coupons';
 import { PointsCard } from './PointsCard';
 import { RewardCard } from './RewardCard';
 import { REWARD_STYLES } from './rewardStyles';
-
-function CouponRow({ coupon: { kind, amountKurus, code, expiresAt } }: { coupon: Coupon }) {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      {...REWARD_STYLES[kind]}
-      title={t(`cart.couponTitle.${kind}`, { amount: formatKurus(amountKurus ?? 0) })}
-      subtitle={t('cart.couponExpiry', { code, date: formatDate(expiresAt) })}
-    />
-  );
-}
 
 /** Everything above the history rows. */
 export function PointsOverview({ summary }: { summary: PointsSummary }) {
@@ -52,7 +40,12 @@ export function PointsOverview({ summary }: { summary: PointsSummary }) {
           <SectionHeader title={t('points.coupons')} />
           <RowGroup>
             {coupons.map((coupon) => (
-              <CouponRow key={coupon.id} coupon={coupon} />
+              <ListRow
+                key={coupon.id}
+                {...REWARD_STYLES[coupon.kind]}
+                title={formatCouponTitle(coupon)}
+                subtitle={formatCouponExpiry(coupon)}
+              />
             ))}
           </RowGroup>
         </View>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { refreshPoints, usePointsHistoryQuery, usePointsQuery } from '../../api/points';
@@ -13,6 +12,7 @@ import { spacing } from '../../constants/theme';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { PagedList } from '../shared/PagedList';
 import { QueryFallback } from '../shared/QueryFallback';
+import { useOpenCatalog } from '../shared/useOpenCatalog';
 import { PointsEntryRow } from './PointsEntryRow';
 import { PointsOverview } from './PointsOverview';
 
@@ -20,7 +20,7 @@ const SKELETON = <CardsSkeleton heights={[184, 200, 60, 60]} />;
 
 function EmptyHistory() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openCatalog = useOpenCatalog();
   return (
     <Card style={styles.emptyCard}>
       <AppText variant="rowLabel">{t('points.emptyTitle')}</AppText>
@@ -28,8 +28,8 @@ function EmptyHistory() {
       <Button
         isCompact
         variant="secondary"
-        label={t('points.browse')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' }, { pop: true })}
+        label={t('cart.browseCatalog')}
+        onPress={openCatalog}
         style={styles.emptyButton}
       />
     </Card>

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { signOut, useExportDataMutation } from '../../api/account';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { colors } from '../../constants/theme';
 import { useServices } from '../../services/ServicesContext';
 import { confirmAction, showErrorToast } from '../../stores/overlays';
 import { ProfileSection } from './ProfileSection';
@@ -31,10 +29,8 @@ export function AccountSection() {
           icon="download-outline"
           title={t('profile.exportData')}
           subtitle={t('profile.exportDataHint')}
-          trailing={
-            exportData.isPending && <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />
-          }
-          onPress={exportData.isPending ? undefined : exportData.mutate}
+          isLoading={exportData.isPending}
+          onPress={exportData.mutate}
         />
         <ListRow icon="log-out-outline" title={t('profile.signOut')} onPress={() => void confirmSignOut()} />
       </ProfileSection>

@@ -6,11 +6,14 @@ import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { ScrollBody } from '../../components/ScrollBody';
 import { FormTextField } from '../../components/TextField';
-import { PHONE_INPUT_PROPS } from '../../constants/inputProps';
+import { NEXT_FIELD_PROPS, PHONE_INPUT_PROPS } from '../../constants/inputProps';
 import { createRequiredRules } from '../../i18n/textRules';
+import { extractDigits } from '../../lib/text';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { createAddressValues } from './addressValues';
 import { ProvinceFields } from './ProvinceFields';
+
+const POSTAL_CODE_LENGTH = 5;
 
 export function AddressForm({ address, provinces }: { address: Address | undefined; provinces: Province[] }) {
   const { t } = useTranslation();
@@ -30,8 +33,7 @@ export function AddressForm({ address, provinces }: { address: Address | undefin
           maxLength={80}
           autoComplete="name"
           autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
+          {...NEXT_FIELD_PROPS}
           onSubmitEditing={() => form.setFocus('phone')}
         />
         <FormTextField
@@ -58,7 +60,7 @@ export function AddressForm({ address, provinces }: { address: Address | undefin
           control={control}
           name="postalCode"
           label={t('profile.address.postalCode')}
-          formatText={(text) => text.replace(/\D/g, '').slice(0, 5)}
+          formatText={(text) => extractDigits(text).slice(0, POSTAL_CODE_LENGTH)}
           inputMode="numeric"
           autoComplete="postal-code"
         />

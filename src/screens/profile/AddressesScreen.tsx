@@ -10,7 +10,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { CardsSkeleton } from '../../components/Skeleton';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryFallback } from '../shared/QueryFallback';
-import { AddressCard } from './AddressCard';
+import { SavedAddressCard } from './SavedAddressCard';
 
 export function AddressesScreen() {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function AddressesScreen() {
         <OfflineBanner />
         <ScrollBody onRefresh={query.refetch}>
           {query.data.map((address) => (
-            <AddressCard key={address.id} address={address} />
+            <SavedAddressCard key={address.id} address={address} />
           ))}
         </ScrollBody>
         <ActionBar>{addButton}</ActionBar>

@@ -48,7 +48,7 @@ function SellerDetails({ seller }: { seller: Schemas['Seller'] }) {
       <ProfileSection title={t('profile.contact.sellerSection')}>
         {LEGAL_FIELDS.map((name) => {
           const value = seller[name];
-          return value && <CopyRow key={name} label={t(`profile.seller.${name}`)} value={value} />;
+          return value ? <CopyRow key={name} label={t(`profile.seller.${name}`)} value={value} /> : null;
         })}
       </ProfileSection>
     </ScrollBody>

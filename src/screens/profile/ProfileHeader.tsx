@@ -12,13 +12,14 @@ import { Row } from '../../components/Row';
 import { ILLUSTRATIONS } from '../../constants/illustrations';
 import { colors, radii, spacing } from '../../constants/theme';
 import { toUpperCase } from '../../i18n/i18n';
+import { formatInteger } from '../../lib/money';
 import { formatPhone } from '../../lib/phone';
 
 export function ProfileHeader({ user }: { user: User }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const identifiers = [user.email, user.phone && formatPhone(user.phone)].filter(Boolean);
-  const balanceText = user.pointsBalance.toLocaleString('tr-TR');
+  const balanceText = formatInteger(user.pointsBalance);
   return (
     <>
       <Row gap={spacing.lg} style={styles.identity}>

@@ -4,11 +4,9 @@ import { fillFields, pressByRole } from '../../../test/actions';
 import { buildError } from '../../../test/builders/errors';
 import { buildShopConfig, SELLER } from '../../../test/builders/settings';
 import { buildUser } from '../../../test/builders/users';
-import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { advanceTimers, api, getRequestBodies, PERSISTER_THROTTLE_MS, renderScreen } from '../../../test/renderScreen';
 import { queryClient } from '../../api/queryClient';
 import { useCartStore } from '../../stores/cart';
-
-const PERSISTER_THROTTLE_MS = 2000;
 
 async function readStoredText() {
   await advanceTimers(PERSISTER_THROTTLE_MS);

@@ -2,12 +2,12 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Page } from '../../api/queryClient';
 import { RetryNotice } from '../../components/RetryNotice';
 import { useBottomPadding, useRefreshControl } from '../../components/ScrollBody';
-import { colors, spacing } from '../../constants/theme';
+import { Spinner } from '../../components/Spinner';
+import { spacing } from '../../constants/theme';
 import { QueryFallback } from './QueryFallback';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -29,7 +29,6 @@ export function PagedList<Item extends { id: string }>({
   contentContainerStyle,
   ...listProps
 }: PagedListProps<Item>) {
-  const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   const paddingBottom = useBottomPadding();
@@ -43,7 +42,7 @@ export function PagedList<Item extends { id: string }>({
   const footer = query.isFetchNextPageError ? (
     <RetryNotice error={query.error} onRetry={loadNextPage} style={styles.footer} />
   ) : (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} style={styles.footer} />
+    <Spinner style={styles.footer} />
   );
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useIsFavourite, useSetFavouriteMutation } from '../../api/favourites';
-import { useUpdateNotificationPreferences } from '../../api/notifications';
+import { useUpdateNotificationPreferencesMutation } from '../../api/notifications';
 import { queryClient } from '../../api/queryClient';
 import { CURRENT_USER_KEY, type User } from '../../api/session';
 import { Button } from '../../components/Button';
@@ -22,7 +22,7 @@ export function RestockAlertButton({ variantId, ...buttonProps }: RestockAlertBu
   const { permission, requestPermission } = usePushPermission();
   const isSet = useIsFavourite('restockVariantIds', variantId);
   const { mutate: setFavourite } = useSetFavouriteMutation();
-  const preferencesUpdate = useUpdateNotificationPreferences();
+  const preferencesUpdate = useUpdateNotificationPreferencesMutation();
 
   function saveAlert(isSaved: boolean) {
     function onSuccess() {

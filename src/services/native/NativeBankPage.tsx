@@ -26,7 +26,7 @@ export function NativeBankPage({ html, baseUrl, label, onNavigate, onLoadError, 
 
   return (
     <WebView
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ html, baseUrl }}
       // A URL outside the whitelist goes to `Linking.canOpenURL`, which is false for a scheme the app does not declare.
       originWhitelist={['*']}

@@ -1,6 +1,6 @@
+import { pressButton } from '../support/actions.ts';
 import { expect, SHOPPER_EMAIL, test } from '../support/fixtures.ts';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
 test('a guest signs up by phone, returns to the address list and saves an address', async ({ openApp, shop }) => {

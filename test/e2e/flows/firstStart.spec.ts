@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import { pressButton } from '../support/actions.ts';
 import { BUYER_EMAIL, createAddress, fillCard, getBankButton } from '../support/checkoutActions.ts';
 import { expect, test } from '../support/fixtures.ts';
 
@@ -8,7 +9,6 @@ const ASSETS_URL = new URL('../../../server/dev/seed/assets/', import.meta.url);
 
 test.use({ firstStaffEmail: OWNER_EMAIL });
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 async function fillFields(page, textsByLabel) {

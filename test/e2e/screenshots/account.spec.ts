@@ -1,7 +1,7 @@
+import { pressButton } from '../support/actions.ts';
 import { SHOPPER_EMAIL, STAFF_EMAIL } from '../support/fixtures.ts';
 import { expect, saveScreenshot, test } from '../support/screenshots.ts';
 
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function saveWhenVisible(page, text, name) {
@@ -12,7 +12,7 @@ async function saveWhenVisible(page, text, name) {
 test('a guest: Profile, help pages and Sign In', async ({ openApp, shop, t }) => {
   const page = await openApp('/profile');
   await saveWhenVisible(page, t('profile.guestTitle'), 'profile-guest');
-  await pressButton(page, t('profile.language'));
+  await pressButton(page, t('profile.language'), { exact: false });
   await saveWhenVisible(page, t('profile.deviceLanguage'), 'profile-language');
   await page.goto('/contact');
   await saveWhenVisible(page, 'destek@rampa.test', 'profile-contact');
@@ -48,7 +48,7 @@ test('a shopper: Profile, its forms and deletion', async ({ openApp, t }) => {
   await saveWhenVisible(page, t('profile.signOutTitle'), 'profile-sign-out');
   await page.goto('/edit-profile');
   await saveWhenVisible(page, t('auth.phone.add'), 'profile-edit');
-  await pressButton(page, t('auth.phone.add'));
+  await pressButton(page, t('auth.phone.add'), { exact: false });
   await saveWhenVisible(page, t('auth.addIntroduction'), 'profile-add-phone');
   await page.goto('/delete-account');
   await saveWhenVisible(page, t('profile.deletion.warningTitle'), 'profile-delete-account');
@@ -60,14 +60,14 @@ test('a shopper: addresses', async ({ openApp, t }) => {
   await page.context().setOffline(true);
   await saveWhenVisible(page, t('errors.offline'), 'addresses-offline');
   await page.context().setOffline(false);
-  await pressButton(page, t('common.edit'));
+  await pressButton(page, t('common.edit'), { exact: false });
   await saveWhenVisible(page, t('profile.address.fullName'), 'address-form');
   await pressButton(page, `${t('profile.address.city')}: İstanbul`);
   await saveWhenVisible(page, 'Adana', 'address-form-provinces');
 
   await page.goto('/addresses');
+  await pressButton(page, t('common.delete'), { exact: false });
   await pressButton(page, t('common.delete'));
-  await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
   await saveWhenVisible(page, t('profile.address.emptyTitle'), 'addresses-empty');
   await pressButton(page, t('profile.address.add'));
   await pressButton(page, t('profile.address.save'));
@@ -84,7 +84,7 @@ test('staff settings', async ({ openApp, shop, t }) => {
   await saveWhenVisible(page, t('staffSettings.bank.remove'), 'staff-settings-bank-account');
   await page.goto('/staff/settings/carriers');
   await saveWhenVisible(page, 'Aras Kargo', 'staff-settings-carriers');
-  await pressButton(page, 'Yurtiçi Kargo');
+  await pressButton(page, 'Yurtiçi Kargo', { exact: false });
   await saveWhenVisible(page, t('staffSettings.carriers.active'), 'staff-settings-carrier-form');
   await page.goto('/staff/settings/members');
   await saveWhenVisible(page, 'Ece Karaca', 'staff-settings-members');

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDeleteAddressMutation, type Address } from '../../api/addresses';
-import { AppText } from '../../components/AppText';
+import { AddressText } from '../../components/AddressCard';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { Row } from '../../components/Row';
 import { spacing } from '../../constants/theme';
-import { formatPhone } from '../../lib/phone';
 import { confirmAction } from '../../stores/overlays';
 
-export function AddressCard({ address }: { address: Address }) {
+export function SavedAddressCard({ address }: { address: Address }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteAddress = useDeleteAddressMutation();
@@ -30,14 +29,8 @@ export function AddressCard({ address }: { address: Address }) {
   return (
     <Card style={styles.card}>
       <Row style={styles.summary}>
-        <IconCircle icon="location-outline" accent="accentBlue" />
-        <View style={styles.texts}>
-          <AppText variant="rowLabel">{region}</AppText>
-          <AppText color="textSecondary">{[address.line, address.postalCode].filter(Boolean).join(', ')}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {address.fullName} · {formatPhone(address.phone)}
-          </AppText>
-        </View>
+        <IconCircle icon="location" accent="accentCoral" />
+        <AddressText address={address} />
       </Row>
       <Row gap={spacing.sm}>
         <Button
@@ -67,6 +60,5 @@ export function AddressCard({ address }: { address: Address }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   summary: { alignItems: 'flex-start' },
-  texts: { flex: 1, gap: spacing.xs },
   button: { flex: 1 },
 });

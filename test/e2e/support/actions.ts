@@ -1,0 +1,4 @@
+/** Presses the last button with that name, which is a dialog's when one is open. `exact: false` matches a part of it. */
+export function pressButton(page, name, { exact = true } = {}) {
+  return page.getByRole('button', { name, exact }).last().click();
+}
