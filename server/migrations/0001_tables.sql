@@ -81,6 +81,7 @@ CREATE TABLE "stock_changes" (
 	"order_id" uuid,
 	"staff_id" uuid,
 	"note" text,
+	"idempotency_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "stock_changes_reason_check" CHECK ("stock_changes"."reason" in ('initial', 'order', 'release', 'return', 'restock', 'correction', 'damage', 'store_sale'))
 );
@@ -545,6 +546,7 @@ CREATE INDEX "products_search_index" ON "products" USING gin (normalize_search_t
 CREATE INDEX "products_underside_image_id_index" ON "products" USING btree ("underside_image_id") WHERE "products"."underside_image_id" is not null;--> statement-breakpoint
 CREATE INDEX "products_sale_notification_due_at_index" ON "products" USING btree ("sale_notification_due_at") WHERE "products"."sale_notification_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "stock_changes_variant_id_id_index" ON "stock_changes" USING btree ("variant_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "stock_changes_variant_id_idempotency_key_index" ON "stock_changes" USING btree ("variant_id","idempotency_key") WHERE "stock_changes"."idempotency_key" is not null;--> statement-breakpoint
 CREATE INDEX "stock_changes_staff_id_index" ON "stock_changes" USING btree ("staff_id") WHERE "stock_changes"."staff_id" is not null;--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "variants_label_index" ON "variants" USING btree ("label");--> statement-breakpoint

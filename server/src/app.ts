@@ -11,6 +11,8 @@ import { routes } from './routes.ts';
 export function createApp(dependencies: ServerDependencies): Express {
   const app = express();
   app.set('trust proxy', dependencies.config.trustedProxyCount);
+  // Hashing every JSON body costs more than it saves; the one large response, the spot pins, sets its own ETag.
+  app.disable('etag');
   app.use(createRequestLogger(dependencies.logger), helmet(), compression());
   for (const route of routes) registerRoute(app, route, dependencies);
   app.use((request) => {

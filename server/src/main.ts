@@ -10,7 +10,7 @@ import { createDatabase } from './db/database.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import type { ServerDependencies } from './dependencies.ts';
 import { systemClock } from './lib/clock.ts';
-import { createLogger } from './lib/logger.ts';
+import { createBufferedDestination, createLogger } from './lib/logger.ts';
 import { runEntryPoint, serveUntilSignal } from './serve.ts';
 
 await runEntryPoint(async () => {
@@ -18,7 +18,7 @@ await runEntryPoint(async () => {
   const { smtp, smpp, iyzico, apns, fcm } = loadProviderConfig();
   await migrateDatabase(config.databaseUrl);
 
-  const logger = createLogger(config.logLevel);
+  const logger = createLogger(config.logLevel, createBufferedDestination());
   const database = createDatabase(config.databaseUrl, config.databasePoolSize, logger);
   const dependencies: ServerDependencies = {
     config,

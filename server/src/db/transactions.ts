@@ -1,8 +1,10 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 
-const connectionsByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
-const connectionsByTransaction = new WeakMap<NodePgDatabase, NodePgDatabase>();
+type Connection = NodePgDatabase & { $client: Pick<pg.ClientBase, 'query'> };
+
+const connectionsByClient = new WeakMap<pg.PoolClient, Connection>();
+const connectionsByTransaction = new WeakMap<NodePgDatabase, Connection>();
 
 /**
  * Replaces the `transaction` of a pooled Drizzle instance, which never releases its client when BEGIN fails, so that
@@ -24,5 +26,9 @@ export function createTransactionRunner(pool: pg.Pool): NodePgDatabase['transact
   };
 }
 
-/** The Drizzle instance that outlives `executor`: a transaction's connection, or the executor itself. */
-export const getConnection = (executor: NodePgDatabase) => connectionsByTransaction.get(executor) ?? executor;
+/** The Drizzle instance that outlives `executor`: a transaction's connection, or the pooled instance itself. */
+export function getConnection(executor: NodePgDatabase | Connection): Connection {
+  const connection = '$client' in executor ? executor : connectionsByTransaction.get(executor);
+  if (!connection) throw new Error('executor must be the database or a top-level transaction of it');
+  return connection;
+}

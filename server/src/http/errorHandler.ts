@@ -1,11 +1,11 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { isConnectionFailure } from '../db/errors.ts';
+import { isTransientFailure } from '../db/errors.ts';
 import { ApiError } from './ApiError.ts';
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  if (isConnectionFailure(error)) return new ApiError(503, 'service_unavailable', 'A dependency is unreachable');
+  if (isTransientFailure(error)) return new ApiError(503, 'service_unavailable', 'A dependency is unreachable');
 
   // Express and body-parser set `status` on client errors. Their messages can quote the body, so none is forwarded.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;

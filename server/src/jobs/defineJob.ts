@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { QueryExecutor } from '../db/database.ts';
+import { defineRawStatement } from '../db/preparedStatements.ts';
 import type { ServerDependencies } from '../dependencies.ts';
 
 const DEFAULT_MAX_ATTEMPT_COUNT = 10;
@@ -14,7 +15,7 @@ export interface Job<Payload = unknown> {
   /** Payloads hold ids only: the queue's table outlives account deletion. */
   payload: z.ZodType<Payload>;
   maxAttemptCount?: number;
-  run(payload: Payload, dependencies: ServerDependencies, attempt: { isLastAttempt: boolean }): Promise<void>;
+  run(payload: Payload, dependencies: ServerDependencies): Promise<void>;
 }
 
 export interface BackgroundTasks {
@@ -30,6 +31,17 @@ interface EnqueueOptions {
   delaySeconds?: number;
 }
 
+const addJob = defineRawStatement(
+  'add_job',
+  sql`
+  select from graphile_worker.add_job(
+    ${sql.placeholder('name')}, ${sql.placeholder('payload')}::json,
+    run_at => now() + make_interval(secs => ${sql.placeholder('delaySeconds')}),
+    max_attempts => ${sql.placeholder('maxAttemptCount')}::int,
+    job_key => ${sql.placeholder('jobKey')}::text
+  )`,
+);
+
 /** Within a transaction, the job commits or rolls back together with the change that causes it. */
 export async function enqueueJob<Payload>(
   executor: QueryExecutor,
@@ -37,11 +49,6 @@ export async function enqueueJob<Payload>(
   payload: Payload,
   { jobKey, delaySeconds = 0 }: EnqueueOptions = {},
 ): Promise<void> {
-  await executor.execute(sql`
-    select 1 from graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json,
-      run_at => now() + make_interval(secs => ${delaySeconds}),
-      max_attempts => ${job.maxAttemptCount ?? DEFAULT_MAX_ATTEMPT_COUNT}::int,
-      job_key => ${jobKey ?? null}::text
-    )`);
+  const { name, maxAttemptCount = DEFAULT_MAX_ATTEMPT_COUNT } = job;
+  await addJob(executor, { name, payload: JSON.stringify(payload), delaySeconds, maxAttemptCount, jobKey });
 }

@@ -21,8 +21,7 @@ function createTaskList(dependencies: ServerDependencies): TaskList {
   for (const job of jobs) {
     taskList[job.name] = async (payload, helpers) => {
       try {
-        const isLastAttempt = helpers.job.attempts >= helpers.job.max_attempts;
-        await job.run(job.payload.parse(payload), dependencies, { isLastAttempt });
+        await job.run(job.payload.parse(payload), dependencies);
       } catch (error) {
         dependencies.logger.error({ err: error, job: job.name, jobId: helpers.job.id }, 'job failed');
         // The queue stores the thrown message in its table, and the original can hold personal data.

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
 
 /**
  * Keeps only the type, message, code and stack frames. Other error properties can hold request bodies or row values,
@@ -14,6 +14,11 @@ function serializeError(error: unknown): object {
     frames: error.stack?.split('\n').filter((line) => line.startsWith('    at ')),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
+}
+
+/** Writes standard output in batches, at least once a second and at exit, instead of one system call per request. */
+export function createBufferedDestination(): DestinationStream {
+  return createDestination({ sync: false, minLength: 8192, periodicFlush: 1000 });
 }
 
 /** Log an error as `logger.error({ err: error }, 'message')`; without a message, pino prints `error.message`. */

@@ -27,6 +27,24 @@ describe('stock changes', () => {
     ]);
   });
 
+  it('applies a repeated idempotencyKey once', async () => {
+    const variant = await createTestVariant(server, { stock: 10 });
+    const change = { delta: 5, idempotencyKey: 'key-1' };
+
+    const responses = await Promise.all([postChange(variant, change), postChange(variant, change)]);
+
+    expect([responses[0].ok, responses[1].ok, await getStock(server, variant)]).toEqual([true, true, 15]);
+  });
+
+  it('returns 409 when an idempotencyKey is repeated with another delta', async () => {
+    const variant = await createTestVariant(server, { stock: 10 });
+    await postChange(variant, { delta: 5, idempotencyKey: 'key-1' });
+
+    const response = await postChange(variant, { delta: 6, idempotencyKey: 'key-1' });
+
+    expect([response.status, response.body.code]).toEqual([409, 'idempotency_key_reused']);
+  });
+
   it('returns 409 when the stock would become negative', async () => {
     const variant = await createTestVariant(server, { stock: 2 });
 

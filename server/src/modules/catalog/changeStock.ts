@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { isConstraintViolation } from '../../db/errors.ts';
+import { defineRawStatement } from '../../db/preparedStatements.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { enqueueRestockAlerts } from '../favourites/sendRestockAlerts.ts';
 import type { StockReason } from './tables.ts';
@@ -15,13 +16,17 @@ export interface StockChangeCause {
   orderId?: string;
   staffId?: string;
   note?: string;
+  idempotencyKey?: string;
 }
 
-async function applyChanges(transaction: Transaction, changes: StockChange[], cause: StockChangeCause, now: Date) {
-  const { rows } = await transaction.execute<{ variantId: string; delta: number; resultingStock: number }>(sql`
+const OPTIONAL_CAUSE_FIELDS = { orderId: null, staffId: null, note: null, idempotencyKey: null };
+
+const applyChanges = defineRawStatement<StockChange & { resultingStock: number }>(
+  'apply_stock_changes',
+  sql`
     with change as (
       select "variantId" as variant_id, sum(delta)::int as delta
-      from json_to_recordset(${JSON.stringify(changes)}::json) as input ("variantId" uuid, delta int)
+      from json_to_recordset(${sql.placeholder('changes')}::json) as input ("variantId" uuid, delta int)
       group by 1 having sum(delta) <> 0
     ), locked as (
       select id from variants where id = any(array(select variant_id from change)) order by id for no key update
@@ -31,12 +36,12 @@ async function applyChanges(transaction: Transaction, changes: StockChange[], ca
       where variants.id = change.variant_id and variants.id = any(array(select id from locked))
       returning variants.id, change.delta, variants.stock
     )
-    insert into stock_changes (variant_id, delta, resulting_stock, reason, order_id, staff_id, note, created_at)
-    select id, delta, stock, ${cause.reason}, ${cause.orderId ?? null}, ${cause.staffId ?? null}, ${cause.note ?? null}, ${now}
+    insert into stock_changes (variant_id, delta, resulting_stock, reason, order_id, staff_id, note, idempotency_key, created_at)
+    select id, delta, stock, ${sql.placeholder('reason')}, ${sql.placeholder('orderId')}, ${sql.placeholder('staffId')},
+      ${sql.placeholder('note')}, ${sql.placeholder('idempotencyKey')}, ${sql.placeholder('now')}
     from updated
-    returning variant_id as "variantId", delta, resulting_stock as "resultingStock"`);
-  return rows;
-}
+    returning variant_id as "variantId", delta, resulting_stock as "resultingStock"`,
+);
 
 /**
  * Adds each signed `delta` to its variant's stock and records it in the history, in one statement that locks the rows
@@ -48,7 +53,8 @@ export async function changeStock(
   cause: StockChangeCause,
   now: Date,
 ): Promise<void> {
-  const appliedChanges = await applyChanges(transaction, changes, cause, now).catch((error: unknown) => {
+  const values = { ...OPTIONAL_CAUSE_FIELDS, ...cause, changes: JSON.stringify(changes), now };
+  const appliedChanges = await applyChanges(transaction, values).catch((error: unknown) => {
     if (!isConstraintViolation(error, 'variants_stock_check')) throw error;
     throw new ApiError(409, 'insufficient_stock', 'delta would make the stock of a variant negative');
   });

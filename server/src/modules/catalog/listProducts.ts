@@ -73,6 +73,6 @@ export async function listProducts(
   const rows = await selectFilteredRows(database, query, now, (filter) =>
     (filter ? buildPageQuery(database, query, filter) : prepareUnfilteredQuery(database, query)).execute(values),
   );
-  const { items, nextCursor } = createPage(rows, (row) => [row[field], row.id]);
+  const { items, nextCursor } = createPage(rows, ({ summary }) => [summary[field], summary.id]);
   return { items: items.map((row) => toProductSummary(row, now)), nextCursor };
 }

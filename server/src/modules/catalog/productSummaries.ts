@@ -1,6 +1,6 @@
 import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database.ts';
-import { toImage } from '../media/images.ts';
+import { buildImageJson } from '../media/images.ts';
 import type { Instant } from './prices.ts';
 import type { ProductSummary } from './schemas.ts';
 import { productListings, variants } from './tables.ts';
@@ -14,37 +14,23 @@ export function isListedAt(instant: Instant): SQL {
 
 export const isVariantOfListing = sql`${variants.productId} = ${productListings.productId} and ${variants.active}`;
 
-export const summaryColumns = {
-  id: productListings.productId,
-  title: productListings.title,
-  brand: productListings.brand,
-  category: productListings.category,
-  imageId: productListings.imageId,
-  imagePlaceholder: productListings.imagePlaceholder,
-  priceKurus: productListings.priceKurus,
-  previousPriceKurus: productListings.previousPriceKurus,
-  hasPriceRange: productListings.hasPriceRange,
-  publishedAt: productListings.publishedAt,
-  stock: sql<number>`(select sum(${variants.stock})::int from ${variants} where ${isVariantOfListing})`,
-};
+type SummaryFields = Omit<ProductSummary, 'isNew'> & { publishedAt: string };
 
-export const selectSummaryRows = (executor: QueryExecutor) => executor.select(summaryColumns).from(productListings);
+// One JSON column per row: decoding 11 columns of 21 rows through pg and Drizzle dominated the server's time per page.
+const summaryColumn = sql<SummaryFields>`json_build_object(
+  'id', ${productListings.productId}, 'title', ${productListings.title}, 'brand', ${productListings.brand},
+  'category', ${productListings.category}, 'image', ${buildImageJson(productListings.imageId, productListings.imagePlaceholder)},
+  'priceKurus', ${productListings.priceKurus}, 'previousPriceKurus', ${productListings.previousPriceKurus},
+  'hasPriceRange', ${productListings.hasPriceRange}, 'publishedAt', ${productListings.publishedAt},
+  'stock', (select sum(${variants.stock}) from ${variants} where ${isVariantOfListing})
+)`;
 
-export type SummaryRow = Awaited<ReturnType<typeof selectSummaryRows>>[number];
+// Drizzle omits the table name of a column that appears directly in a single-table select; nesting keeps it.
+export const selectSummaryRows = (executor: QueryExecutor) =>
+  executor.select({ summary: sql<SummaryFields>`${summaryColumn}` }).from(productListings);
 
-export function toProductSummary(row: SummaryRow, now: Date): ProductSummary {
-  return {
-    id: row.id,
-    title: row.title,
-    brand: row.brand,
-    category: row.category,
-    image: row.imageId && row.imagePlaceholder ? toImage(row.imageId, row.imagePlaceholder) : null,
-    priceKurus: row.priceKurus,
-    previousPriceKurus: row.previousPriceKurus,
-    hasPriceRange: row.hasPriceRange,
-    stock: row.stock,
-    isNew: now.getTime() - row.publishedAt.getTime() < NEW_PRODUCT_DURATION_MS,
-  };
+export function toProductSummary({ summary }: { summary: SummaryFields }, now: Date): ProductSummary {
+  return Object.assign(summary, { isNew: now.getTime() - Date.parse(summary.publishedAt) < NEW_PRODUCT_DURATION_MS });
 }
 
 /** Returns the summaries in the order of `productIds`, without the unknown and unpublished products. */
@@ -57,6 +43,6 @@ export async function loadProductSummaries(
   const rows = await selectSummaryRows(executor).where(
     and(inArray(productListings.productId, productIds), isListedAt(now)),
   );
-  const summariesById = new Map(rows.map((row) => [row.id, toProductSummary(row, now)]));
+  const summariesById = new Map(rows.map((row) => [row.summary.id, toProductSummary(row, now)]));
   return productIds.flatMap((id) => summariesById.get(id) ?? []);
 }

@@ -72,6 +72,7 @@ export const stockChangeInputSchema = z.object({
     .refine((delta) => delta !== 0, { error: 'must not be 0', params: { reason: 'delta_zero' } }),
   reason: z.enum(STAFF_STOCK_REASONS),
   note: createTextField(0, 200).optional(),
+  idempotencyKey: createTextField(1, 100).optional(),
 });
 
 export const staffProductListQuery = pageQuery.extend({

@@ -1,5 +1,16 @@
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, check, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn, isOneOf } from '../../db/columns.ts';
 import { media } from '../media/tables.ts';
 import { users } from '../users/tables.ts';
@@ -155,11 +166,16 @@ export const stockChanges = pgTable(
     orderId: uuid(),
     staffId: uuid().references(() => users.id, { onDelete: 'set null' }),
     note: text(),
+    /** Set by staff adjustments, so that a retry after a lost response applies once. */
+    idempotencyKey: text(),
     createdAt: createTimestampColumn().notNull(),
   },
   (table) => [
     check('stock_changes_reason_check', isOneOf(table.reason, STOCK_REASONS)),
     index().on(table.variantId, table.id),
+    uniqueIndex()
+      .on(table.variantId, table.idempotencyKey)
+      .where(sql`${table.idempotencyKey} is not null`),
     index()
       .on(table.staffId)
       .where(sql`${table.staffId} is not null`),

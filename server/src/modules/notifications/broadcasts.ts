@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, inArray } from 'drizzle-orm';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import { getFirstRow, type QueryExecutor, type Transaction } from '../../db/database.ts';
 import { idField } from '../../http/fields.ts';
@@ -43,12 +43,7 @@ async function sendBroadcastBatch(transaction: Transaction, broadcastId: string,
     .orderBy(users.id)
     .limit(BROADCAST_BATCH_SIZE);
   const userIds = batch.map((user) => user.id);
-  const entryCount = await insertNotifications(
-    transaction,
-    inArray(users.id, userIds),
-    { ...broadcast, broadcastId },
-    now,
-  );
+  const entryCount = await insertNotifications(transaction, userIds, { ...broadcast, broadcastId }, now);
 
   const isLastBatch = userIds.length < BROADCAST_BATCH_SIZE;
   await transaction

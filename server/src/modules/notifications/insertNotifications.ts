@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { getFirstRow, type QueryExecutor } from '../../db/database.ts';
+import { defineRawStatement } from '../../db/preparedStatements.ts';
 import type { LocalizedText } from '../../lib/language.ts';
 import { users } from '../users/tables.ts';
 import { deliverPushesJob } from './deliverPushes.ts';
@@ -17,38 +18,53 @@ interface NewNotifications extends NotificationContent {
   broadcastId?: string;
 }
 
-/**
- * Writes an inbox entry for each subscriber that matches `recipientCondition` (a condition on `users`), a pending push
- * for those with a device, and the job that sends them. It is one statement because order placement holds stock locks
- * while it runs. Returns the number of inbox entries.
- */
-export async function insertNotifications(
-  executor: QueryExecutor,
-  recipientCondition: SQL,
-  { topic, title, body, deepLink = null, broadcastId }: NewNotifications,
-  now: Date,
-): Promise<number> {
-  const isBroadcast = broadcastId !== undefined;
-  // Concurrent transactions that share a job key wait for each other, so only broadcasts use one.
-  const jobKey = isBroadcast ? deliverPushesJob.name : null;
+const toValue = (name: string, type: string) => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
 
-  const result = await executor.execute<{ entryCount: number }>(sql`
+function defineInsertStatement(name: string, recipientCondition: SQL) {
+  const isBroadcast = sql`${toValue('broadcastId', 'uuid')} is not null`;
+  return defineRawStatement<{ entryCount: number }>(
+    name,
+    sql`
     with entries as (
       insert into notifications (user_id, broadcast_id, topic, title, body, deep_link, sent_at)
-      select id, ${broadcastId ?? null}::uuid, ${topic}, ${JSON.stringify(title)}::jsonb,
-        ${JSON.stringify(body)}::jsonb, ${deepLink}, ${now}::timestamptz
+      select id, ${toValue('broadcastId', 'uuid')}, ${toValue('topic', 'text')}, ${toValue('title', 'jsonb')},
+        ${toValue('body', 'jsonb')}, ${toValue('deepLink', 'text')}, ${toValue('now', 'timestamptz')}
       from ${users}
-      where ${recipientCondition} and ${isSubscribedTo(topic)}
+      where ${recipientCondition} and ${isSubscribedTo(sql.placeholder('topic'))}
       returning id, user_id
     ), pushes as (
       insert into pending_pushes (notification_id, is_broadcast, due_at)
-      select id, ${isBroadcast}::boolean, ${now}::timestamptz from entries
+      select id, ${isBroadcast}, ${toValue('now', 'timestamptz')} from entries
       where exists (select from devices where devices.user_id = entries.user_id)
       returning 1
     )
     select
       (select count(*)::int from entries) as "entryCount",
-      (select (graphile_worker.add_job(${deliverPushesJob.name}, job_key => ${jobKey}::text)).id
-        where exists (select from pushes)) as "jobId"`);
-  return getFirstRow(result.rows).entryCount;
+      (select (graphile_worker.add_job(${deliverPushesJob.name}, job_key => ${toValue('jobKey', 'text')})).id
+        where exists (select from pushes)) as "jobId"`,
+  );
+}
+
+const insertForStaff = defineInsertStatement('insert_staff_notifications', sql`${users.isStaff}`);
+const insertForUsers = defineInsertStatement(
+  'insert_user_notifications',
+  sql`${users.id} = any(${toValue('recipients', 'uuid[]')})`,
+);
+
+/**
+ * Writes an inbox entry for each subscriber among `recipients` (user ids, or all staff), a pending push for those with
+ * a device, and the job that sends them. It is one statement because order placement holds stock locks while it runs.
+ * Returns the number of inbox entries.
+ */
+export async function insertNotifications(
+  executor: QueryExecutor,
+  recipients: string[] | 'staff',
+  { topic, title, body, deepLink, broadcastId }: NewNotifications,
+  now: Date,
+): Promise<number> {
+  // Concurrent transactions that share a job key wait for each other, so only broadcasts use one.
+  const jobKey = broadcastId ? deliverPushesJob.name : null;
+  const insertEntries = recipients === 'staff' ? insertForStaff : insertForUsers;
+  const rows = await insertEntries(executor, { recipients, topic, title, body, deepLink, broadcastId, jobKey, now });
+  return getFirstRow(rows).entryCount;
 }

@@ -1,6 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database.ts';
-import { users } from '../users/tables.ts';
 import { insertNotifications, type NotificationContent } from './insertNotifications.ts';
 import type { Topic } from './topics.ts';
 
@@ -12,7 +10,7 @@ export async function notifyUser(
   { userId, ...content }: NotificationContent & { userId: string; topic: Topic },
   now: Date,
 ): Promise<void> {
-  await insertNotifications(executor, eq(users.id, userId), content, now);
+  await insertNotifications(executor, [userId], content, now);
 }
 
 export async function notifyUsers(
@@ -20,9 +18,9 @@ export async function notifyUsers(
   { userIds, ...content }: NotificationContent & { userIds: string[]; topic: Topic },
   now: Date,
 ): Promise<void> {
-  await insertNotifications(executor, sql`${users.id} = any(${sql.param(userIds)}::uuid[])`, content, now);
+  await insertNotifications(executor, userIds, content, now);
 }
 
 export async function notifyStaff(executor: QueryExecutor, content: NotificationContent, now: Date): Promise<void> {
-  await insertNotifications(executor, sql`${users.isStaff}`, { ...content, topic: 'staff' }, now);
+  await insertNotifications(executor, 'staff', { ...content, topic: 'staff' }, now);
 }

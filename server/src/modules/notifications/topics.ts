@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { users } from '../users/tables.ts';
 
 /** The topics that require opt-in; only these can be broadcast. */
@@ -11,6 +11,6 @@ export type MarketingTopic = (typeof MARKETING_TOPICS)[number];
 export type Topic = (typeof TOPICS)[number];
 
 /** A condition on `users`: the topic is not turned off and the account is not awaiting deletion. */
-export function isSubscribedTo(topic: Topic): SQL {
+export function isSubscribedTo(topic: Topic | Placeholder): SQL {
   return sql`(${users.deletionRequestedAt} is null and coalesce((${users.notifPrefs} ->> ${topic}::text)::boolean, true))`;
 }

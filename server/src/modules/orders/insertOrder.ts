@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql, type Placeholder } from 'drizzle-orm';
 import { getFirstRow } from '../../db/database.ts';
-import { definePreparedStatement } from '../../db/preparedStatements.ts';
+import { definePreparedStatement, defineRawStatement } from '../../db/preparedStatements.ts';
 import type { Language } from '../../lib/language.ts';
 import type { Quote } from '../cart/schemas.ts';
 import type { CheckoutTerms } from './checkoutTerms.ts';
@@ -9,7 +9,7 @@ import { DOCUMENTS_VERSION } from './documents/documentTexts.ts';
 import { renderOrderDocuments } from './documents/renderOrderDocuments.ts';
 import type { OrderLineWithImage } from './loadOrderRecord.ts';
 import type { OrderContext } from './lockOrder.ts';
-import { orderDocuments, orderLines, orders } from './tables.ts';
+import { orderDocuments, orders } from './tables.ts';
 
 const createPlaceholders = <Name extends string>(...names: Name[]) =>
   Object.fromEntries(names.map((name) => [name, sql.placeholder<string>(name)])) as Record<Name, Placeholder>;
@@ -32,6 +32,16 @@ const insertOrderWithDocuments = definePreparedStatement((database) => {
     .returning()
     .prepare('insert_order');
 });
+
+const insertLines = defineRawStatement(
+  'insert_order_lines',
+  sql`
+  insert into order_lines (id, order_id, position, variant_id, product_id, title_snapshot, variant_label, unit_price_kurus, qty)
+  select * from json_to_recordset(${sql.placeholder('lines')}::json) as line (
+    id uuid, "orderId" uuid, position int, "variantId" uuid, "productId" uuid,
+    "titleSnapshot" text, "variantLabel" text, "unitPriceKurus" int, qty int
+  )`,
+);
 
 interface NewOrder {
   userId: string;
@@ -61,6 +71,6 @@ export async function insertOrder({ transaction, now }: OrderContext, { terms, q
     if (!productId) throw new Error(`Variant ${line.variantId} of an orderable quote has no productId`);
     return { ...line, id: randomUUID(), orderId: order.id, position, productId, titleSnapshot: title, returnedQty: 0 };
   });
-  await transaction.insert(orderLines).values(lines);
+  await insertLines(transaction, { lines: JSON.stringify(lines) });
   return { order, lines };
 }
