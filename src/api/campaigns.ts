@@ -29,9 +29,10 @@ export function useAudienceQuery() {
   });
 }
 
-export function useSendCampaign() {
+export function useSendCampaignMutation() {
   return useMutation({
     mutationFn: (body: NewCampaign) => sendRequest('post', '/staff/campaigns', { body }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: CAMPAIGNS_KEY }),
+    meta: { hasInlineError: true },
   });
 }

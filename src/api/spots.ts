@@ -1,5 +1,5 @@
 import { keepPreviousData, replaceEqualDeep, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { ApiError } from '../lib/ApiError';
+import { hasErrorCode } from '../lib/ApiError';
 import type { MapPin } from '../services/MapServices';
 import { useStoredPinsStore } from '../stores/spotPins';
 import { sendRequest, type RequestBody, type Schemas } from './client';
@@ -17,8 +17,11 @@ export interface SpotPin extends MapPin {
 
 export const SPOTS_KEY = 'spots';
 
-/** Other resources, such as favourites and videos, embed spots, so every query is marked stale. */
-export const invalidateSpots = () => queryClient.invalidateQueries();
+/** Resolves once the spot queries are fresh. Other resources embed spots, so they are refetched too, but not awaited. */
+export function invalidateSpots(): Promise<void> {
+  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== SPOTS_KEY });
+  return queryClient.invalidateQueries({ queryKey: [SPOTS_KEY] });
+}
 
 function toSpotPins(tuples: Schemas['SpotPinTuple'][]): SpotPin[] {
   return tuples.map(([id, type, lat, lng, name, province, revision]) => {
@@ -53,7 +56,7 @@ export function useSpotQuery(id: string) {
     meta: { isPersisted: true },
   });
   // The cached copy of a spot that was deleted or unpublished must not stay on screen.
-  const isGone = query.error instanceof ApiError && query.error.status === 404;
+  const isGone = hasErrorCode(query.error, 'not_found');
   return {
     data: isGone ? undefined : query.data,
     error: query.error,

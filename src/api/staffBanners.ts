@@ -4,7 +4,7 @@ import { HOME_KEY } from './home';
 import { queryClient } from './queryClient';
 
 export type StaffBanner = Schemas['StaffBanner'];
-export type BannerInput = RequestBody<'post', '/staff/banners'>;
+export type BannerBody = RequestBody<'post', '/staff/banners'>;
 
 const STAFF_BANNERS_KEY = ['staff', 'banners'];
 
@@ -24,11 +24,12 @@ export function useStaffBannersQuery() {
 /** Creates a banner, or replaces the one with `bannerId`. */
 export function useSaveBannerMutation(bannerId: string | undefined) {
   return useMutation({
-    mutationFn: (body: BannerInput) =>
+    mutationFn: (body: BannerBody) =>
       bannerId
         ? sendRequest('put', '/staff/banners/{id}', { path: { id: bannerId }, body })
         : sendRequest('post', '/staff/banners', { body }),
     onSuccess: storeBanners,
+    meta: { hasInlineError: true },
   });
 }
 

@@ -69,13 +69,16 @@ export function usePriceHistoryQuery(variantId: string) {
   });
 }
 
-function useProductMutation<Variables = void>(
-  mutationFn: (variables: Variables) => Promise<StaffProduct>,
-  meta?: { hasInlineError: true },
-) {
+function getChangedFields(initialBody: ProductBody, body: ProductBody): Partial<ProductBody> {
+  const isChanged = ([name, value]: [string, unknown]) =>
+    JSON.stringify(value) !== JSON.stringify(initialBody[name as keyof ProductBody]);
+  return Object.fromEntries(Object.entries(body).filter(isChanged));
+}
+
+function useProductMutation<Variables = void>(mutationFn: (variables: Variables) => Promise<StaffProduct>) {
   return useMutation({
     mutationFn,
-    meta,
+    meta: { hasInlineError: true },
     onSuccess: (product) => queryClient.setQueryData(getProductKey(product.id), product),
     // A product appears in most resources. A request that failed on the way back may also have been applied.
     onSettled: () => void queryClient.invalidateQueries(),
@@ -85,9 +88,10 @@ function useProductMutation<Variables = void>(
 export const useCreateProductMutation = () =>
   useProductMutation((body: ProductBody) => sendRequest('post', '/staff/products', { body }));
 
-export const useUpdateProductMutation = (id: string) =>
-  useProductMutation((body: Partial<ProductBody>) =>
-    sendRequest('patch', '/staff/products/{id}', { path: { id }, body }),
+/** Sends only the fields that differ from `initialBody`, so that saving keeps what a colleague changed in the others. */
+export const useUpdateProductMutation = (id: string, initialBody: ProductBody) =>
+  useProductMutation((body: ProductBody) =>
+    sendRequest('patch', '/staff/products/{id}', { path: { id }, body: getChangedFields(initialBody, body) }),
   );
 
 export const useSaveSaleMutation = (id: string) =>
@@ -97,8 +101,6 @@ export const useEndSaleMutation = (id: string) =>
   useProductMutation(() => sendRequest('delete', '/staff/products/{id}/sale', { path: { id } }));
 
 export const useChangeStockMutation = (variantId: string) =>
-  useProductMutation(
-    (body: StockChangeBody) =>
-      sendRequest('post', '/staff/variants/{id}/stock-changes', { path: { id: variantId }, body }),
-    { hasInlineError: true },
+  useProductMutation((body: StockChangeBody) =>
+    sendRequest('post', '/staff/variants/{id}/stock-changes', { path: { id: variantId }, body }),
   );

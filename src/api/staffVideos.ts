@@ -42,6 +42,7 @@ export function useCreateVideoMutation() {
   return useMutation({
     mutationFn: (body: RequestBody<'post', '/staff/videos'>) => sendRequest('post', '/staff/videos', { body }),
     onSuccess: invalidateLists,
+    meta: { hasInlineError: true },
   });
 }
 
@@ -49,6 +50,7 @@ export function useUpdateVideoMutation(videoId: string) {
   return useMutation({
     mutationFn: (body: VideoChanges) => sendRequest('patch', '/staff/videos/{id}', { path: { id: videoId }, body }),
     onSuccess: invalidateLists,
+    meta: { hasInlineError: true },
   });
 }
 

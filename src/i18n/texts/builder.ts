@@ -37,7 +37,14 @@ const en = {
   noOptionsTitle: 'None in stock right now',
   noOptionsBody: 'Skip this part and add it later.',
   fitLevels: { fits: 'Fits', warning: 'Usable', mismatch: 'Poor fit', unknown: 'Not checked' },
-  needsRisers: 'Needs risers',
+  fitLabels: {
+    axle_slightly_narrow: 'A bit narrow',
+    axle_slightly_wide: 'A bit wide',
+    axle_too_narrow: 'Too narrow',
+    axle_too_wide: 'Too wide',
+    wheels_need_risers: 'Needs risers',
+    grip_too_narrow: 'Too narrow',
+  },
   fitReasons: {
     deck_narrow: 'Narrow and light: easy for small feet to control.',
     deck_standard: 'The width that most teenagers and adults ride.',
@@ -88,7 +95,7 @@ const en = {
   helpTitle: 'Help me choose',
   helpSubtitle: 'Three questions, one complete board',
   helpIntroduction:
-    'You need to know nothing about skateboards. Answer three questions and we pick parts that fit together.',
+    "You don't need to know about skateboards. Answer three questions and we pick parts that fit together.",
   shoeSizeQuestion: "The rider's shoe size",
   shoeSizeHint: 'EU size; it decides how wide the deck is. Pick the nearest.',
   shoeSizeRequired: 'Choose a shoe size.',
@@ -175,7 +182,14 @@ const tr: typeof en = {
   noOptionsTitle: 'Şu an stokta yok',
   noOptionsBody: 'Bu parçayı atlayıp sonra ekleyebilirsin.',
   fitLevels: { fits: 'Uyumlu', warning: 'İdare eder', mismatch: 'Uyumsuz', unknown: 'Kontrol edilmedi' },
-  needsRisers: 'Yükseltici gerekir',
+  fitLabels: {
+    axle_slightly_narrow: 'Biraz dar',
+    axle_slightly_wide: 'Biraz geniş',
+    axle_too_narrow: 'Çok dar',
+    axle_too_wide: 'Çok geniş',
+    wheels_need_risers: 'Yükseltici gerekir',
+    grip_too_narrow: 'Dar kalır',
+  },
   fitReasons: {
     deck_narrow: 'Dar ve hafif: küçük ayaklarla kontrolü kolay.',
     deck_standard: 'Çoğu gencin ve yetişkinin kaydığı genişlik.',

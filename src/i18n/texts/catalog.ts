@@ -64,7 +64,6 @@ const en = {
   },
   product: {
     photo: 'Photo {{position}} of {{total}}',
-    enlargePhoto: 'Enlarge photo {{position}}',
     option: 'Option',
     size: 'Size',
     width: 'Width',
@@ -169,7 +168,6 @@ const tr: typeof en = {
   },
   product: {
     photo: 'Fotoğraf {{position}} / {{total}}',
-    enlargePhoto: '{{position}}. fotoğrafı büyüt',
     option: 'Seçenek',
     size: 'Beden',
     width: 'Genişlik',

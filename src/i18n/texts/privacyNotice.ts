@@ -7,7 +7,7 @@ const en = {
     },
     {
       heading: 'What we collect, and how',
-      body: 'What you enter in the app: your display name, email or phone, delivery addresses, orders, returns and, for a refund, your IBAN; your spots, photos, likes and favourites. What the app records as you use it: your points, notification choices and the push address of your phone. Your IP address is used to limit abuse.\n\nCard details pass through our server to iyzico and are never stored. Your location stays on your phone, unless you submit it as the pin of a spot. Location data is removed from your photos.',
+      body: 'What you enter in the app: your display name, email or phone, delivery addresses, orders, returns and, for a refund, your IBAN; your spots, photos, likes and favourites. What the app records as you use it: your points, notification choices and the push address of your phone. Your IP address is used to limit abuse.\n\nCard details pass through our server to iyzico and are never stored. Your location stays on your phone, unless you use it as the pin of a spot. Location data is removed from your photos.',
     },
     {
       heading: 'Why, and on what legal basis',
@@ -37,7 +37,7 @@ const tr: typeof en = {
     },
     {
       heading: 'Hangi verileri, nasıl topluyoruz',
-      body: 'Uygulamaya girdiklerin: görünen adın, e-postan ya da telefonun, teslimat adreslerin, siparişlerin, iadelerin ve para iadesi için IBAN’ın; spotların, fotoğrafların, beğenilerin ve favorilerin. Kullanırken kaydedilenler: puanların, bildirim tercihlerin ve telefonunun bildirim adresi. IP adresin kötüye kullanımı sınırlamak için kullanılır.\n\nKart bilgilerin sunucumuz üzerinden iyzico’ya iletilir ve hiçbir zaman saklanmaz. Konumun, bir spotun iğnesi olarak göndermedikçe telefonunda kalır. Fotoğraflarındaki konum bilgisi silinir.',
+      body: 'Uygulamaya girdiklerin: görünen adın, e-postan ya da telefonun, teslimat adreslerin, siparişlerin, iadelerin ve para iadesi için IBAN’ın; spotların, fotoğrafların, beğenilerin ve favorilerin. Kullanırken kaydedilenler: puanların, bildirim tercihlerin ve telefonunun bildirim adresi. IP adresin kötüye kullanımı sınırlamak için kullanılır.\n\nKart bilgilerin sunucumuz üzerinden iyzico’ya iletilir ve hiçbir zaman saklanmaz. Konumun, bir spotun iğnesi olarak kullanmadıkça telefonunda kalır. Fotoğraflarındaki konum bilgisi silinir.',
     },
     {
       heading: 'Amaçlar ve hukuki sebepler',

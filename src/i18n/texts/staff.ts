@@ -1,6 +1,8 @@
 const en = {
   orderCount_one: '{{count}} order',
   orderCount_other: '{{count}} orders',
+  firstDay: 'First day',
+  lastDay: 'Last day',
   areas: {
     StaffOrders: 'Orders',
     StaffProducts: 'Products',
@@ -55,8 +57,6 @@ const en = {
   export: {
     title: 'Export orders',
     presets: { thisMonth: 'This month', lastMonth: 'Last month', thisYear: 'This year' },
-    from: 'First day',
-    to: 'Last day',
     empty: 'Try other dates.',
     contents:
       "One row per order, with its date, customer, items, amounts paid and refunds. The file opens in Turkish Excel and holds customers' names, so share it only with your accountant.",
@@ -64,6 +64,7 @@ const en = {
   },
   campaigns: {
     new: 'New campaign',
+    addFirst: 'Write the first campaign',
     emptyTitle: 'No campaigns yet',
     emptyBody: 'Tell the people who opted in about a drop, a sale or an event.',
     sending_one: 'Sending, {{countText}} person so far',
@@ -97,6 +98,8 @@ const en = {
 const tr: typeof en = {
   orderCount_one: '{{count}} sipariş',
   orderCount_other: '{{count}} sipariş',
+  firstDay: 'İlk gün',
+  lastDay: 'Son gün',
   areas: {
     StaffOrders: 'Siparişler',
     StaffProducts: 'Ürünler',
@@ -151,8 +154,6 @@ const tr: typeof en = {
   export: {
     title: 'Siparişleri dışa aktar',
     presets: { thisMonth: 'Bu ay', lastMonth: 'Geçen ay', thisYear: 'Bu yıl' },
-    from: 'İlk gün',
-    to: 'Son gün',
     empty: 'Başka tarihler dene.',
     contents:
       "Her sipariş bir satırdır: tarih, müşteri, ürünler, tahsilat ve iadeler. Dosya Türkçe Excel'de açılır. Müşteri adlarını içerdiği için yalnızca muhasebecinle paylaş.",
@@ -160,6 +161,7 @@ const tr: typeof en = {
   },
   campaigns: {
     new: 'Yeni kampanya',
+    addFirst: 'İlk kampanyayı yaz',
     emptyTitle: 'Henüz kampanya yok',
     emptyBody: 'Yeni ürünü, indirimi ya da etkinliği izin verenlere duyur.',
     sending_one: 'Gönderiliyor, şimdilik {{countText}} kişi',

@@ -1,7 +1,8 @@
 import { BlockedUsersScreen } from '../../screens/spots/BlockedUsersScreen';
 import { SpotDetailScreen } from '../../screens/spots/detail/SpotDetailScreen';
-import { AddSpotScreen, StaffAddSpotScreen } from '../../screens/spots/form/AddSpotScreen';
+import { AddSpotScreen } from '../../screens/spots/form/AddSpotScreen';
 import { EditSpotScreen } from '../../screens/spots/form/EditSpotScreen';
+import { StaffAddSpotScreen } from '../../screens/spots/form/StaffAddSpotScreen';
 import { MySpotsScreen } from '../../screens/spots/MySpotsScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 

@@ -1,8 +1,8 @@
-import { EditProductScreen } from '../../screens/staffProducts/EditProductScreen';
-import { NewProductScreen } from '../../screens/staffProducts/NewProductScreen';
-import { SaleScreen } from '../../screens/staffProducts/SaleScreen';
+import { StaffEditProductScreen } from '../../screens/staffProducts/StaffEditProductScreen';
+import { StaffNewProductScreen } from '../../screens/staffProducts/StaffNewProductScreen';
+import { StaffSaleScreen } from '../../screens/staffProducts/StaffSaleScreen';
 import { StaffProductsScreen } from '../../screens/staffProducts/StaffProductsScreen';
-import { StockScreen } from '../../screens/staffProducts/StockScreen';
+import { StaffStockScreen } from '../../screens/staffProducts/StaffStockScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type StaffProductsParamList = {
@@ -15,8 +15,8 @@ export type StaffProductsParamList = {
 
 export const staffProductsScreens: ScreenDefinitions<StaffProductsParamList> = {
   StaffProducts: { component: StaffProductsScreen, path: 'staff/products', access: 'staff' },
-  StaffNewProduct: { component: NewProductScreen, path: 'staff/products/new', access: 'staff' },
-  StaffEditProduct: { component: EditProductScreen, path: 'staff/products/:productId', access: 'staff' },
-  StaffStock: { component: StockScreen, path: 'staff/products/:productId/stock', access: 'staff' },
-  StaffSale: { component: SaleScreen, path: 'staff/products/:productId/sale', access: 'staff' },
+  StaffNewProduct: { component: StaffNewProductScreen, path: 'staff/products/new', access: 'staff' },
+  StaffEditProduct: { component: StaffEditProductScreen, path: 'staff/products/:productId', access: 'staff' },
+  StaffStock: { component: StaffStockScreen, path: 'staff/products/:productId/stock', access: 'staff' },
+  StaffSale: { component: StaffSaleScreen, path: 'staff/products/:productId/sale', access: 'staff' },
 };

@@ -3,10 +3,10 @@ import { useSetupQuery } from '../../api/builder';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { useServices } from '../../services/ServicesContext';
 import { clearDraft, joinVariantIds, useBuilderDraftStore } from '../../stores/builderDraft';
-import { confirmAction, showErrorToast } from '../../stores/overlays';
+import { confirmAction } from '../../stores/overlays';
 import { QueryFallback } from '../shared/QueryFallback';
+import { useShareText } from '../shared/useShareText';
 import { BuilderActionBar } from './BuilderActionBar';
 import { BuilderSkeleton } from './BuilderSkeleton';
 import { PartStep } from './PartStep';
@@ -14,7 +14,7 @@ import { ReviewStep } from './ReviewStep';
 
 export function DraftEditor() {
   const { t } = useTranslation();
-  const { shareText } = useServices();
+  const shareText = useShareText();
   const { selection, omittedHardware, step } = useBuilderDraftStore();
   const variantIds = joinVariantIds(selection);
   const setupQuery = useSetupQuery({ variantIds, omittedHardware: omittedHardware.join(',') });
@@ -38,7 +38,7 @@ export function DraftEditor() {
             icon="share-outline"
             label={t('builder.share')}
             isDisabled={isOutdated || setup.parts.length === 0}
-            onPress={() => void shareText(t('builder.shareMessage', { url: setup.shareUrl })).catch(showErrorToast)}
+            onPress={() => shareText(t('builder.shareMessage', { url: setup.shareUrl }))}
           />
         )}
         <IconButton

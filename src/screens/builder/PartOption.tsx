@@ -1,18 +1,20 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { BoardPart } from '../../api/builder';
 import type { Schemas } from '../../api/client';
+import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { OptionCard } from '../../components/OptionRow';
-import { Row } from '../../components/Row';
-import { spacing } from '../../constants/theme';
+import { RemoteImage } from '../../components/RemoteImage';
+import { colors, radii, spacing } from '../../constants/theme';
+import { formatKurus } from '../../lib/money';
 import { selectPart, useBuilderDraftStore } from '../../stores/builderDraft';
 import { FitTag } from './FitTag';
-import { PartSummary } from './PartSummary';
 
-/** One product. It offers its best-fitting size, and the others once it is selected. */
+/** One product in its best-fitting size. Once it is selected, it explains the fit in full and offers its other sizes. */
 export const PartOption = memo(function PartOption({ option }: { option: Schemas['BuilderOption'] }) {
-  const { t } = useTranslation();
   const { bestVariant, variants } = option;
   const selectedVariant = useBuilderDraftStore(({ selection }) =>
     variants.find((variant) => variant.variantId === selection[variant.slot]),
@@ -20,12 +22,37 @@ export const PartOption = memo(function PartOption({ option }: { option: Schemas
   const part = selectedVariant ?? bestVariant;
 
   return (
-    <View>
+    <View style={styles.option}>
       <OptionCard isSelected={selectedVariant !== undefined} onPress={() => selectPart(part.slot, part.variantId)}>
-        <PartSummary part={part} tag={<FitTag fit={part.fit} />} reason={t(`builder.fitReasons.${part.fit.reason}`)} />
+        <RemoteImage image={part.image} size="small" style={styles.image} />
+        <View style={styles.texts}>
+          <AppText variant="label" numberOfLines={2}>
+            {part.brand} {part.title}
+            {variants.length > 1 && <AppText variant="caption" color="textSecondary">{` ${part.label}`}</AppText>}
+          </AppText>
+          <View style={styles.facts}>
+            <FitTag part={part} />
+            <AppText variant="price" color={part.previousPriceKurus ? 'accentCoral' : 'textPrimary'}>
+              {formatKurus(part.priceKurus)}
+            </AppText>
+          </View>
+        </View>
       </OptionCard>
-      {selectedVariant && variants.length > 1 && (
-        <Row gap={spacing.sm} style={styles.sizes}>
+      {selectedVariant && <SelectionDetails part={selectedVariant} variants={variants} />}
+    </View>
+  );
+});
+
+function SelectionDetails({ part, variants }: { part: BoardPart; variants: BoardPart[] }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.details}>
+      <AppText variant="caption" color="textSecondary">
+        <AppText variant="tagLabel">{part.label} · </AppText>
+        {t(`builder.fitReasons.${part.fit.reason}`)}
+      </AppText>
+      {variants.length > 1 && (
+        <ChipGroup>
           {variants.map(({ variantId, label, slot }) => (
             <Chip
               key={variantId}
@@ -34,12 +61,22 @@ export const PartOption = memo(function PartOption({ option }: { option: Schemas
               onPress={() => selectPart(slot, variantId)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  sizes: { flexWrap: 'wrap', paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
+  option: { borderRadius: radii.card, backgroundColor: colors.surface },
+  image: { width: 54, height: 54, marginLeft: -6, marginVertical: -2, borderRadius: radii.input },
+  texts: { flex: 1, gap: spacing.xs, marginVertical: -2 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  details: { gap: spacing.sm, paddingVertical: 10, paddingHorizontal: 14 },
 });

@@ -52,7 +52,8 @@ export function PartStep({ slot, setup }: { slot: Slot; setup: Setup }) {
           key={slot}
           query={optionsQuery}
           renderItem={({ item }) => <PartOption option={item} />}
-          skeleton={<CardsSkeleton heights={[32, 96, 96, 96]} />}
+          skeleton={<CardsSkeleton heights={[32, 74, 74, 74]} />}
+          ItemSeparatorComponent={OptionGap}
           ListHeaderComponent={header}
           ListEmptyComponent={
             <Notice tone="info" title={t('builder.noOptionsTitle')} message={t('builder.noOptionsBody')} />
@@ -64,6 +65,10 @@ export function PartStep({ slot, setup }: { slot: Slot; setup: Setup }) {
       <IncludedHardwareNote setup={setup} />
     </>
   );
+}
+
+function OptionGap() {
+  return <View style={styles.optionGap} />;
 }
 
 function HelpMeChooseLink() {
@@ -90,7 +95,7 @@ function IncludedHardwareNote({ setup }: { setup: Setup }) {
   );
   if (descriptions.length === 0) return null;
   return (
-    <AppText variant="caption" color="textSecondary" aria-live="polite" style={styles.hardwareNote}>
+    <AppText variant="caption" color="textSecondary" accessibilityLiveRegion="polite" style={styles.hardwareNote}>
       {t('builder.hardwareIncluded', { parts: descriptions.join(' · ') })}
     </AppText>
   );
@@ -100,6 +105,7 @@ const styles = StyleSheet.create({
   overview: { gap: 14, paddingTop: spacing.xs, paddingBottom: spacing.xs, paddingHorizontal: spacing.screen },
   options: { flex: 1 },
   list: { paddingTop: 0, paddingBottom: spacing.md },
+  optionGap: { height: spacing.sm },
   helpLink: { marginTop: spacing.sm },
   hardwareNote: { paddingVertical: 6, paddingHorizontal: spacing.screen },
 });

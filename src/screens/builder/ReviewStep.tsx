@@ -67,7 +67,7 @@ function SlotRow({ slot, part }: { slot: Slot; part?: BoardPart }) {
       <AnimatedPressable onPress={() => openStep(slot)} style={[rowStyle, styles.part]}>
         <PartSummary
           part={part}
-          tag={isSoldOut ? <Tag label={t('builder.soldOut')} accent="accentCoral" /> : <FitTag fit={part.fit} />}
+          tag={isSoldOut ? <Tag label={t('builder.soldOut')} accent="accentCoral" /> : <FitTag part={part} />}
           reason={isSoldOut ? t('builder.soldOutHint') : t(`builder.fitReasons.${part.fit.reason}`)}
         />
       </AnimatedPressable>

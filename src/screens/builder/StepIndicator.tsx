@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentLime,
   },
   conflictBadge: { backgroundColor: colors.accentCoral },
-  label: { minWidth: 66 },
+  label: { width: 72 },
   connector: { flex: 1, height: 2, marginTop: 21, marginHorizontal: 4, borderRadius: 1, backgroundColor: colors.track },
   completedConnector: { backgroundColor: colors.accentLime },
 });

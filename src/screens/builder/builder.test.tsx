@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import {
   buildBoardPart,
   buildBolts,
@@ -30,19 +31,14 @@ beforeEach(() => {
   });
 });
 
-async function pressByRole(actor, role, name) {
-  await actor.press(await screen.findByRole(role, { name }));
-  await advanceTimers();
-}
-
 const getCartVariantIds = () => useCartStore.getState().lines.map((line) => line.variantId);
 
 describe('Builder', () => {
   it('shows the total and points of the chosen size', async () => {
     const { actor } = await renderScreen('Builder');
 
-    await pressByRole(actor, 'radio', /Kilim Tahta/);
-    await pressByRole(actor, 'radio', '8.5"');
+    await pressByRole(actor, /Kilim Tahta/, 'radio');
+    await pressByRole(actor, '8.5"', 'radio');
 
     expect(await screen.findByText('+255 points')).toBeOnTheScreen();
   });
@@ -50,16 +46,22 @@ describe('Builder', () => {
   it('explains a poor fit and still lets the user continue with it', async () => {
     const { actor } = await renderScreen('Builder', { params: { variantIds: 'deck-800' } });
 
-    await pressByRole(actor, 'radio', /139 Truck/);
+    await pressByRole(actor, /139 Truck/, 'radio');
 
     expect(screen.getByText(/too wide for the deck/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next: wheels' })).toBeEnabled();
   });
 
+  it('says why an option fits poorly before it is selected', async () => {
+    await renderScreen('Builder', { params: { variantIds: 'deck-800' } });
+
+    expect(await screen.findByRole('radio', { name: /139 Truck/ })).toHaveTextContent(/Too wide/);
+  });
+
   it('names the added bolts beside the running total', async () => {
     const { actor } = await renderScreen('Builder', { params: { variantIds: 'deck-800' } });
 
-    await pressByRole(actor, 'radio', /139 Truck/);
+    await pressByRole(actor, /139 Truck/, 'radio');
 
     expect(await screen.findByText('Added for you: Bolts ₺90')).toBeOnTheScreen();
   });
@@ -67,7 +69,7 @@ describe('Builder', () => {
   it('adds the parts and the bolts to the cart with one press', async () => {
     const { actor } = await renderScreen('Builder', { params: LINK });
 
-    await pressByRole(actor, 'button', 'Add to cart');
+    await pressByRole(actor, 'Add to cart');
 
     expect(getCartVariantIds()).toEqual(['deck-800', 'trucks-800', 'bolts-100']);
   });
@@ -77,7 +79,7 @@ describe('Builder', () => {
 
     fireEvent(await screen.findByRole('switch', { name: /Bolts/ }), 'valueChange', false);
     await advanceTimers();
-    await pressByRole(actor, 'button', 'Add to cart');
+    await pressByRole(actor, 'Add to cart');
 
     expect(getCartVariantIds()).toEqual(['deck-800', 'trucks-800']);
   });
@@ -85,7 +87,7 @@ describe('Builder', () => {
   it('leaves a sold-out part out of the cart', async () => {
     const { actor } = await renderScreen('Builder', { params: { variantIds: 'deck-775,trucks-800' } });
 
-    await pressByRole(actor, 'button', 'Add to cart');
+    await pressByRole(actor, 'Add to cart');
 
     expect(getCartVariantIds()).toEqual(['trucks-800', 'bolts-100']);
   });
@@ -100,7 +102,7 @@ describe('Builder', () => {
     selectPart('deck', 'deck-850');
     const { actor } = await renderScreen('Builder', { params: LINK });
 
-    await pressByRole(actor, 'button', 'Keep mine');
+    await pressByRole(actor, 'Keep mine');
 
     expect(useBuilderDraftStore.getState().selection).toEqual({ deck: 'deck-850' });
   });
@@ -114,7 +116,7 @@ describe('Builder', () => {
   it('shares the link of the set-up', async () => {
     const { actor, services } = await renderScreen('Builder', { params: LINK });
 
-    await pressByRole(actor, 'button', 'Share this set-up');
+    await pressByRole(actor, 'Share this set-up');
 
     expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining(buildSetup().shareUrl));
   });
@@ -132,10 +134,10 @@ describe('Help me choose', () => {
   async function submitAnswers(suggestion) {
     api.onGet('/builder/suggestion').reply(200, { suggestion });
     const { actor } = await renderScreen('HelpMeChoose');
-    await pressByRole(actor, 'radio', '36');
-    await pressByRole(actor, 'radio', /Skatepark/);
+    await pressByRole(actor, '36', 'radio');
+    await pressByRole(actor, /Skatepark/, 'radio');
     fireEvent.changeText(screen.getByLabelText('At most'), '3.500');
-    await pressByRole(actor, 'button', 'Show my board');
+    await pressByRole(actor, 'Show my board');
     return actor;
   }
 
@@ -164,10 +166,18 @@ describe('Help me choose', () => {
     expect(await screen.findByRole('heading', { name: 'Some parts are out of stock' })).toBeOnTheScreen();
   });
 
+  it('keeps the answers after going back from the suggestion', async () => {
+    const actor = await submitAnswers(buildSuggestion());
+
+    await pressByRole(actor, 'Back');
+
+    expect(screen.getByLabelText('At most')).toHaveDisplayValue('3.500');
+  });
+
   it('asks for a missing shoe size', async () => {
     const { actor } = await renderScreen('HelpMeChoose');
 
-    await pressByRole(actor, 'button', 'Show my board');
+    await pressByRole(actor, 'Show my board');
 
     expect(screen.getAllByText('Choose a shoe size.')[0]).toBeOnTheScreen();
   });

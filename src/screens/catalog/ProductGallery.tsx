@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AnimatedPressable } from '../../components/AnimatedPressable';
 import { RemoteImage, type ImageReference } from '../../components/RemoteImage';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
-import { PhotoViewer } from '../shared/PhotoViewer';
+import { PhotoPager } from '../shared/photos/PhotoPager';
 import { GalleryPhoto } from './GalleryPhoto';
 
 interface ProductGalleryProps {
@@ -17,35 +17,24 @@ export function ProductGallery({ images, width, height }: ProductGalleryProps) {
   const { t } = useTranslation();
   const pagerRef = useRef<ScrollView>(null);
   const [activeIndex, setActiveIndex] = useState(0);
-  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
 
   return (
     <View style={[styles.gallery, { height }]}>
       {images.length === 0 && <RemoteImage image={null} size="large" style={StyleSheet.absoluteFill} />}
-      <ScrollView
+      <PhotoPager
         ref={pagerRef}
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setActiveIndex(Math.round(nativeEvent.contentOffset.x / width))}
-      >
-        {images.map((image, index) => (
-          <Pressable
-            key={image.url}
-            role="button"
-            aria-label={t('catalog.product.enlargePhoto', { position: index + 1 })}
-            onPress={() => setViewedIndex(index)}
-            style={{ width, height }}
-          >
-            <GalleryPhoto
-              image={image}
-              topInset={index === 0 ? Math.max(height - width, 0) : 0}
-              loadsLargeSize={index <= activeIndex + 1}
-            />
-          </Pressable>
-        ))}
-      </ScrollView>
+        images={images}
+        width={width}
+        height={height}
+        renderPhoto={(image, index) => (
+          <GalleryPhoto
+            image={image}
+            topInset={index === 0 ? Math.max(height - width, 0) : 0}
+            loadsLargeSize={index <= activeIndex + 1}
+          />
+        )}
+        onIndexChange={setActiveIndex}
+      />
       {images.length > 1 && (
         <ScrollView
           nestedScrollEnabled
@@ -66,9 +55,6 @@ export function ProductGallery({ images, width, height }: ProductGalleryProps) {
             </AnimatedPressable>
           ))}
         </ScrollView>
-      )}
-      {viewedIndex !== null && (
-        <PhotoViewer images={images} initialIndex={viewedIndex} onClose={() => setViewedIndex(null)} />
       )}
     </View>
   );

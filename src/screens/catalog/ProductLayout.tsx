@@ -11,10 +11,9 @@ import { Screen, useTopInset } from '../../components/Screen';
 import { useBottomPadding } from '../../components/ScrollBody';
 import { colors, spacing } from '../../constants/theme';
 import { isLightImage } from '../../lib/thumbHash';
-import { useServices } from '../../services/ServicesContext';
-import { showErrorToast } from '../../stores/overlays';
 import { CartButton } from '../shared/CartButton';
 import { FavouriteButton } from '../shared/FavouriteButton';
+import { useShareText } from '../shared/useShareText';
 import { ProductGallery } from './ProductGallery';
 
 const HEADER_HEIGHT = 56;
@@ -38,7 +37,7 @@ interface ProductLayoutProps {
 /** The gallery above the product's content. The header floats over it, and turns opaque once it has scrolled away. */
 export function ProductLayout({ productId, title, images, shareUrl, children, footer, ref }: ProductLayoutProps) {
   const { t } = useTranslation();
-  const { shareText } = useServices();
+  const shareText = useShareText();
   const window = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const [isGalleryHidden, setIsGalleryHidden] = useState(false);
@@ -73,7 +72,7 @@ export function ProductLayout({ productId, title, images, shareUrl, children, fo
           variant="overlay"
           label={t('common.share')}
           isDisabled={!shareUrl}
-          onPress={() => void shareText(`${title}\n${shareUrl}`).catch(showErrorToast)}
+          onPress={() => shareText(`${title}\n${shareUrl}`)}
         />
         <CartButton variant="overlay" />
       </Header>

@@ -35,7 +35,7 @@ export function RestockAlertList() {
 function RestockAlertCard({ alert }: { alert: Schemas['RestockAlert'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { mutate: setFavourite, isPending } = useSetFavouriteMutation();
+  const { mutate: setFavourite } = useSetFavouriteMutation();
   return (
     <SavedItemCard
       image={alert.image}
@@ -46,7 +46,7 @@ function RestockAlertCard({ alert }: { alert: Schemas['RestockAlert'] }) {
           icon="notifications-off-outline"
           variant="plain"
           label={t('favourites.cancelAlert')}
-          isDisabled={isPending}
+
           onPress={() => setFavourite({ list: 'restockVariantIds', id: alert.id, isSaved: false })}
         />
       }

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFavouriteProductsQuery } from '../../api/favourites';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PriceText } from '../../components/PriceText';
 import { Tag } from '../../components/Tag';
+import { BrowseCatalogButton } from '../shared/BrowseCatalogButton';
 import { FavouriteButton } from '../shared/FavouriteButton';
 import { PagedList } from '../shared/PagedList';
 import { useOpenProduct } from '../shared/useOpenProduct';
@@ -12,7 +11,6 @@ import { SavedItemCard } from './SavedItemCard';
 
 export function SavedProductList() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const openProduct = useOpenProduct();
 
   return (
@@ -40,10 +38,7 @@ export function SavedProductList() {
           title={t('favourites.noProductsTitle')}
           message={t('favourites.noProductsBody')}
         >
-          <Button
-            label={t('favourites.browseShop')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' }, { pop: true })}
-          />
+          <BrowseCatalogButton />
         </EmptyState>
       }
     />

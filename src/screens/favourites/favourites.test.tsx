@@ -1,18 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildProductDetail, buildProductSummary, buildVariant } from '../../../test/builders/products';
 import { buildUser } from '../../../test/builders/users';
-import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { stubPage } from '../../../test/stubs';
 
 const NO_FAVOURITES = { productIds: [], spotIds: [], restockVariantIds: [] };
 const PRODUCT_PATH = '/me/favourites/products/product-1';
 const ALERT_PATH = '/me/restock-alerts/variant-1';
-
-const stubPage = (url, items) => api.onGet(url).reply(200, { items, nextCursor: null });
-
-async function pressByRole(actor, role, name) {
-  await actor.press(await screen.findByRole(role, { name }));
-  await advanceTimers();
-}
 
 beforeEach(() => {
   api.onGet('/me/favourites').reply(200, NO_FAVOURITES);
@@ -27,7 +22,7 @@ describe('Favourites', () => {
     const { actor } = await renderScreen('Favourites', { user: buildUser() });
     stubPage('/me/favourites/products', []);
 
-    await pressByRole(actor, 'button', 'Remove from favourites');
+    await pressByRole(actor, 'Remove from favourites');
 
     expect(await screen.findByRole('heading', { name: 'No saved products' })).toBeOnTheScreen();
   });
@@ -36,7 +31,7 @@ describe('Favourites', () => {
     stubPage('/me/favourites/spots', [{ id: 'spot-1', name: 'Falez Bowl', type: 'park', province: 'Antalya' }]);
     const { actor } = await renderScreen('Favourites', { user: buildUser() });
 
-    await pressByRole(actor, 'tab', 'Spots');
+    await pressByRole(actor, 'Spots', 'tab');
 
     expect(await screen.findByRole('button', { name: /Falez Bowl/ })).toBeOnTheScreen();
   });
@@ -47,7 +42,7 @@ describe('Favourites', () => {
     ]);
     const { actor } = await renderScreen('Favourites', { user: buildUser() });
 
-    await pressByRole(actor, 'tab', 'Alerts');
+    await pressByRole(actor, 'Alerts', 'tab');
 
     expect(await screen.findByText('Product notifications are off')).toBeOnTheScreen();
   });
@@ -63,7 +58,7 @@ describe('on Product Detail', () => {
     api.onPut(PRODUCT_PATH).reply(() => new Promise((resolve) => setTimeout(resolve, 1000, [204])));
     const { actor } = await renderSoldOutProduct(buildUser());
 
-    await pressByRole(actor, 'button', 'Add to favourites');
+    await pressByRole(actor, 'Add to favourites');
 
     expect(screen.getByRole('button', { name: 'Remove from favourites' })).toBeOnTheScreen();
   });
@@ -73,7 +68,7 @@ describe('on Product Detail', () => {
     const { actor } = await renderSoldOutProduct(buildUser());
     api.onGet('/me/favourites').networkError();
 
-    await pressByRole(actor, 'button', 'Add to favourites');
+    await pressByRole(actor, 'Add to favourites');
 
     expect(api.history.put).toHaveLength(1);
     expect(screen.getByRole('button', { name: 'Add to favourites' })).toBeOnTheScreen();
@@ -82,7 +77,7 @@ describe('on Product Detail', () => {
   it('opens Sign In when a guest presses the heart', async () => {
     const { actor } = await renderSoldOutProduct();
 
-    await pressByRole(actor, 'button', 'Add to favourites');
+    await pressByRole(actor, 'Add to favourites');
 
     expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
   });
@@ -92,8 +87,8 @@ describe('on Product Detail', () => {
     api.onPut(ALERT_PATH).reply(204);
     const { actor } = await renderSoldOutProduct(buildUser());
 
-    await pressByRole(actor, 'button', 'Tell me when it is back');
-    await pressByRole(actor, 'button', 'Turn on');
+    await pressByRole(actor, 'Tell me when it is back');
+    await pressByRole(actor, 'Turn on');
 
     expect(getRequestBodies('patch', '/me')).toEqual([{ notifPrefs: { products: true } }]);
     expect(getRequestBodies('put', ALERT_PATH)).toHaveLength(1);
@@ -102,8 +97,8 @@ describe('on Product Detail', () => {
   it('sets no alert without consent to the products topic', async () => {
     const { actor } = await renderSoldOutProduct(buildUser());
 
-    await pressByRole(actor, 'button', 'Tell me when it is back');
-    await pressByRole(actor, 'button', 'Cancel');
+    await pressByRole(actor, 'Tell me when it is back');
+    await pressByRole(actor, 'Cancel');
 
     expect([...api.history.patch, ...api.history.put]).toEqual([]);
   });

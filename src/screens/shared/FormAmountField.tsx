@@ -1,8 +1,8 @@
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { FieldProps } from '../../components/FieldFrame';
 import { FormTextField } from '../../components/TextField';
+import { AMOUNT_INPUT_PROPS } from '../../constants/inputProps';
 import { translateErrorCode } from '../../i18n/errorMessages';
 import { formatKurus } from '../../lib/money';
 import { parseKurus } from '../../lib/parseKurus';
@@ -14,9 +14,6 @@ interface FormAmountFieldProps<Values extends FieldValues> extends Omit<FieldPro
   isOptional?: boolean;
   placeholder?: string;
 }
-
-// The iOS decimal pad has only the device locale's separator, so an English phone could not type a comma.
-const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
 
 /** A text field for an amount in lira. Once the form is valid, `parseKurus` yields its value. */
 export function FormAmountField<Values extends FieldValues>(props: FormAmountFieldProps<Values>) {
@@ -32,8 +29,7 @@ export function FormAmountField<Values extends FieldValues>(props: FormAmountFie
     <FormTextField
       {...fieldProps}
       rules={{ validate: validateAmount }}
-      keyboardType={KEYBOARD_TYPE}
-      autoCorrect={false}
+      {...AMOUNT_INPUT_PROPS}
       leading={
         <AppText aria-hidden variant="bodyLarge" color="textMuted">
           ₺

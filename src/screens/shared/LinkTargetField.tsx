@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '../../components/PickerField';
 import { TextField } from '../../components/TextField';
-import { CATEGORIES, CATEGORY_STYLES } from '../../constants/categories';
+import { createCategoryOptions } from './categoryOptions';
 import type { LinkTarget } from './linkTargets';
 import { ProductPickerSheet } from './ProductPickerSheet';
 import { SelectField } from './SelectField';
@@ -55,11 +55,7 @@ export function LinkTargetField({ value, onChange, initialProductTitle, error }:
       {value.type === 'category' && (
         <SelectField
           label={t('catalog.linkTarget.category')}
-          options={CATEGORIES.map((category) => ({
-            value: category,
-            title: t(`catalog.categories.${category}`),
-            ...CATEGORY_STYLES[category],
-          }))}
+          options={createCategoryOptions(t)}
           value={value.category}
           onChange={(category) => onChange({ type: 'category', category })}
         />

@@ -6,12 +6,11 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { OptionRow } from '../../components/OptionRow';
 import { RemoteImage } from '../../components/RemoteImage';
-import { RetryNotice } from '../../components/RetryNotice';
 import { SearchField } from '../../components/SearchField';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { radii } from '../../constants/theme';
 import { formatKurus } from '../../lib/money';
 import { useDebouncedValue } from '../../lib/useDebouncedValue';
+import { SectionFallback } from './SectionFallback';
 import { Sheet } from './Sheet';
 
 interface ProductPickerSheetProps {
@@ -56,15 +55,7 @@ function ProductOptions({ query, selectedIds, onSelect }: ProductOptionsProps) {
   const productsQuery = useProductsQuery({ query: query || undefined, sort: 'newest' });
   const products = productsQuery.data?.pages.flatMap((page) => page.items);
 
-  if (!products) {
-    return productsQuery.error ? (
-      <RetryNotice error={productsQuery.error} onRetry={() => void productsQuery.refetch()} />
-    ) : (
-      <SkeletonGroup>
-        <Skeleton height={220} radius={radii.card} />
-      </SkeletonGroup>
-    );
-  }
+  if (!products) return <SectionFallback query={productsQuery} height={220} />;
   if (products.length === 0) {
     return (
       <AppText color="textMuted" align="center">

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSpotSearchQuery, type SpotSummary } from '../../api/spots';
 import { AppText } from '../../components/AppText';
-import { RetryNotice } from '../../components/RetryNotice';
 import { SearchField } from '../../components/SearchField';
-import { CardsSkeleton } from '../../components/Skeleton';
 import { SpotRow } from '../../components/SpotRow';
 import { useDebouncedValue } from '../../lib/useDebouncedValue';
+import { SectionFallback } from './SectionFallback';
 import { Sheet } from './Sheet';
 
 interface SpotPickerSheetProps {
@@ -17,8 +16,9 @@ interface SpotPickerSheetProps {
 
 function SpotResults({ searchText, onSelect }: { searchText: string; onSelect: SpotPickerSheetProps['onSelect'] }) {
   const { t } = useTranslation();
-  const { data, error, refetch } = useSpotSearchQuery(useDebouncedValue(searchText.trim()));
-  if (!data) return error ? <RetryNotice error={error} onRetry={() => void refetch()} /> : <CardsSkeleton />;
+  const spotsQuery = useSpotSearchQuery(useDebouncedValue(searchText.trim()));
+  const { data } = spotsQuery;
+  if (!data) return <SectionFallback query={spotsQuery} height={220} />;
   if (data.items.length === 0) {
     return (
       <AppText color="textMuted" align="center">
@@ -40,6 +40,7 @@ export function SpotPickerSheet({ isOpen, onSelect, onClose }: SpotPickerSheetPr
   );
 
   function selectSpot(spot: SpotSummary) {
+    setSearchText('');
     onClose();
     onSelect(spot);
   }

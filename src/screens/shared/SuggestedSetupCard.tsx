@@ -7,28 +7,21 @@ import { AppText } from '../../components/AppText';
 import { BoardPreview } from '../../components/BoardPreview';
 import { Button } from '../../components/Button';
 import { cardStyle } from '../../components/Card';
-import { RetryNotice } from '../../components/RetryNotice';
 import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { radii, spacing } from '../../constants/theme';
 import { formatKurus } from '../../lib/money';
+import { SectionFallback } from './SectionFallback';
 
 /** "A board for this spot", with its heading. Renders nothing when the stock holds no set-up, or offline. */
 export function SuggestedSetupCard({ spotId }: { spotId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { data, error, refetch } = useSpotSuggestionQuery(spotId);
+  const suggestionQuery = useSpotSuggestionQuery(spotId);
+  const { data } = suggestionQuery;
 
-  if (!data && error) return isOffline ? null : <RetryNotice error={error} onRetry={() => void refetch()} />;
-  if (!data) {
-    return (
-      <SkeletonGroup>
-        <Skeleton height={330} radius={radii.card} />
-      </SkeletonGroup>
-    );
-  }
+  if (!data) return isOffline ? null : <SectionFallback query={suggestionQuery} height={330} />;
   if (!data.suggestion) return null;
 
   const { setup, terrain, areWheelsIdeal } = data.suggestion;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { Spinner } from '../../components/Spinner';
 import { colors, FLOATING_SHADOW, MIN_TOUCH_SIZE, radii } from '../../constants/theme';
 import type { Position } from '../../lib/geography';
 import { showErrorToast } from '../../stores/overlays';
@@ -16,14 +17,12 @@ export function LocateButton({
   const { t } = useTranslation();
 
   async function locateUser() {
-    const position = await location.locateUser();
+    const { position, isDenied } = await location.locateUser();
     if (position) onLocate(position);
-    else showErrorToast(t(location.isDenied ? 'spots.location.deniedTitle' : 'spots.location.notFoundTitle'));
+    else showErrorToast(t(isDenied ? 'spots.location.deniedTitle' : 'spots.location.notFoundTitle'));
   }
 
-  if (location.isLocating) {
-    return <ActivityIndicator aria-label={t('common.loading')} color={colors.textPrimary} style={styles.button} />;
-  }
+  if (location.isLocating) return <Spinner color="textPrimary" style={styles.button} />;
   return (
     <IconButton
       icon="locate-outline"

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildSpot } from '../../../test/builders/spots';
 import { buildUser } from '../../../test/builders/users';
-import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { stubPage } from '../../../test/stubs';
 
 const user = buildUser();
 const REJECTED_SPOT = buildSpot({ submitter: user, status: 'rejected', rejectReason: 'Blurry photo', revision: 2 });
 
 const getButton = (name) => screen.getByRole('button', { name });
-const stubPage = (url, items) => api.onGet(url).reply(200, { items, nextCursor: null });
 
 describe('My Spots', () => {
   it('shows the status and the rejection reason', async () => {
@@ -24,11 +25,10 @@ describe('My Spots', () => {
     api.onGet('/spots/spot-1').reply(200, REJECTED_SPOT);
     api.onPut('/spots/spot-1').reply(200, REJECTED_SPOT);
     const { actor } = await renderScreen('MySpots', { user });
-    await actor.press(getButton('Edit and resend'));
+    await pressByRole(actor, 'Edit and resend');
     await actor.paste(await screen.findByLabelText('Name'), 'Falez Havuzu');
 
-    await actor.press(getButton('Send again'));
-    await advanceTimers();
+    await pressByRole(actor, 'Send again');
 
     expect(getRequestBodies('put', '/spots/spot-1')).toMatchObject([
       { name: 'Falez Havuzu', photoIds: ['photo-1'], revision: 2 },
@@ -40,9 +40,9 @@ describe('My Spots', () => {
     stubPage('/me/spots', [buildSpot({ submitter: user })]);
     api.onDelete('/spots/spot-1').reply(() => (stubPage('/me/spots', []), [204]));
     const { actor } = await renderScreen('MySpots', { user });
-    await actor.press(getButton('Delete Falez Bowl'));
+    await pressByRole(actor, 'Delete Falez Bowl');
 
-    await actor.press(getButton('Delete'));
+    await pressByRole(actor, 'Delete');
 
     expect(await screen.findByRole('heading', { name: "You haven't shared a spot yet" })).toBeOnTheScreen();
   });
@@ -54,7 +54,7 @@ describe('Blocked users', () => {
     api.onDelete('/me/blocks/user-2').reply(() => (stubPage('/me/blocks', []), [204]));
     const { actor } = await renderScreen('BlockedUsers', { user });
 
-    await actor.press(getButton('Unblock Çağla Aksoy'));
+    await pressByRole(actor, 'Unblock Çağla Aksoy');
 
     expect(await screen.findByRole('heading', { name: "You haven't blocked anyone" })).toBeOnTheScreen();
   });

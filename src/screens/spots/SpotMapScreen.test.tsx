@@ -1,5 +1,8 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildSpot, toPinTuple } from '../../../test/builders/spots';
+import { MapView } from '../../../test/fakes/mapbox';
 import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
 import { queryClient } from '../../api/queryClient';
 
@@ -35,18 +38,18 @@ describe('the map', () => {
 
   it('opens the card again after it was closed', async () => {
     const { actor } = await renderMap();
-    await actor.press(getButton('Pin Falez Bowl'));
+    await pressByRole(actor, 'Pin Falez Bowl');
     fireEvent(getMap(), 'press');
     expect(queryCard()).toBeNull();
 
-    await actor.press(getButton('Pin Falez Bowl'));
+    await pressByRole(actor, 'Pin Falez Bowl');
 
     expect(queryCard()).toBeOnTheScreen();
   });
 
   it("closes the card on Android's back button", async () => {
     const { actor, services } = await renderMap();
-    await actor.press(getButton('Pin Falez Bowl'));
+    await pressByRole(actor, 'Pin Falez Bowl');
 
     act(() => services.interceptBackButton.mock.lastCall[0]());
 
@@ -55,7 +58,7 @@ describe('the map', () => {
 
   it('opens Spot Detail from the card', async () => {
     const { actor } = await renderMap();
-    await actor.press(getButton('Pin Falez Bowl'));
+    await pressByRole(actor, 'Pin Falez Bowl');
 
     await actor.press(queryCard());
 
@@ -77,7 +80,7 @@ describe('the map', () => {
   it('centres on Türkiye and links to settings when location is denied', async () => {
     const { actor, services } = await renderMap({ services: { getLocationPermission: async () => 'denied' } });
 
-    await actor.press(getButton('Open settings'));
+    await pressByRole(actor, 'Open settings');
 
     expect(getMap().props.camera.center).toEqual(TURKIYE_CENTER);
     expect(services.getCurrentPosition).not.toHaveBeenCalled();
@@ -88,6 +91,17 @@ describe('the map', () => {
     await renderMap({ services: { getCurrentPosition: () => new Promise(() => undefined) } });
 
     expect(getButton('Pin Falez Bowl')).toBeOnTheScreen();
+  });
+
+  it('does not repeat a failed position request when the app regains focus', async () => {
+    const getCurrentPosition = jest.fn().mockRejectedValue(new Error('Location services are disabled'));
+    await renderMap({ services: { getCurrentPosition } });
+
+    act(() => focusManager.setFocused(false));
+    act(() => focusManager.setFocused(true));
+    await advanceTimers();
+
+    expect(getCurrentPosition).toHaveBeenCalledTimes(1);
   });
 
   it('shows the stored pins after an offline restart', async () => {
@@ -108,7 +122,7 @@ describe('the map', () => {
     api.onGet('/spot-pins').replyOnce(400, { code: 'bad_request' });
     const { actor } = await renderMap();
 
-    await actor.press(getButton('Try again'));
+    await pressByRole(actor, 'Try again');
 
     expect(await screen.findByRole('button', { name: 'Pin Falez Bowl' })).toBeOnTheScreen();
   });
@@ -126,7 +140,7 @@ describe('the list', () => {
 
   it('matches a search regardless of case and Turkish letters', async () => {
     const { actor } = await renderMap();
-    await actor.press(getButton('Show as a list'));
+    await pressByRole(actor, 'Show as a list');
 
     await actor.paste(screen.getByLabelText('Search by name or province'), 'RAYI istanbul');
     await advanceTimers();

@@ -3,6 +3,7 @@ import type { Position } from '../../lib/geography';
 import { useServices } from '../../services/ServicesContext';
 
 const POSITION_TIMEOUT_MS = 10_000;
+const POSITION_STALE_TIME_MS = 30_000;
 const PERMISSION_KEY = ['location', 'permission'];
 const POSITION_KEY = ['location', 'position'];
 
@@ -36,15 +37,18 @@ export function useUserPosition({ isAutomatic = false } = {}) {
     queryKey: POSITION_KEY,
     queryFn: () => rejectAfterTimeout(getCurrentPosition()),
     enabled: isAutomatic && isGranted,
+    // With location services off, each request opens an Android dialog, and closing it refocuses the app. A failed
+    // request is therefore repeated only by `locateUser`.
+    staleTime: ({ state }) => (state.status === 'error' ? 'static' : POSITION_STALE_TIME_MS),
   });
 
-  /** Resolves to a fresh position; to undefined when it is denied or not found. */
-  async function locateUser(): Promise<Position | undefined> {
+  /** Asks for the permission if necessary, and resolves to a fresh position or the reason for its absence. */
+  async function locateUser(): Promise<{ position?: Position; isDenied: boolean }> {
     const state = await requestLocationPermission();
     queryClient.setQueryData(PERMISSION_KEY, state);
-    if (state !== 'granted') return undefined;
+    if (state !== 'granted') return { isDenied: true };
     const result = await refetch({ cancelRefetch: false });
-    return result.isError ? undefined : result.data;
+    return { position: result.isError ? undefined : result.data, isDenied: false };
   }
 
   return {

@@ -4,7 +4,7 @@ import { RowGroup } from '../../components/Card';
 import { SwitchRow } from '../../components/SwitchRow';
 import { LinkTargetField } from '../shared/LinkTargetField';
 import { isLinkTargetComplete } from '../shared/linkTargets';
-import type { CampaignFormValues } from './useCampaignForm';
+import type { CampaignFormValues } from './campaignFormValues';
 
 export function CampaignLinkField({ control }: { control: Control<CampaignFormValues> }) {
   const { t } = useTranslation();

@@ -54,7 +54,8 @@ export function SalesChart({ days }: { days: SalesReport['days'] }) {
     <>
       <View
         accessible
-        role="slider"
+        // iOS gives the adjustable trait only for `accessibilityRole`, not for role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('staff.sales.chart')}
         aria-valuemin={0}
         aria-valuemax={days.length - 1}

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSalesReportQuery, type SalesPeriod, type SalesReport } from '../../api/reports';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { RetryNotice } from '../../components/RetryNotice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { formatKurus } from '../../lib/money';
+import { SectionFallback } from '../shared/SectionFallback';
 import { BestSellers } from './BestSellers';
 import { SalesChart } from './SalesChart';
 
@@ -39,7 +38,8 @@ function SalesCard({ report }: { report: SalesReport }) {
 export function SalesSection() {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<SalesPeriod>('7');
-  const { data: report, error, refetch, isPlaceholderData } = useSalesReportQuery(period);
+  const reportQuery = useSalesReportQuery(period);
+  const { data: report, isPlaceholderData } = reportQuery;
   const segments = PERIODS.map((value) => ({ value, label: t('staff.sales.period', { dayCount: value }) }));
 
   return (
@@ -49,17 +49,13 @@ export function SalesSection() {
           <SegmentedControl segments={segments} value={period} onChange={setPeriod} />
         </View>
       </SectionHeader>
-      {report && (
+      {report ? (
         <View style={[styles.section, isPlaceholderData && styles.outdated]}>
           <SalesCard report={report} />
           <BestSellers products={report.bestSellers} />
         </View>
-      )}
-      {!report && error && <RetryNotice error={error} onRetry={() => void refetch()} />}
-      {!report && !error && (
-        <SkeletonGroup>
-          <Skeleton height={280} radius={radii.card} />
-        </SkeletonGroup>
+      ) : (
+        <SectionFallback query={reportQuery} height={280} />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAudienceQuery } from '../../api/campaigns';
+import { useAudienceQuery, useSendCampaignMutation } from '../../api/campaigns';
 import type { Schemas } from '../../api/client';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
@@ -12,20 +12,35 @@ import { FormTextField } from '../../components/TextField';
 import { MARKETING_TOPICS, TOPIC_STYLES } from '../../constants/notificationTopics';
 import { createRequiredRules } from '../../i18n/textRules';
 import { formatInteger } from '../../lib/money';
+import { confirmAction } from '../../stores/overlays';
+import { FormSelectField } from '../shared/FormSelectField';
 import { QueryFallback } from '../shared/QueryFallback';
-import { SelectField } from '../shared/SelectField';
+import { useFormSubmit } from '../shared/useFormSubmit';
+import { EMPTY_CAMPAIGN_VALUES, toCampaignBody } from './campaignFormValues';
 import { CampaignLinkField } from './CampaignLinkField';
 import { PushPreview } from './PushPreview';
-import { useCampaignForm } from './useCampaignForm';
 
 const MAX_TITLE_LENGTH = 65;
 const MAX_BODY_LENGTH = 240;
 
 function CampaignForm({ audience }: { audience: Schemas['CampaignAudience'] }) {
   const { t } = useTranslation();
-  const { control, submitForm, isSending } = useCampaignForm(audience);
-  const { value: topic, onChange: changeTopic } = useController({ control, name: 'topic' }).field;
-  const [title, body] = useWatch({ control, name: ['title', 'body'] });
+  const form = useForm({ defaultValues: EMPTY_CAMPAIGN_VALUES });
+  const { control } = form;
+  const [topic, title, body] = useWatch({ control, name: ['topic', 'title', 'body'] });
+  const sendMutation = useSendCampaignMutation();
+  const recipientCount = audience[topic];
+
+  const confirmSending = () =>
+    confirmAction({
+      title: t('staff.campaigns.confirmTitle', { count: recipientCount, countText: formatInteger(recipientCount) }),
+      message: t('staff.campaigns.confirmBody', { title: title.trim() }),
+      confirmLabel: t('staff.campaigns.confirm'),
+    });
+  const { submitForm } = useFormSubmit(form, sendMutation, toCampaignBody, {
+    savedMessage: t('staff.campaigns.started'),
+    shouldSave: confirmSending,
+  });
 
   const describeAudience = (count: number) => t('staff.campaigns.audience', { count, countText: formatInteger(count) });
   const topicOptions = MARKETING_TOPICS.map((value) => ({
@@ -56,12 +71,12 @@ function CampaignForm({ audience }: { audience: Schemas['CampaignAudience'] }) {
           hasCounter
           multiline
         />
-        <SelectField
+        <FormSelectField
+          control={control}
+          name="topic"
           label={t('staff.campaigns.topic')}
-          hint={describeAudience(audience[topic])}
+          hint={describeAudience(recipientCount)}
           options={topicOptions}
-          value={topic}
-          onChange={changeTopic}
         />
         <CampaignLinkField control={control} />
       </ScrollBody>
@@ -69,8 +84,8 @@ function CampaignForm({ audience }: { audience: Schemas['CampaignAudience'] }) {
         <Button
           label={t('staff.campaigns.send')}
           icon="paper-plane"
-          isLoading={isSending}
-          onPress={() => void submitForm()}
+          isLoading={sendMutation.isPending}
+          onPress={submitForm}
         />
       </ActionBar>
     </>

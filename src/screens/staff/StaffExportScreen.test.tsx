@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildStaff } from '../../../test/builders/users';
-import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
+import { api, renderScreen } from '../../../test/renderScreen';
 
 function renderExport(orderCount = 12) {
   // 1 March, 00:30 in Istanbul.
@@ -14,8 +15,7 @@ const getShareButton = () => screen.getByRole('button', { name: 'Share CSV' });
 it('exports the previous month by the Istanbul calendar', async () => {
   api.onGet('/staff/reports/orders.csv', { params: { from: '2028-02-01', to: '2028-02-29' } }).reply(200, 'a;b');
   const { actor, services } = await renderExport();
-  await actor.press(screen.getByRole('radio', { name: 'Last month' }));
-  await advanceTimers();
+  await pressByRole(actor, 'Last month', 'radio');
 
   await actor.press(getShareButton());
 

@@ -31,7 +31,7 @@ export function StaffExportScreen() {
   const countQuery = useOrderCountQuery(range, { enabled: !rangeProblem });
   const orderCount = countQuery.data?.orderCount;
 
-  const shareCsv = useMutation({
+  const shareMutation = useMutation({
     mutationFn: async () =>
       shareFile({ name: getFileName(range), mimeType: 'text/csv', content: await downloadOrdersCsv(range) }),
   });
@@ -52,13 +52,13 @@ export function StaffExportScreen() {
       <ScrollBody>
         <Row>
           <DateField
-            label={t('staff.export.from')}
+            label={t('staff.firstDay')}
             day={range.from}
             onChange={(from) => setRange({ ...range, from })}
             containerStyle={styles.dateField}
           />
           <DateField
-            label={t('staff.export.to')}
+            label={t('staff.lastDay')}
             day={range.to}
             onChange={(to) => setRange({ ...range, to })}
             containerStyle={styles.dateField}
@@ -85,8 +85,8 @@ export function StaffExportScreen() {
           label={t('staff.export.share')}
           icon="share-outline"
           isDisabled={!orderCount}
-          isLoading={shareCsv.isPending}
-          onPress={shareCsv.mutate}
+          isLoading={shareMutation.isPending}
+          onPress={shareMutation.mutate}
         />
       </ActionBar>
     </Screen>

@@ -52,7 +52,7 @@ describe('the tasks', () => {
 });
 
 describe('the sales', () => {
-  const getChart = () => screen.getByRole('slider', { name: 'Daily sales' });
+  const getChart = () => screen.getByRole('adjustable', { name: 'Daily sales' });
 
   it('show the total and the best sellers', async () => {
     const bestSeller = { productId: '1', title: 'Kilim Tahta', brand: 'Lodos', soldQty: 2, salesKurus: 1, image: null };

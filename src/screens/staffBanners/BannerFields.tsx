@@ -1,15 +1,16 @@
-import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
 import { Row } from '../../components/Row';
+import { SectionHeader } from '../../components/SectionHeader';
 import { FormTextField } from '../../components/TextField';
-import { spacing } from '../../constants/theme';
 import { createRequiredRules } from '../../i18n/textRules';
+import { FormDateField } from '../shared/FormDateField';
+import { LinkTargetField } from '../shared/LinkTargetField';
+import { isLinkTargetComplete } from '../shared/linkTargets';
 import type { BannerFormValues } from './bannerFormValues';
 
 interface FieldGroupProps {
@@ -22,94 +23,103 @@ const TEXT_FIELDS = [
   { name: 'subtitle', englishName: 'englishSubtitle', maxLength: 48 },
 ] as const;
 
-export function FormSection({ title, children }: { title: string; children: ReactNode }) {
-  return (
-    <Card>
-      <AppText role="heading" variant="title3">
-        {title}
-      </AppText>
-      {children}
-    </Card>
-  );
-}
-
 export function BannerTextFields({ control }: FieldGroupProps) {
   const { t } = useTranslation();
 
   return (
     <>
-      <FormSection title={t('staffBanners.turkishTexts')}>
-        {TEXT_FIELDS.map(({ name, maxLength }) => (
-          <FormTextField
-            key={name}
-            hasCounter
-            control={control}
-            name={name}
-            label={t(`staffBanners.fields.${name}`)}
-            maxLength={maxLength}
-            rules={name === 'title' ? createRequiredRules() : undefined}
-          />
-        ))}
-      </FormSection>
-      <FormSection title={t('staffBanners.englishTexts')}>
+      <SectionHeader title={t('staffBanners.turkishTexts')} />
+      {TEXT_FIELDS.map(({ name, maxLength }) => (
+        <FormTextField
+          key={name}
+          hasCounter
+          control={control}
+          name={name}
+          label={t(`staffBanners.fields.${name}`)}
+          maxLength={maxLength}
+          rules={name === 'title' ? createRequiredRules() : undefined}
+        />
+      ))}
+      <View>
+        <SectionHeader title={t('staffBanners.englishTexts')} />
         <AppText variant="caption" color="textMuted">
           {t('staffBanners.englishHint')}
         </AppText>
-        {TEXT_FIELDS.map(({ englishName, maxLength }) => (
-          <FormTextField
-            key={englishName}
-            hasCounter
-            control={control}
-            name={englishName}
-            label={t(`staffBanners.fields.${englishName}`)}
-            maxLength={maxLength}
-          />
-        ))}
-      </FormSection>
+      </View>
+      {TEXT_FIELDS.map(({ englishName, maxLength }) => (
+        <FormTextField
+          key={englishName}
+          hasCounter
+          control={control}
+          name={englishName}
+          label={t(`staffBanners.fields.${englishName}`)}
+          maxLength={maxLength}
+        />
+      ))}
+    </>
+  );
+}
+
+export function BannerLinkFields({ control, productTitle }: FieldGroupProps & { productTitle?: string | null }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({
+    control,
+    name: 'target',
+    rules: { validate: (target) => isLinkTargetComplete(target) || t('errors.required') },
+  });
+  return (
+    <>
+      <SectionHeader title={t('staffBanners.link')} />
+      <LinkTargetField
+        value={field.value}
+        onChange={field.onChange}
+        initialProductTitle={productTitle}
+        error={fieldState.error?.message}
+      />
     </>
   );
 }
 
 export function BannerDateFields({ control }: FieldGroupProps) {
   const { t } = useTranslation();
-  const start = useController({ control, name: 'startDay', rules: { deps: 'endDay' } });
-  const end = useController({
+  const { field, fieldState } = useController({
     control,
     name: 'endDay',
-    rules: { validate: (endDay, { startDay }) => !endDay || endDay >= startDay || t('staffBanners.endBeforeStart') },
+    rules: { validate: (endDay, { startDay }) => !endDay || endDay >= startDay || t('errors.range_reversed') },
   });
-
   return (
-    <FormSection title={t('staffBanners.dates')}>
-      <Row gap={spacing.sm} style={styles.dates}>
-        <DateField
-          label={t('staffBanners.startDay')}
-          day={start.field.value}
-          onChange={start.field.onChange}
-          containerStyle={styles.date}
+    <>
+      <SectionHeader title={t('staffBanners.dates')} />
+      <Row style={styles.days}>
+        <FormDateField
+          control={control}
+          name="startDay"
+          rules={{ deps: 'endDay' }}
+          label={t('staff.firstDay')}
+          containerStyle={styles.day}
         />
         <DateField
-          label={t('staffBanners.endDay')}
+          label={t('staff.lastDay')}
           placeholder={t('staffBanners.noEnd')}
-          day={end.field.value}
-          error={end.fieldState.error?.message}
-          onChange={end.field.onChange}
-          containerStyle={styles.date}
+          day={field.value}
+          error={fieldState.error?.message}
+          onChange={field.onChange}
+          containerStyle={styles.day}
         />
       </Row>
-      {end.field.value && (
+      {field.value && (
         <Button
           isCompact
           variant="secondary"
           label={t('staffBanners.removeEnd')}
-          onPress={() => end.field.onChange(null)}
+          onPress={() => field.onChange(null)}
         />
       )}
-    </FormSection>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  dates: { flexWrap: 'wrap', alignItems: 'flex-start' },
-  date: { flexGrow: 1, flexBasis: 152 },
+  days: { alignItems: 'flex-start' },
+  day: { flex: 1 },
 });

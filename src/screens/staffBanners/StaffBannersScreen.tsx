@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useReorderBannersMutation, useStaffBannersQuery, type StaffBanner } from '../../api/staffBanners';
-import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { CardsSkeleton } from '../../components/Skeleton';
@@ -18,13 +18,13 @@ export function StaffBannersScreen() {
   const navigation = useNavigation();
   const bannersQuery = useStaffBannersQuery();
   const banners = bannersQuery.data?.items;
-  const addButton = (
-    <Button icon="add" label={t('staffBanners.add')} onPress={() => navigation.navigate('StaffBannerForm')} />
-  );
+  const openNewBanner = () => navigation.navigate('StaffBannerForm');
 
   return (
     <Screen>
-      <Header title={t('staffBanners.title')} />
+      <Header title={t('staffBanners.title')}>
+        <IconButton icon="add" label={t('staffBanners.add')} onPress={openNewBanner} />
+      </Header>
       {!banners && <QueryFallback query={bannersQuery} skeleton={<CardsSkeleton heights={[232, 232, 232]} />} />}
       {banners?.length === 0 && (
         <EmptyState
@@ -32,14 +32,13 @@ export function StaffBannersScreen() {
           title={t('staffBanners.emptyTitle')}
           message={t('staffBanners.emptyBody')}
         >
-          {addButton}
+          <Button icon="add" label={t('staffBanners.addFirst')} onPress={openNewBanner} />
         </EmptyState>
       )}
       {banners && banners.length > 0 && (
         <>
           <OfflineBanner />
           <BannerList banners={banners} onRefresh={bannersQuery.refetch} />
-          <ActionBar>{addButton}</ActionBar>
         </>
       )}
     </Screen>
@@ -49,12 +48,12 @@ export function StaffBannersScreen() {
 function BannerList({ banners, onRefresh }: { banners: StaffBanner[]; onRefresh: () => Promise<unknown> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reorderBanners = useReorderBannersMutation();
+  const reorderMutation = useReorderBannersMutation();
 
   function moveBanner(bannerId: string, toIndex: number) {
     const ids = banners.map(({ id }) => id).filter((id) => id !== bannerId);
     ids.splice(toIndex, 0, bannerId);
-    reorderBanners.mutate(ids);
+    reorderMutation.mutate(ids);
   }
 
   return (
@@ -64,8 +63,8 @@ function BannerList({ banners, onRefresh }: { banners: StaffBanner[]; onRefresh:
         <BannerListItem
           key={banner.id}
           banner={banner}
-          canMoveUp={index > 0 && !reorderBanners.isPending}
-          canMoveDown={index < banners.length - 1 && !reorderBanners.isPending}
+          canMoveUp={index > 0 && !reorderMutation.isPending}
+          canMoveDown={index < banners.length - 1 && !reorderMutation.isPending}
           onMove={(offset) => moveBanner(banner.id, index + offset)}
           onEdit={() => navigation.navigate('StaffBannerForm', { bannerId: banner.id })}
         />

@@ -1,10 +1,10 @@
-import type { BannerInput, StaffBanner } from '../../api/staffBanners';
+import type { BannerBody, StaffBanner } from '../../api/staffBanners';
 import { getShopDayEnd, getShopDayStart, toShopDay } from '../../i18n/dates';
 import { getImageIds, toPhotoItems } from '../../lib/photoItems';
 
-export type BannerFormValues = ReturnType<typeof toFormValues>;
+export type BannerFormValues = ReturnType<typeof toBannerFormValues>;
 
-export function toFormValues(banner: StaffBanner | undefined) {
+export function toBannerFormValues(banner: StaffBanner | undefined) {
   return {
     photos: toPhotoItems(banner ? [banner.image] : []),
     eyebrow: banner?.eyebrow ?? '',
@@ -20,7 +20,7 @@ export function toFormValues(banner: StaffBanner | undefined) {
 }
 
 /** A banner is shown from the start of its first day to the end of its last, in Istanbul time. */
-export function toBannerInput({ photos, startDay, endDay, ...fields }: BannerFormValues): BannerInput {
+export function toBannerBody({ photos, startDay, endDay, ...fields }: BannerFormValues): BannerBody {
   const [imageId = ''] = getImageIds(photos);
   return {
     ...fields,

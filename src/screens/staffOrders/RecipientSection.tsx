@@ -32,7 +32,7 @@ export function RecipientSection({ address }: { address: StaffOrder['addressSnap
           <AppText color="textSecondary">{`${t('staffOrders.deletedCustomer')} · ${city}`}</AppText>
         </Card>
       ) : (
-        <Card style={styles.card}>
+        <Card>
           <Row style={styles.address}>
             <IconCircle icon="location" accent="accentCoral" />
             <AddressText address={address} />
@@ -61,7 +61,6 @@ export function RecipientSection({ address }: { address: StaffOrder['addressSnap
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
   address: { alignItems: 'flex-start' },
   copyButton: { flex: 1 },
 });

@@ -1,17 +1,17 @@
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShipmentMutation, type Shipment, type StaffOrderSummary } from '../../api/staffOrders';
 import { useShopSettingsQuery, type Carrier } from '../../api/staffSettings';
 import { Button } from '../../components/Button';
-import { RetryNotice } from '../../components/RetryNotice';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { FormTextField } from '../../components/TextField';
-import { radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { createRequiredRules } from '../../i18n/textRules';
 import { showToast } from '../../stores/overlays';
 import { useShippingStore } from '../../stores/shipping';
-import { SelectField } from '../shared/SelectField';
+import { toCarrierOptions } from '../shared/carrierOptions';
+import { FormSelectField } from '../shared/FormSelectField';
+import { SectionFallback } from '../shared/SectionFallback';
 import { showFormError } from '../shared/showFormError';
 
 interface ShipmentFormProps {
@@ -24,9 +24,7 @@ interface ShipmentFormProps {
 function ShipmentFields({ order, shipment, onSaved, carriers }: ShipmentFormProps & { carriers: Carrier[] }) {
   const { t } = useTranslation();
   const mutation = useShipmentMutation(order.id, shipment !== undefined);
-  const options = carriers
-    .filter((carrier) => carrier.isActive || carrier.id === shipment?.carrier)
-    .map((carrier) => ({ value: carrier.id, title: carrier.name }));
+  const options = toCarrierOptions(carriers, shipment?.carrier);
   const lastCarrierId = useShippingStore((state) => state.lastCarrierId);
   const defaultCarrierId = options.find((option) => option.value === lastCarrierId)?.value ?? '';
   const form = useForm<Shipment>({
@@ -49,20 +47,13 @@ function ShipmentFields({ order, shipment, onSaved, carriers }: ShipmentFormProp
   return (
     <View style={styles.form}>
       <View style={styles.fields}>
-        <Controller
+        <FormSelectField
           control={form.control}
           name="carrier"
           rules={createRequiredRules()}
-          render={({ field, fieldState }) => (
-            <SelectField
-              label={t('staffOrders.shipment.carrier')}
-              options={options}
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-              containerStyle={styles.field}
-            />
-          )}
+          label={t('staffOrders.shipment.carrier')}
+          options={options}
+          containerStyle={styles.field}
         />
         <FormTextField
           control={form.control}
@@ -87,14 +78,9 @@ function ShipmentFields({ order, shipment, onSaved, carriers }: ShipmentFormProp
 }
 
 export function ShipmentForm(props: ShipmentFormProps) {
-  const { data: settings, error, refetch } = useShopSettingsQuery();
-  if (settings) return <ShipmentFields {...props} carriers={settings.carriers} />;
-  if (error) return <RetryNotice error={error} onRetry={() => void refetch()} />;
-  return (
-    <SkeletonGroup>
-      <Skeleton height={128} radius={radii.input} />
-    </SkeletonGroup>
-  );
+  const settingsQuery = useShopSettingsQuery();
+  if (!settingsQuery.data) return <SectionFallback query={settingsQuery} height={128} />;
+  return <ShipmentFields {...props} carriers={settingsQuery.data.carriers} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildStaffOrder, buildStaffRefund, CARRIERS } from '../../../test/builders/staffOrders';
 import { buildStaff } from '../../../test/builders/users';
-import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
 
 const ORDER = buildStaffOrder();
 const ORDER_URL = `/staff/orders/${ORDER.id}`;
@@ -17,20 +18,13 @@ const RETURN_REQUEST = {
   resolvedAt: null,
 };
 
-/** Returns a function that presses buttons by name, one after another. */
-async function renderOrder(overrides) {
+function renderOrder(overrides) {
   const order = buildStaffOrder(overrides);
   api.onGet(ORDER_URL).reply(200, order);
   api.onGet('/staff/settings').reply(200, { carriers: CARRIERS });
   api.onPost().reply(200, order);
   api.onPut().reply(200, order);
-  const { actor } = await renderScreen('StaffOrderDetail', { user: buildStaff(), params: { orderId: order.id } });
-  return async (...names) => {
-    for (const name of names) {
-      await actor.press(screen.getByRole('button', { name }));
-      await advanceTimers();
-    }
-  };
+  return renderScreen('StaffOrderDetail', { user: buildStaff(), params: { orderId: order.id } });
 }
 
 describe('the packing view', () => {
@@ -54,16 +48,16 @@ describe('the packing view', () => {
   });
 
   it('corrects a tracking number', async () => {
-    const pressButtons = await renderOrder({
+    const { actor } = await renderOrder({
       status: 'shipped',
       carrier: 'ptt',
       trackingNo: '111',
       allowedActions: ['correct_tracking'],
     });
 
-    await pressButtons('Correct tracking details');
+    await pressByRole(actor, 'Correct tracking details');
     fireEvent.changeText(screen.getByLabelText('Tracking number'), '222');
-    await pressButtons('Save');
+    await pressByRole(actor, 'Save');
 
     expect(getRequestBodies('put', `${ORDER_URL}/shipment`)).toEqual([{ carrier: 'ptt', trackingNo: '222' }]);
   });
@@ -71,21 +65,21 @@ describe('the packing view', () => {
 
 describe('closing an order', () => {
   it('states the refund before cancelling', async () => {
-    const pressButtons = await renderOrder({ refundableKurus: 107_500 });
+    const { actor } = await renderOrder({ refundableKurus: 107_500 });
 
-    await pressButtons('Cancel order');
+    await pressByRole(actor, 'Cancel order');
     expect(screen.getByText('₺1.075 goes back to the card')).toBeOnTheScreen();
-    await pressButtons('Confirm');
+    await pressByRole(actor, 'Confirm');
 
     expect(getRequestBodies('post', `${ORDER_URL}/transitions`)).toMatchObject([{ status: 'cancelled' }]);
   });
 
   it('leaves a lost parcel out of stock', async () => {
-    const pressButtons = await renderOrder({ status: 'shipped', allowedActions: ['return_parcel'] });
+    const { actor } = await renderOrder({ status: 'shipped', allowedActions: ['return_parcel'] });
 
-    await pressButtons('Parcel refused or lost');
+    await pressByRole(actor, 'Parcel refused or lost');
     fireEvent(screen.getByLabelText('Put back in stock'), 'valueChange', false);
-    await pressButtons('Confirm');
+    await pressByRole(actor, 'Confirm');
 
     expect(getRequestBodies('post', `${ORDER_URL}/transitions`)).toMatchObject([
       { status: 'returned', restock: false },
@@ -102,19 +96,21 @@ describe('a return request', () => {
     ['wrong_size', true],
     ['damaged', false],
   ])('with the reason %s is accepted with restock %s by default', async (reason, restock) => {
-    const pressButtons = await renderReturn({ reason });
+    const { actor } = await renderReturn({ reason });
 
-    await pressButtons('Accept', 'Accept and refund');
+    await pressByRole(actor, 'Accept');
+    await pressByRole(actor, 'Accept and refund');
 
     expect(getRequestBodies('post', DECISION_URL)).toEqual([{ status: 'accepted', restock }]);
   });
 
   it('is refused only with a reason', async () => {
-    const pressButtons = await renderReturn();
+    const { actor } = await renderReturn();
 
-    await pressButtons('Refuse', 'Refuse return');
+    await pressByRole(actor, 'Refuse');
+    await pressByRole(actor, 'Refuse return');
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Kullanılmış');
-    await pressButtons('Refuse return');
+    await pressByRole(actor, 'Refuse return');
 
     expect(getRequestBodies('post', DECISION_URL)).toEqual([{ status: 'refused', refusalReason: 'Kullanılmış' }]);
   });
@@ -126,27 +122,28 @@ describe('a refund', () => {
     renderOrder({ status: 'cancelled', allowedActions: [], refunds: [buildStaffRefund(overrides)] });
 
   it('by bank transfer shows the IBAN and is recorded after a confirmation', async () => {
-    const pressButtons = await renderRefund();
+    const { actor } = await renderRefund();
     expect(screen.getByText('TR33 0006 1005 1978 6457 8413 26')).toBeOnTheScreen();
 
-    await pressButtons('Mark as refunded', 'Yes, it is sent');
+    await pressByRole(actor, 'Mark as refunded');
+    await pressByRole(actor, 'Yes, it is sent');
 
     expect(getRequestBodies('post', `${REFUND_URL}/complete`)).toEqual([{}]);
   });
 
   it('without an IBAN asks for one', async () => {
-    const pressButtons = await renderRefund({ iban: null });
+    const { actor } = await renderRefund({ iban: null });
 
-    await pressButtons('Mark as refunded');
+    await pressByRole(actor, 'Mark as refunded');
 
     expect(screen.getByText('This field is required.')).toBeOnTheScreen();
   });
 
   it('that failed shows the error code and can be retried', async () => {
-    const pressButtons = await renderRefund({ method: 'card', status: 'failed', iban: null, failureCode: '10202' });
+    const { actor } = await renderRefund({ method: 'card', status: 'failed', iban: null, failureCode: '10202' });
     expect(screen.getByText(/code 10202/)).toBeOnTheScreen();
 
-    await pressButtons('Try again');
+    await pressByRole(actor, 'Try again');
 
     expect(getRequestBodies('post', `${REFUND_URL}/retry`)).toHaveLength(1);
   });

@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildStaffOrder, CARRIERS } from '../../../test/builders/staffOrders';
 import { buildStaff } from '../../../test/builders/users';
 import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { stubPage } from '../../../test/stubs';
 
 const ORDER = buildStaffOrder();
 const TRANSITIONS_URL = `/staff/orders/${ORDER.id}/transitions`;
 const COUNTS = { open: 1000, pending_payment: 3, preparing: 9, shipped: 2, returns: 1, refunds: 0 };
 
-const stubOrders = (items) => api.onGet('/staff/orders').reply(200, { items, nextCursor: null });
+const stubOrders = (items) => stubPage('/staff/orders', items);
 const getLastListParams = () => api.history.get.findLast((request) => request.url === '/staff/orders').params;
 
 function renderBoard(orders, params) {
@@ -21,8 +23,7 @@ async function shipOrder(actor, trackingNo) {
   await actor.press(screen.getByRole('button', { name: /^Carrier/ }));
   await actor.press(screen.getByRole('radio', { name: 'Yurtiçi Kargo' }));
   await actor.paste(screen.getByLabelText('Tracking number'), trackingNo);
-  await actor.press(screen.getByRole('button', { name: 'Ship' }));
-  await advanceTimers();
+  await pressByRole(actor, 'Ship');
 }
 
 describe('finding orders', () => {
@@ -36,8 +37,7 @@ describe('finding orders', () => {
   it('loads the orders of a pressed chip', async () => {
     const { actor } = await renderBoard([ORDER]);
 
-    await actor.press(screen.getByRole('radio', { name: /^Shipped/ }));
-    await advanceTimers();
+    await pressByRole(actor, /^Shipped/, 'radio');
 
     expect(getLastListParams().filter).toBe('shipped');
   });
@@ -125,8 +125,7 @@ it('confirms a transfer only after asking', async () => {
 
   await actor.press(screen.getByRole('button', { name: 'Transfer received' }));
   expect(api.history.post).toHaveLength(0);
-  await actor.press(screen.getByRole('button', { name: 'Yes, it arrived' }));
-  await advanceTimers();
+  await pressByRole(actor, 'Yes, it arrived');
 
   expect(getRequestBodies('post', TRANSITIONS_URL)).toEqual([{ status: 'preparing' }]);
 });

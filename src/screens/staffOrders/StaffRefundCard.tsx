@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { isRefundInProgress, type StaffRefund } from '../../api/staffOrders';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -8,7 +7,6 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { PAYMENT_METHOD_STYLES } from '../../constants/orderStyles';
-import { spacing } from '../../constants/theme';
 import { formatDateTime } from '../../i18n/dates';
 import { formatIban } from '../../lib/iban';
 import { formatKurus } from '../../lib/money';
@@ -32,7 +30,7 @@ export function StaffRefundCard({ orderId, refund }: { orderId: string; refund: 
   const state = getRefundState(refund);
   const failureKey = failureCode === 'result_unknown' ? 'resultUnknown' : 'failed';
   return (
-    <Card style={styles.card}>
+    <Card>
       <Row>
         <RowContent
           {...PAYMENT_METHOD_STYLES[method === 'card' ? 'card' : 'transfer']}
@@ -53,7 +51,3 @@ export function StaffRefundCard({ orderId, refund }: { orderId: string; refund: 
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-});

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { OrderReturn, StaffOrder } from '../../api/staffOrders';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -9,7 +8,6 @@ import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { ValueRow } from '../../components/ValueRow';
 import { RETURN_STATUS_ACCENTS } from '../../constants/orderStyles';
-import { spacing } from '../../constants/theme';
 import { formatDateTime } from '../../i18n/dates';
 import { formatKurus } from '../../lib/money';
 import { ReturnDecisionActions } from './ReturnDecisionActions';
@@ -18,7 +16,7 @@ export function StaffReturnCard({ order, request }: { order: StaffOrder; request
   const { t } = useTranslation();
   const { status, comment, refusalReason } = request;
   return (
-    <Card style={styles.card}>
+    <Card>
       <Row>
         <RowContent
           icon="return-down-back"
@@ -43,7 +41,3 @@ export function StaffReturnCard({ order, request }: { order: StaffOrder; request
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-});

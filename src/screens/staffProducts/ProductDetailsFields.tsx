@@ -1,11 +1,10 @@
-import { Controller, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/TextField';
-import { CATEGORIES, CATEGORY_STYLES } from '../../constants/categories';
 import { createRequiredRules } from '../../i18n/textRules';
-import { arePhotosUploaded, type PhotoItem } from '../../lib/photoItems';
-import { PhotoListField } from '../shared/PhotoListField';
-import { SelectField } from '../shared/SelectField';
+import { createCategoryOptions } from '../shared/categoryOptions';
+import { FormSelectField } from '../shared/FormSelectField';
+import { FormPhotoListField } from '../shared/photos/FormPhotoListField';
 import { hasUndersideLayer, type ProductFormValues } from './productFormValues';
 
 const MAX_PHOTO_COUNT = 10;
@@ -13,29 +12,15 @@ const MAX_PHOTO_COUNT = 10;
 export function ProductDetailsFields({ control }: { control: Control<ProductFormValues> }) {
   const { t } = useTranslation();
   const category = useWatch({ control, name: 'category' });
-  const photoRules = { validate: (photos: PhotoItem[]) => arePhotosUploaded(photos) || t('media.notUploaded') };
-  const categoryOptions = CATEGORIES.map((value) => ({
-    value,
-    title: t(`catalog.categories.${value}`),
-    ...CATEGORY_STYLES[value],
-  }));
 
   return (
     <>
-      <Controller
+      <FormPhotoListField
         control={control}
         name="photos"
-        rules={photoRules}
-        render={({ field, fieldState }) => (
-          <PhotoListField
-            label={t('staffProducts.fields.photos')}
-            hint={t('staffProducts.fields.photosHint')}
-            error={fieldState.error?.message}
-            photos={field.value}
-            onChange={field.onChange}
-            maxCount={MAX_PHOTO_COUNT}
-          />
-        )}
+        label={t('staffProducts.fields.photos')}
+        hint={t('staffProducts.fields.photosHint')}
+        maxCount={MAX_PHOTO_COUNT}
       />
       <FormTextField
         control={control}
@@ -53,17 +38,11 @@ export function ProductDetailsFields({ control }: { control: Control<ProductForm
         maxLength={60}
         autoCapitalize="words"
       />
-      <Controller
+      <FormSelectField
         control={control}
         name="category"
-        render={({ field }) => (
-          <SelectField
-            label={t('staffProducts.fields.category')}
-            options={categoryOptions}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('staffProducts.fields.category')}
+        options={createCategoryOptions(t)}
       />
       <FormTextField
         control={control}
@@ -73,21 +52,13 @@ export function ProductDetailsFields({ control }: { control: Control<ProductForm
         multiline
       />
       {hasUndersideLayer(category) && (
-        <Controller
+        <FormPhotoListField
           control={control}
           name="undersidePhotos"
-          rules={photoRules}
-          render={({ field, fieldState }) => (
-            <PhotoListField
-              label={t('staffProducts.fields.underside')}
-              hint={t('staffProducts.fields.undersideHint')}
-              error={fieldState.error?.message}
-              photos={field.value}
-              onChange={field.onChange}
-              maxCount={1}
-              format="png"
-            />
-          )}
+          label={t('staffProducts.fields.underside')}
+          hint={t('staffProducts.fields.undersideHint')}
+          maxCount={1}
+          format="png"
         />
       )}
     </>

@@ -1,15 +1,15 @@
-import { useState, type ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import type { UseMutationResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ProductBody, StaffProduct } from '../../api/staffProducts';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ScrollBody } from '../../components/ScrollBody';
-import { SwitchRow } from '../../components/SwitchRow';
-import { setFieldErrors } from '../../i18n/errorMessages';
-import { confirmAction, showErrorToast, showToast } from '../../stores/overlays';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { confirmAction } from '../../stores/overlays';
+import { FormSwitchRow } from '../shared/FormSwitchRow';
+import { useFormSubmit } from '../shared/useFormSubmit';
 import { ProductDetailsFields } from './ProductDetailsFields';
 import { toProductBody, toProductFormValues, type ProductFormValues } from './productFormValues';
 import { VariantListField } from './VariantListField';
@@ -17,44 +17,29 @@ import { VariantListField } from './VariantListField';
 interface ProductFormProps {
   /** Absent for a new product. */
   product?: StaffProduct;
-  onSave: (body: ProductBody, initialBody: ProductBody) => Promise<unknown>;
+  saveMutation: UseMutationResult<StaffProduct, Error, ProductBody>;
   /** Shown above the fields. */
   children?: ReactNode;
 }
 
-export function ProductForm({ product, onSave, children }: ProductFormProps) {
+export function ProductForm({ product, saveMutation, children }: ProductFormProps) {
   const { t } = useTranslation();
-  const [initialValues] = useState(() => toProductFormValues(product));
-  const form = useForm({ defaultValues: initialValues });
-  const { control, formState } = form;
-  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const form = useForm({ defaultValues: toProductFormValues(product) });
+  const { control } = form;
   const isActive = useWatch({ control, name: 'active' });
   const isNeverPublished = !product || product.status === 'draft';
 
-  const confirmArchiving = () =>
-    confirmAction({
+  async function confirmArchiving({ active }: ProductFormValues) {
+    if (active || !product?.active) return true;
+    return confirmAction({
       title: t('staffProducts.archiveTitle'),
       message: t('staffProducts.archiveBody'),
       confirmLabel: t('staffProducts.archive'),
       isDestructive: true,
     });
-
-  async function saveProduct(values: ProductFormValues) {
-    if (product?.active && !values.active && !(await confirmArchiving())) return;
-    try {
-      await onSave(toProductBody(values), toProductBody(initialValues));
-      showToast(t('common.saved'));
-      leaveScreen();
-    } catch (error) {
-      setFieldErrors(form, error);
-    }
   }
 
-  function submitForm() {
-    // A server problem on a path without an input, such as `variants`, would otherwise block every later submit.
-    form.clearErrors();
-    void form.handleSubmit(saveProduct, () => showErrorToast(t('errors.validation_failed')))();
-  }
+  const { submitForm } = useFormSubmit(form, saveMutation, toProductBody, { shouldSave: confirmArchiving });
 
   return (
     <>
@@ -63,34 +48,22 @@ export function ProductForm({ product, onSave, children }: ProductFormProps) {
         <ProductDetailsFields control={control} />
         <VariantListField form={form} savedVariants={product?.variants ?? []} />
         <RowGroup>
-          <Controller
+          <FormSwitchRow
             control={control}
             name="active"
-            render={({ field }) => (
-              <SwitchRow
-                icon="storefront"
-                accent="accentLime"
-                title={t('staffProducts.statuses.published')}
-                subtitle={t(isNeverPublished ? 'staffProducts.draftHint' : 'staffProducts.archiveHint')}
-                isOn={field.value}
-                onChange={field.onChange}
-              />
-            )}
+            icon="storefront"
+            accent="accentLime"
+            title={t('staffProducts.statuses.published')}
+            subtitle={t(isNeverPublished ? 'staffProducts.draftHint' : 'staffProducts.archiveHint')}
           />
           {isActive && isNeverPublished && (
-            <Controller
+            <FormSwitchRow
               control={control}
               name="notify"
-              render={({ field }) => (
-                <SwitchRow
-                  icon="notifications"
-                  accent="accentMustard"
-                  title={t('staffProducts.notify')}
-                  subtitle={t('staffProducts.notifyHint')}
-                  isOn={field.value}
-                  onChange={field.onChange}
-                />
-              )}
+              icon="notifications"
+              accent="accentMustard"
+              title={t('staffProducts.notify')}
+              subtitle={t('staffProducts.notifyHint')}
             />
           )}
         </RowGroup>
@@ -98,7 +71,7 @@ export function ProductForm({ product, onSave, children }: ProductFormProps) {
       <ActionBar>
         <Button
           label={t(isActive && isNeverPublished ? 'staffProducts.publish' : 'common.save')}
-          isLoading={formState.isSubmitting}
+          isLoading={saveMutation.isPending}
           onPress={submitForm}
         />
       </ActionBar>

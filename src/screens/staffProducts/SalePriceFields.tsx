@@ -5,8 +5,7 @@ import type { StaffVariant } from '../../api/staffProducts';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { Row } from '../../components/Row';
-import { spacing } from '../../constants/theme';
+import { ChipGroup } from '../../components/ChipGroup';
 import { formatKurus } from '../../lib/money';
 import { formatKurusInput } from '../../lib/parseKurus';
 import { FormAmountField } from '../shared/FormAmountField';
@@ -33,7 +32,7 @@ export function SalePriceFields({ form: { control, setValue }, variants }: SaleP
 
   return (
     <Card style={styles.card}>
-      <Row gap={spacing.sm} style={styles.percents}>
+      <ChipGroup>
         {DISCOUNT_PERCENTS.map((percent) => (
           <Chip
             key={percent}
@@ -42,7 +41,7 @@ export function SalePriceFields({ form: { control, setValue }, variants }: SaleP
             onPress={() => discountAll(percent)}
           />
         ))}
-      </Row>
+      </ChipGroup>
       {variants.map(({ id, label, priceKurus, lowestRecentPriceKurus }) => (
         <FormAmountField
           key={id}
@@ -67,5 +66,4 @@ export function SalePriceFields({ form: { control, setValue }, variants }: SaleP
 
 const styles = StyleSheet.create({
   card: { padding: 14 },
-  percents: { flexWrap: 'wrap' },
 });

@@ -1,14 +1,12 @@
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useChangeStockMutation, type StaffVariant, type StockChangeBody } from '../../api/staffProducts';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { FieldFrame } from '../../components/FieldFrame';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { FormTextField } from '../../components/TextField';
-import { spacing } from '../../constants/theme';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { showToast } from '../../stores/overlays';
 import { Sheet } from '../shared/Sheet';
@@ -31,7 +29,7 @@ interface StockChangeSheetProps {
 export function StockChangeSheet({ variant, direction, onClose }: StockChangeSheetProps) {
   const { t } = useTranslation();
   const { sign, reasons } = DIRECTIONS[direction];
-  const stockChange = useChangeStockMutation(variant.id);
+  const changeMutation = useChangeStockMutation(variant.id);
   const { control, handleSubmit } = useForm<{ amount: string; reason: StockChangeBody['reason']; note: string }>({
     defaultValues: { amount: '', reason: reasons[0], note: '' },
   });
@@ -45,7 +43,7 @@ export function StockChangeSheet({ variant, direction, onClose }: StockChangeShe
   }
 
   const submitChange = handleSubmit(({ amount, reason, note }) =>
-    stockChange.mutate({ delta: sign * Number(amount), reason, note }, { onSuccess: handleSaved }),
+    changeMutation.mutate({ delta: sign * Number(amount), reason, note }, { onSuccess: handleSaved }),
   );
 
   return (
@@ -53,9 +51,11 @@ export function StockChangeSheet({ variant, direction, onClose }: StockChangeShe
       isOpen
       title={`${t(`staffProducts.stock.${direction}`)} · ${variant.label}`}
       onClose={onClose}
-      footer={<Button label={t('common.save')} isLoading={stockChange.isPending} onPress={() => void submitChange()} />}
+      footer={
+        <Button label={t('common.save')} isLoading={changeMutation.isPending} onPress={() => void submitChange()} />
+      }
     >
-      {stockChange.error && <Notice tone="error" title={getErrorMessage(stockChange.error)} />}
+      {changeMutation.error && <Notice tone="error" title={getErrorMessage(changeMutation.error)} />}
       <FormTextField
         control={control}
         name="amount"
@@ -67,7 +67,7 @@ export function StockChangeSheet({ variant, direction, onClose }: StockChangeShe
         autoFocus
       />
       <FieldFrame label={t('staffProducts.stock.reason')}>
-        <Row gap={spacing.sm} style={styles.reasons}>
+        <ChipGroup>
           {reasons.map((reason) => (
             <Chip
               key={reason}
@@ -76,13 +76,9 @@ export function StockChangeSheet({ variant, direction, onClose }: StockChangeShe
               onPress={() => reasonField.onChange(reason)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </FieldFrame>
       <FormTextField control={control} name="note" label={t('staffProducts.stock.note')} maxLength={200} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  reasons: { flexWrap: 'wrap' },
-});

@@ -1,11 +1,10 @@
-import { useFieldArray, useFormState, type UseFormReturn } from 'react-hook-form';
+import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { StaffVariant } from '../../api/staffProducts';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FieldError } from '../../components/FieldFrame';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -24,7 +23,6 @@ interface VariantListFieldProps {
 export function VariantListField({ form: { control, getValues }, savedVariants }: VariantListFieldProps) {
   const { t } = useTranslation();
   const { fields, append, remove, move } = useFieldArray({ control, name: 'variants' });
-  const { errors } = useFormState({ control, name: 'variants' });
 
   async function removeVariant(index: number, savedVariant?: StaffVariant) {
     const isConfirmed =
@@ -50,7 +48,6 @@ export function VariantListField({ form: { control, getValues }, savedVariants }
           {t('staffProducts.variants.hint')}
         </AppText>
       </View>
-      <FieldError message={errors.variants?.message} />
       {fields.map(({ id: key, variantId }, index) => {
         const savedVariant = savedVariants.find((variant) => variant.id === variantId);
         const name = t('staffProducts.variants.name', { position: index + 1 });

@@ -76,10 +76,3 @@ export function toProductBody({ photos, undersidePhotos, variants, ...fields }: 
     })),
   };
 }
-
-/** The fields that differ from `initialBody`, so that saving keeps what a colleague changed in the others. */
-export function getChangedFields(initialBody: ProductBody, body: ProductBody): Partial<ProductBody> {
-  const isChanged = ([name, value]: [string, unknown]) =>
-    JSON.stringify(value) !== JSON.stringify(initialBody[name as keyof ProductBody]);
-  return Object.fromEntries(Object.entries(body).filter(isChanged));
-}

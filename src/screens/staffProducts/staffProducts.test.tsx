@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fillFields, pressByRole } from '../../../test/actions';
 import { buildError, buildFieldError } from '../../../test/builders/errors';
 import { buildStaffProduct, buildStaffProductSummary, buildStaffVariant } from '../../../test/builders/staffProducts';
 import { buildStaff } from '../../../test/builders/users';
-import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { stubPage } from '../../../test/stubs';
 import { parseDimension } from './dimensionInput';
 
 const PRODUCT_PATH = '/staff/products/product-1';
@@ -13,18 +15,9 @@ function renderProductScreen(name, product = buildStaffProduct()) {
   return renderScreen(name, { params: { productId: product.id }, user: buildStaff(), parentScreen: 'StaffProducts' });
 }
 
-function fillFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-async function pressButton(actor, name) {
-  await actor.press(await screen.findByRole('button', { name }));
-  await advanceTimers();
-}
-
 beforeEach(() => {
-  api.onGet('/staff/products').reply(200, { items: [buildStaffProductSummary()], nextCursor: null });
-  api.onGet(STOCK_PATH).reply(200, { items: [], nextCursor: null });
+  stubPage('/staff/products', [buildStaffProductSummary()]);
+  stubPage(STOCK_PATH, []);
   api.onPost('/staff/products').reply(201, buildStaffProduct());
   api.onPatch(PRODUCT_PATH).reply(200, buildStaffProduct());
 });
@@ -50,8 +43,14 @@ it('lists the products of the filter in the link', async () => {
 describe('a new product', () => {
   async function publishProduct(overrides) {
     const { actor } = await renderScreen('StaffNewProduct', { user: buildStaff(), parentScreen: 'StaffProducts' });
-    fillFields({ Title: 'Kilim Tahta', Brand: 'Lodos', 'Size or colour': '8.25"', Price: '1.299,90', ...overrides });
-    await pressButton(actor, 'Publish');
+    await fillFields(actor, {
+      Title: 'Kilim Tahta',
+      Brand: 'Lodos',
+      'Size or colour': '8.25"',
+      Price: '1.299,90',
+      ...overrides,
+    });
+    await pressByRole(actor, 'Publish');
   }
 
   it('sends the price in kuruş, the opening stock and the width in mils', async () => {
@@ -74,7 +73,7 @@ describe('the editor', () => {
   it('sends no field when it is saved again unchanged', async () => {
     const { actor } = await renderProductScreen('StaffEditProduct');
 
-    await pressButton(actor, 'Save');
+    await pressByRole(actor, 'Save');
 
     expect(getRequestBodies('patch', PRODUCT_PATH)).toEqual([{}]);
   });
@@ -82,8 +81,8 @@ describe('the editor', () => {
   it('sends only the title when only the title changed', async () => {
     const { actor } = await renderProductScreen('StaffEditProduct');
 
-    fillFields({ Title: 'Kilim II' });
-    await pressButton(actor, 'Save');
+    await fillFields(actor, { Title: 'Kilim II' });
+    await pressByRole(actor, 'Save');
 
     expect(getRequestBodies('patch', PRODUCT_PATH)).toEqual([{ title: 'Kilim II' }]);
   });
@@ -91,8 +90,8 @@ describe('the editor', () => {
   it('sends a changed price without the stock', async () => {
     const { actor } = await renderProductScreen('StaffEditProduct');
 
-    fillFields({ Price: '1.299' });
-    await pressButton(actor, 'Save');
+    await fillFields(actor, { Price: '1.299' });
+    await pressByRole(actor, 'Save');
 
     const [{ variants }] = getRequestBodies('patch', PRODUCT_PATH);
     expect(variants).toEqual([{ id: 'variant-1', label: '8.25"', priceKurus: 129_900, dimensions: expect.anything() }]);
@@ -102,8 +101,8 @@ describe('the editor', () => {
     const images = ['a', 'b'].map((id) => ({ id, url: `/media/images/${id}`, placeholder: '' }));
     const { actor } = await renderProductScreen('StaffEditProduct', buildStaffProduct({ images }));
 
-    await pressButton(actor, 'Move photo 2 earlier');
-    await pressButton(actor, 'Save');
+    await pressByRole(actor, 'Move photo 2 earlier');
+    await pressByRole(actor, 'Save');
 
     expect(getRequestBodies('patch', PRODUCT_PATH)).toEqual([{ imageIds: ['b', 'a'] }]);
   });
@@ -112,8 +111,8 @@ describe('the editor', () => {
     const variants = [buildStaffVariant(), buildStaffVariant({ id: 'variant-2', label: '8.5"', priceKurus: 140_000 })];
     const { actor } = await renderProductScreen('StaffEditProduct', buildStaffProduct({ variants }));
 
-    await pressButton(actor, 'Move up: Variant 2');
-    await pressButton(actor, 'Save');
+    await pressByRole(actor, 'Move up: Variant 2');
+    await pressByRole(actor, 'Save');
 
     expect(getRequestBodies('patch', PRODUCT_PATH)[0].variants).toMatchObject([
       { id: 'variant-2', label: '8.5"', priceKurus: 140_000 },
@@ -125,8 +124,8 @@ describe('the editor', () => {
     const { actor } = await renderProductScreen('StaffEditProduct');
 
     fireEvent(screen.getByRole('switch', { name: 'Published' }), 'valueChange', false);
-    await pressButton(actor, 'Save');
-    await pressButton(actor, 'Archive');
+    await pressByRole(actor, 'Save');
+    await pressByRole(actor, 'Archive');
 
     expect(getRequestBodies('patch', PRODUCT_PATH)).toEqual([{ active: false }]);
   });
@@ -135,8 +134,8 @@ describe('the editor', () => {
     api.onPatch(PRODUCT_PATH).reply(400, buildFieldError('variants', 'duplicate_label'));
     const { actor } = await renderProductScreen('StaffEditProduct');
 
-    await pressButton(actor, 'Save');
-    await pressButton(actor, 'Save');
+    await pressByRole(actor, 'Save');
+    await pressByRole(actor, 'Save');
 
     expect(getRequestBodies('patch', PRODUCT_PATH)).toHaveLength(2);
   });
@@ -145,10 +144,10 @@ describe('the editor', () => {
 describe('stock', () => {
   async function removeDamagedStock(amount) {
     const { actor } = await renderProductScreen('StaffStock');
-    await pressButton(actor, 'Remove stock');
-    fillFields({ Quantity: amount });
+    await pressByRole(actor, 'Remove stock');
+    await fillFields(actor, { Quantity: amount });
     await actor.press(screen.getByRole('radio', { name: 'Damaged or lost' }));
-    await pressButton(actor, 'Save');
+    await pressByRole(actor, 'Save');
   }
 
   it('sends a removal as a negative delta with its reason', async () => {
@@ -175,8 +174,8 @@ describe('a sale', () => {
     jest.setSystemTime(new Date('2027-03-01T22:00:00Z'));
     const { actor } = await renderProductScreen('StaffSale');
 
-    await pressButton(actor, '−20%');
-    await pressButton(actor, 'Save the sale');
+    await pressByRole(actor, '−20%');
+    await pressByRole(actor, 'Save the sale');
 
     expect(getRequestBodies('put', `${PRODUCT_PATH}/sale`)).toEqual([
       {
@@ -188,11 +187,21 @@ describe('a sale', () => {
     ]);
   });
 
+  it("shows the server's reason for a problem that has no text field", async () => {
+    api.onPut(`${PRODUCT_PATH}/sale`).reply(400, buildFieldError('endsAt', 'end_not_after_start'));
+    const { actor } = await renderProductScreen('StaffSale');
+
+    await pressByRole(actor, '−20%');
+    await pressByRole(actor, 'Save the sale');
+
+    expect(screen.getByText('The end must be after the start, and in the future.')).toBeOnTheScreen();
+  });
+
   it('refuses a sale price equal to the regular price', async () => {
     const { actor } = await renderProductScreen('StaffSale');
 
-    fillFields({ 'Sale price: 8.25"': '1.299,90' });
-    await pressButton(actor, 'Save the sale');
+    await fillFields(actor, { 'Sale price: 8.25"': '1.299,90' });
+    await pressByRole(actor, 'Save the sale');
 
     expect(screen.getByText('Enter at most ₺1.299,89.')).toBeOnTheScreen();
   });

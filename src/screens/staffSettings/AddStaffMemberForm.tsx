@@ -12,7 +12,7 @@ import { confirmAction, showToast } from '../../stores/overlays';
 export function AddStaffMemberForm() {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { identifier: '' } });
-  const addMember = useAddStaffMemberMutation();
+  const addMutation = useAddStaffMemberMutation();
 
   const submitForm = form.handleSubmit(async ({ identifier }) => {
     const isConfirmed = await confirmAction({
@@ -21,7 +21,7 @@ export function AddStaffMemberForm() {
       confirmLabel: t('staffSettings.members.confirmAdd'),
     });
     if (!isConfirmed) return;
-    addMember.mutate(identifier, {
+    addMutation.mutate(identifier, {
       onSuccess() {
         form.reset();
         showToast(t('staffSettings.members.added'));
@@ -47,7 +47,7 @@ export function AddStaffMemberForm() {
       <Button
         icon="person-add-outline"
         label={t('staffSettings.members.add')}
-        isLoading={addMember.isPending}
+        isLoading={addMutation.isPending}
         onPress={() => void submitForm()}
       />
     </>

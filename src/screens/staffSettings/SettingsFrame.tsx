@@ -7,15 +7,16 @@ import { QueryFallback } from '../shared/QueryFallback';
 
 interface SettingsFrameProps {
   title: string;
+  headerAction?: ReactNode;
   children: (settings: ShopSettings) => ReactNode;
 }
 
 /** A screen whose content needs the shop settings. */
-export function SettingsFrame({ title, children: renderContent }: SettingsFrameProps) {
+export function SettingsFrame({ title, headerAction, children: renderContent }: SettingsFrameProps) {
   const query = useShopSettingsQuery();
   return (
     <Screen>
-      <Header title={title} />
+      <Header title={title}>{headerAction}</Header>
       {query.data ? (
         renderContent(query.data)
       ) : (

@@ -8,7 +8,8 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { FormTextField } from '../../components/TextField';
 import { createRequiredRules } from '../../i18n/textRules';
 import { formatIban, ibanInputProps } from '../../lib/iban';
-import { confirmAction, showErrorToast } from '../../stores/overlays';
+import { showErrorToast } from '../../stores/overlays';
+import { DestructiveButton } from '../shared/DestructiveButton';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { SettingsFrame } from './SettingsFrame';
 
@@ -21,19 +22,9 @@ function BankAccountForm({ settings: { bankAccount, seller } }: { settings: Shop
       iban: formatIban(bankAccount?.iban ?? ''),
     },
   });
-  const saveAccount = useSaveBankAccountMutation();
-  const removeAccount = useRemoveBankAccountMutation();
-  const { submitForm, leaveScreen } = useFormSubmit(form, saveAccount, (values) => values);
-
-  async function confirmRemoval() {
-    const isConfirmed = await confirmAction({
-      title: t('staffSettings.bank.removeTitle'),
-      message: t('staffSettings.bank.removeBody'),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) removeAccount.mutate(undefined, { onSuccess: () => leaveScreen(), onError: showErrorToast });
-  }
+  const saveMutation = useSaveBankAccountMutation();
+  const removeMutation = useRemoveBankAccountMutation();
+  const { submitForm, leaveWithToast } = useFormSubmit(form, saveMutation, (values) => values);
 
   return (
     <>
@@ -63,17 +54,25 @@ function BankAccountForm({ settings: { bankAccount, seller } }: { settings: Shop
           label="IBAN"
         />
         {bankAccount && (
-          <Button
-            variant="destructive"
-            isCompact
+          <DestructiveButton
             label={t('staffSettings.bank.remove')}
-            isLoading={removeAccount.isPending}
-            onPress={() => void confirmRemoval()}
+            confirmation={{
+              title: t('staffSettings.bank.removeTitle'),
+              message: t('staffSettings.bank.removeBody'),
+              confirmLabel: t('common.remove'),
+            }}
+            isLoading={removeMutation.isPending}
+            onConfirm={() =>
+              removeMutation.mutate(undefined, {
+                onSuccess: () => leaveWithToast(t('staffSettings.bank.removed')),
+                onError: showErrorToast,
+              })
+            }
           />
         )}
       </ScrollBody>
       <ActionBar>
-        <Button label={t('common.save')} isLoading={saveAccount.isPending} onPress={submitForm} />
+        <Button label={t('common.save')} isLoading={saveMutation.isPending} onPress={submitForm} />
       </ActionBar>
     </>
   );

@@ -1,14 +1,14 @@
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSaveCarrierMutation, type Carrier } from '../../api/staffSettings';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ScrollBody } from '../../components/ScrollBody';
-import { SwitchRow } from '../../components/SwitchRow';
 import { FormTextField } from '../../components/TextField';
 import { createRequiredRules } from '../../i18n/textRules';
 import type { ScreenProps } from '../../lib/navigation';
+import { FormSwitchRow } from '../shared/FormSwitchRow';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { SettingsFrame } from './SettingsFrame';
 
@@ -18,9 +18,8 @@ function CarrierForm({ carrier }: { carrier: Carrier | undefined }) {
   const { t } = useTranslation();
   const { name, trackingUrlTemplate, isActive } = carrier ?? NEW_CARRIER;
   const form = useForm({ defaultValues: { name, trackingUrlTemplate, isActive } });
-  const activeSwitch = useController({ control: form.control, name: 'isActive' });
-  const saveCarrier = useSaveCarrierMutation(carrier?.id);
-  const { submitForm } = useFormSubmit(form, saveCarrier, (values) => values);
+  const saveMutation = useSaveCarrierMutation(carrier?.id);
+  const { submitForm } = useFormSubmit(form, saveMutation, (values) => values);
 
   return (
     <>
@@ -48,16 +47,16 @@ function CarrierForm({ carrier }: { carrier: Carrier | undefined }) {
           autoCorrect={false}
         />
         <RowGroup>
-          <SwitchRow
+          <FormSwitchRow
+            control={form.control}
+            name="isActive"
             title={t('staffSettings.carriers.active')}
             subtitle={t('staffSettings.carriers.activeHint')}
-            isOn={activeSwitch.field.value}
-            onChange={activeSwitch.field.onChange}
           />
         </RowGroup>
       </ScrollBody>
       <ActionBar>
-        <Button label={t('common.save')} isLoading={saveCarrier.isPending} onPress={submitForm} />
+        <Button label={t('common.save')} isLoading={saveMutation.isPending} onPress={submitForm} />
       </ActionBar>
     </>
   );

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Carrier } from '../../api/staffSettings';
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Tag } from '../../components/Tag';
@@ -28,25 +27,23 @@ function CarrierRow({ carrier }: { carrier: Carrier }) {
 export function StaffCarriersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const addButton = (
+    <IconButton
+      icon="add"
+      label={t('staffSettings.carriers.add')}
+      onPress={() => navigation.navigate('StaffCarrierForm')}
+    />
+  );
   return (
-    <SettingsFrame title={t('staffSettings.carriers.title')}>
+    <SettingsFrame title={t('staffSettings.carriers.title')} headerAction={addButton}>
       {({ carriers }) => (
-        <>
-          <ScrollBody>
-            <RowGroup>
-              {carriers.map((carrier) => (
-                <CarrierRow key={carrier.id} carrier={carrier} />
-              ))}
-            </RowGroup>
-          </ScrollBody>
-          <ActionBar>
-            <Button
-              icon="add"
-              label={t('staffSettings.carriers.add')}
-              onPress={() => navigation.navigate('StaffCarrierForm')}
-            />
-          </ActionBar>
-        </>
+        <ScrollBody>
+          <RowGroup>
+            {carriers.map((carrier) => (
+              <CarrierRow key={carrier.id} carrier={carrier} />
+            ))}
+          </RowGroup>
+        </ScrollBody>
       )}
     </SettingsFrame>
   );

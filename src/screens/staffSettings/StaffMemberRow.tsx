@@ -12,7 +12,7 @@ export function StaffMemberRow({ member, isRemovable }: { member: StaffMember; i
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isCurrentUser = useCurrentUser()?.id === member.id;
-  const removeMember = useRemoveStaffMemberMutation();
+  const removeMutation = useRemoveStaffMemberMutation();
   const identifier = member.email ?? formatPhone(member.phone ?? '');
   const name = member.displayName || identifier;
 
@@ -24,7 +24,7 @@ export function StaffMemberRow({ member, isRemovable }: { member: StaffMember; i
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    removeMember.mutate(member.id, {
+    removeMutation.mutate(member.id, {
       onSuccess() {
         if (isCurrentUser) navigation.popTo('Tabs', { screen: 'Profile' });
       },
@@ -43,7 +43,7 @@ export function StaffMemberRow({ member, isRemovable }: { member: StaffMember; i
             variant="plain"
             color="accentCoral"
             label={`${t('common.remove')}: ${name}`}
-            isDisabled={removeMember.isPending}
+            isDisabled={removeMutation.isPending}
             onPress={() => void confirmRemoval()}
           />
         )

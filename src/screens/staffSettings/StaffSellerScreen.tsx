@@ -1,4 +1,4 @@
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSaveSellerMutation, type ShopSettings } from '../../api/staffSettings';
 import { ActionBar } from '../../components/ActionBar';
@@ -9,20 +9,20 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { FormTextField } from '../../components/TextField';
 import { EMAIL_INPUT_PROPS, PHONE_INPUT_PROPS } from '../../constants/inputProps';
 import { createRequiredRules } from '../../i18n/textRules';
-import { SelectField } from '../shared/SelectField';
+import { toCarrierOptions } from '../shared/carrierOptions';
+import { FormSelectField } from '../shared/FormSelectField';
 import { useFormSubmit } from '../shared/useFormSubmit';
-import { createSellerValues, toSellerInput } from './sellerValues';
+import { toSellerBody, toSellerFormValues } from './sellerFormValues';
 import { SettingsFrame } from './SettingsFrame';
 
 type SellerField = keyof NonNullable<ShopSettings['seller']>;
 
 function SellerForm({ settings }: { settings: ShopSettings }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: createSellerValues(settings) });
+  const form = useForm({ defaultValues: toSellerFormValues(settings) });
   const { control } = form;
-  const returnCarrier = useController({ control, name: 'returnCarrierId', rules: createRequiredRules() });
-  const saveSeller = useSaveSellerMutation();
-  const { submitForm } = useFormSubmit(form, saveSeller, toSellerInput);
+  const saveMutation = useSaveSellerMutation();
+  const { submitForm } = useFormSubmit(form, saveMutation, toSellerBody);
 
   const bindRequiredField = (name: SellerField, minLength?: number) => ({
     control,
@@ -35,9 +35,7 @@ function SellerForm({ settings }: { settings: ShopSettings }) {
     name,
     label: t('staffSettings.optionalLabel', { label: t(`profile.seller.${name}`) }),
   });
-  const carrierOptions = settings.carriers
-    .filter((carrier) => carrier.isActive || carrier.id === settings.returnCarrier?.id)
-    .map((carrier) => ({ value: carrier.id, title: carrier.name }));
+  const carrierOptions = toCarrierOptions(settings.carriers, settings.returnCarrier?.id);
 
   return (
     <>
@@ -54,17 +52,18 @@ function SellerForm({ settings }: { settings: ShopSettings }) {
         <FormTextField {...bindOptionalField('kepAddress')} {...EMAIL_INPUT_PROPS} autoComplete="off" />
         <FormTextField {...bindOptionalField('chamber')} maxLength={100} autoCapitalize="words" />
         <SectionHeader title={t('staffSettings.seller.returnsSection')} />
-        <SelectField
+        <FormSelectField
+          control={control}
+          name="returnCarrierId"
+          rules={createRequiredRules()}
           label={t('staffSettings.seller.returnCarrier')}
           hint={t('staffSettings.seller.returnCarrierHint')}
-          error={returnCarrier.fieldState.error?.message}
+
           options={carrierOptions}
-          value={returnCarrier.field.value}
-          onChange={returnCarrier.field.onChange}
         />
       </ScrollBody>
       <ActionBar>
-        <Button label={t('common.save')} isLoading={saveSeller.isPending} onPress={submitForm} />
+        <Button label={t('common.save')} isLoading={saveMutation.isPending} onPress={submitForm} />
       </ActionBar>
     </>
   );

@@ -4,6 +4,7 @@ import { buildError, buildFieldError } from '../../../test/builders/errors';
 import { buildShopSettings, CARRIER, SELLER } from '../../../test/builders/settings';
 import { buildStaff } from '../../../test/builders/users';
 import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { stubPage } from '../../../test/stubs';
 
 const STAFF = buildStaff();
 const COLLEAGUE = { id: 'staff-2', displayName: 'Ece Karaca', email: null, phone: '+905320000000' };
@@ -14,7 +15,7 @@ function renderSettings(screenName, settingsOverrides = {}) {
 }
 
 function renderMembers(items) {
-  api.onGet('/staff/members').reply(200, { items, nextCursor: null });
+  stubPage('/staff/members', items);
   return renderScreen('StaffMembers', { user: STAFF });
 }
 

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useReviewSpotMutation } from '../../api/staffSpots';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { Row } from '../../components/Row';
+import { ChipGroup } from '../../components/ChipGroup';
 import { TextField } from '../../components/TextField';
-import { spacing } from '../../constants/theme';
 import { showToast } from '../../stores/overlays';
 import { Sheet } from '../shared/Sheet';
 
@@ -65,7 +63,7 @@ export function RejectSheet({
       <AppText variant="chipLabel" color="textSecondary">
         {t('staffSpots.commonReasons')}
       </AppText>
-      <Row gap={spacing.sm} style={styles.chips}>
+      <ChipGroup>
         {COMMON_REASONS.map((key) => (
           <Chip
             key={key}
@@ -74,11 +72,7 @@ export function RejectSheet({
             onPress={() => setReason(t(`staffSpots.reasons.${key}.text`))}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexWrap: 'wrap' },
-});

@@ -14,7 +14,7 @@ import { Tag } from '../../components/Tag';
 import { radii, spacing } from '../../constants/theme';
 import { formatRelativeTime } from '../../i18n/dates';
 import { DuplicateWarning } from '../shared/DuplicateWarning';
-import { PhotoViewer } from '../shared/PhotoViewer';
+import { PhotoViewer } from '../shared/photos/PhotoViewer';
 import { EditSpotButton } from './EditSpotButton';
 import { PositionRow } from './PositionRow';
 
@@ -34,7 +34,7 @@ function PhotoGrid({ photos }: { photos: StaffSpot['photos'] }) {
       {photos.map((photo, index) => (
         <AnimatedPressable
           key={photo.id}
-          aria-label={t('spots.detail.enlargePhoto', { number: index + 1 })}
+          aria-label={t('media.enlargePhoto', { number: index + 1 })}
           onPress={() => setViewerIndex(index)}
           style={styles.gridCell}
         >

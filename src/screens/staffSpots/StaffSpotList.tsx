@@ -35,8 +35,15 @@ export function StaffSpotList({
     const rejectSpot = () => onReject({ id: spot.id, name: spot.name, isPublished: spot.status === 'approved' });
     if (spot.status === 'approved') return <PublishedSpotCard spot={spot} onUnpublish={rejectSpot} />;
     const isApproving = isPending && variables.id === spot.id;
+    // The list recycles cards; the key keeps an open photo or map from switching to another spot.
     return (
-      <ReviewCard spot={spot} isApproving={isApproving} onApprove={() => approveSpot(spot)} onReject={rejectSpot} />
+      <ReviewCard
+        key={spot.id}
+        spot={spot}
+        isApproving={isApproving}
+        onApprove={() => approveSpot(spot)}
+        onReject={rejectSpot}
+      />
     );
   }
 

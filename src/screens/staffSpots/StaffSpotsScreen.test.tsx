@@ -1,19 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildSpot } from '../../../test/builders/spots';
 import { buildStaff } from '../../../test/builders/users';
-import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { stubPage } from '../../../test/stubs';
 
 const PENDING_SPOT = buildSpot({ status: 'pending', revision: 3 });
 const REVIEW_URL = '/staff/spots/spot-1/review';
 
 const getButton = (name) => screen.getByRole('button', { name });
-const stubPage = (url, items) => api.onGet(url).reply(200, { items, nextCursor: null });
 const renderReview = (filter) => renderScreen('StaffSpots', { user: buildStaff(), params: { filter } });
-
-async function pressButton(actor, name) {
-  await actor.press(getButton(name));
-  await advanceTimers();
-}
 
 beforeEach(() => {
   stubPage('/staff/spots', [PENDING_SPOT]);
@@ -23,7 +19,7 @@ beforeEach(() => {
 it('approves the revision that the card shows', async () => {
   const { actor } = await renderReview('pending');
 
-  await pressButton(actor, 'Approve Falez Bowl');
+  await pressByRole(actor, 'Approve Falez Bowl');
 
   expect(getRequestBodies('post', REVIEW_URL)).toEqual([{ status: 'approved', revision: 3 }]);
 });
@@ -33,7 +29,7 @@ it('shows the new version of a spot that was edited meanwhile', async () => {
   stubPage('/staff/spots', [{ ...PENDING_SPOT, name: 'Edited name', revision: 4 }]);
   api.onPost(REVIEW_URL).reply(409, { code: 'spot_changed' });
 
-  await pressButton(actor, 'Approve Falez Bowl');
+  await pressByRole(actor, 'Approve Falez Bowl');
 
   expect(screen.getByRole('heading', { name: 'Edited name' })).toBeOnTheScreen();
   expect(screen.getByText(/has just been edited/)).toBeOnTheScreen();
@@ -41,10 +37,10 @@ it('shows the new version of a spot that was edited meanwhile', async () => {
 
 it('rejects with the typed reason', async () => {
   const { actor } = await renderReview('pending');
-  await pressButton(actor, 'Reject Falez Bowl');
+  await pressByRole(actor, 'Reject Falez Bowl');
   await actor.paste(screen.getByLabelText('Reason'), 'A school yard');
 
-  await pressButton(actor, 'Reject spot');
+  await pressByRole(actor, 'Reject spot');
 
   expect(getRequestBodies('post', REVIEW_URL)).toEqual([{ status: 'rejected', rejectReason: 'A school yard' }]);
 });
@@ -62,9 +58,9 @@ it("saves an edit of a user's spot through the staff route", async () => {
   api.onGet('/spots/spot-1').reply(200, PENDING_SPOT);
   api.onPut('/staff/spots/spot-1').reply(200, PENDING_SPOT);
   const { actor } = await renderReview('pending');
-  await pressButton(actor, 'Edit Falez Bowl');
+  await pressByRole(actor, 'Edit Falez Bowl');
 
-  await pressButton(actor, 'Save');
+  await pressByRole(actor, 'Save');
 
   expect(getRequestBodies('put', '/staff/spots/spot-1')).toMatchObject([{ revision: 3 }]);
 });
@@ -72,10 +68,10 @@ it("saves an edit of a user's spot through the staff route", async () => {
 it('unpublishes an approved spot with a common reason', async () => {
   stubPage('/staff/spots', [buildSpot()]);
   const { actor } = await renderReview('approved');
-  await pressButton(actor, 'Unpublish Falez Bowl');
-  await pressButton(actor, 'Duplicate');
+  await pressByRole(actor, 'Unpublish Falez Bowl');
+  await pressByRole(actor, 'Duplicate');
 
-  await pressButton(actor, 'Take off the map');
+  await pressByRole(actor, 'Take off the map');
 
   expect(getRequestBodies('post', REVIEW_URL)).toEqual([
     { status: 'rejected', rejectReason: 'This spot is already on the map.' },
@@ -94,9 +90,9 @@ it('resolves a report after a confirmation', async () => {
   stubPage('/staff/spot-reports', [report]);
   api.onDelete('/staff/spot-reports/report-1').reply(() => (stubPage('/staff/spot-reports', []), [204]));
   const { actor } = await renderReview('reports');
-  await pressButton(actor, 'Resolve');
+  await pressByRole(actor, 'Resolve');
 
-  await pressButton(actor, 'Close report');
+  await pressByRole(actor, 'Close report');
 
   expect(screen.getByRole('heading', { name: 'No open reports' })).toBeOnTheScreen();
 });

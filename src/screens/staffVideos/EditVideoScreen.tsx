@@ -12,63 +12,41 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { CardsSkeleton } from '../../components/Skeleton';
-import { setFieldErrors } from '../../i18n/errorMessages';
 import type { ScreenProps } from '../../lib/navigation';
-import { confirmAction, showToast } from '../../stores/overlays';
+import { DestructiveButton } from '../shared/DestructiveButton';
 import { QueryFallback } from '../shared/QueryFallback';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useFormSubmit } from '../shared/useFormSubmit';
 import { VideoFields } from './VideoFields';
-import { toFormValues, toRequestBody, type VideoFormValues } from './videoForm';
+import { toVideoBody, toVideoFormValues } from './videoFormValues';
 import { VideoPreview } from './VideoPreview';
 
 function EditVideoForm({ video }: { video: StaffVideo }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: toFormValues(video) });
+  const form = useForm({ defaultValues: toVideoFormValues(video) });
   const updateMutation = useUpdateVideoMutation(video.id);
   const deleteMutation = useDeleteVideoMutation(video.id);
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
-
-  function leaveWithToast(message: string) {
-    showToast(message);
-    leaveScreen();
-  }
-
-  function saveVideo(values: VideoFormValues) {
-    updateMutation.mutate(toRequestBody(values), {
-      onSuccess: () => leaveWithToast(t('common.saved')),
-      onError: (error) => setFieldErrors(form, error),
-    });
-  }
-
-  async function deleteVideo() {
-    const isConfirmed = await confirmAction({
-      title: t('staffVideos.deleteTitle'),
-      message: t('staffVideos.deleteBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate(undefined, { onSuccess: () => leaveWithToast(t('staffVideos.deleted')) });
-  }
+  const { submitForm, leaveWithToast } = useFormSubmit(form, updateMutation, toVideoBody);
 
   return (
     <>
       <ScrollBody>
         <VideoPreview video={video} />
         <VideoFields control={form.control} />
-        <Button
-          variant="destructive"
-          icon="trash-outline"
+        <DestructiveButton
           label={t('staffVideos.delete')}
+          confirmation={{
+            title: t('staffVideos.deleteTitle'),
+            message: t('staffVideos.deleteBody'),
+            confirmLabel: t('common.delete'),
+          }}
           isLoading={deleteMutation.isPending}
-          onPress={() => void deleteVideo()}
+          onConfirm={() =>
+            deleteMutation.mutate(undefined, { onSuccess: () => leaveWithToast(t('staffVideos.deleted')) })
+          }
         />
       </ScrollBody>
       <ActionBar>
-        <Button
-          label={t('common.save')}
-          isLoading={updateMutation.isPending}
-          onPress={() => void form.handleSubmit(saveVideo)()}
-        />
+        <Button label={t('common.save')} isLoading={updateMutation.isPending} onPress={submitForm} />
       </ActionBar>
     </>
   );

@@ -6,41 +6,32 @@ import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { setFieldErrors } from '../../i18n/errorMessages';
-import { useStackNavigation } from '../../lib/navigation';
-import { showErrorToast, showToast } from '../../stores/overlays';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { showErrorToast } from '../../stores/overlays';
+import { useFormSubmit } from '../shared/useFormSubmit';
 import { useVideoUpload } from './useVideoUpload';
 import { VideoFields } from './VideoFields';
-import { EMPTY_VIDEO_FORM, toRequestBody, type VideoFormValues } from './videoForm';
+import { EMPTY_VIDEO_VALUES, toVideoBody, type VideoFormValues } from './videoFormValues';
 import { VideoUploadField } from './VideoUploadField';
 
 export function NewVideoScreen() {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const form = useForm({ defaultValues: EMPTY_VIDEO_FORM });
+  const form = useForm({ defaultValues: EMPTY_VIDEO_VALUES });
   const isPublished = useWatch({ control: form.control, name: 'published' });
   const upload = useVideoUpload();
   const createMutation = useCreateVideoMutation();
-  const { isDirty, isSubmitted } = form.formState;
-  const leaveScreen = useDiscardGuard(isDirty || upload.asset !== undefined);
+  const toCreateBody = (values: VideoFormValues) => ({ ...toVideoBody(values), mediaId: upload.mediaId ?? '' });
 
-  function submitVideo(values: VideoFormValues) {
-    if (!upload.mediaId) {
-      showErrorToast(t(upload.asset && !upload.error ? 'staffVideos.waitForUpload' : 'staffVideos.videoRequired'));
-      return;
-    }
-    createMutation.mutate(
-      { ...toRequestBody(values), mediaId: upload.mediaId },
-      {
-        onSuccess() {
-          showToast(t('staffVideos.submitted'));
-          leaveScreen(() => navigation.popTo('StaffVideos'));
-        },
-        onError: (error) => setFieldErrors(form, error),
-      },
-    );
+  function checkUpload(): boolean {
+    if (upload.mediaId) return true;
+    showErrorToast(t(upload.asset && !upload.error ? 'staffVideos.waitForUpload' : 'staffVideos.videoRequired'));
+    return false;
   }
+
+  const { submitForm } = useFormSubmit(form, createMutation, toCreateBody, {
+    savedMessage: t('staffVideos.submitted'),
+    hasOtherChanges: upload.asset !== undefined,
+    shouldSave: checkUpload,
+  });
 
   return (
     <Screen>
@@ -48,7 +39,7 @@ export function NewVideoScreen() {
       <ScrollBody>
         <VideoUploadField
           upload={upload}
-          fieldError={isSubmitted && !upload.asset ? t('errors.required') : undefined}
+          fieldError={form.formState.isSubmitted && !upload.asset ? t('errors.required') : undefined}
         />
         <VideoFields control={form.control} />
       </ScrollBody>
@@ -56,7 +47,7 @@ export function NewVideoScreen() {
         <Button
           label={t(isPublished ? 'staffVideos.publish' : 'common.save')}
           isLoading={createMutation.isPending}
-          onPress={() => void form.handleSubmit(submitVideo)()}
+          onPress={submitForm}
         />
       </ActionBar>
     </Screen>

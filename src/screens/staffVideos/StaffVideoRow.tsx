@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isProcessing, type StaffVideo } from '../../api/staffVideos';
 import { AnimatedPressable } from '../../components/AnimatedPressable';
 import { AppText } from '../../components/AppText';
 import { cardStyle } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { RemoteImage } from '../../components/RemoteImage';
+import { Spinner } from '../../components/Spinner';
 import { Tag } from '../../components/Tag';
 import { colors, radii, spacing } from '../../constants/theme';
 import { formatDate } from '../../i18n/dates';
@@ -39,7 +40,7 @@ export function StaffVideoRow({ video }: { video: StaffVideo }) {
       style={[cardStyle, styles.row]}
     >
       {isProcessing(video) ? (
-        <ActivityIndicator aria-hidden color={colors.accentViolet} style={styles.poster} />
+        <Spinner color="accentViolet" style={styles.poster} />
       ) : (
         <RemoteImage image={video.poster} size="medium" style={styles.poster} />
       )}

@@ -1,16 +1,16 @@
-import { useController, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
-import { SwitchRow } from '../../components/SwitchRow';
 import { FormTextField } from '../../components/TextField';
 import { createRequiredRules } from '../../i18n/textRules';
-import type { VideoFormValues } from './videoForm';
+import { FormSwitchRow } from '../shared/FormSwitchRow';
+import type { VideoFormValues } from './videoFormValues';
 import { ProductsField, SpotField } from './VideoLinkFields';
 
 /** The fields that a new video and an edited one share. */
 export function VideoFields({ control }: { control: Control<VideoFormValues> }) {
   const { t } = useTranslation();
-  const { value: isPublished, onChange: setIsPublished } = useController({ control, name: 'published' }).field;
+  const isPublished = useWatch({ control, name: 'published' });
 
   return (
     <>
@@ -35,13 +35,13 @@ export function VideoFields({ control }: { control: Control<VideoFormValues> }) 
       <SpotField control={control} />
       <ProductsField control={control} />
       <RowGroup>
-        <SwitchRow
+        <FormSwitchRow
+          control={control}
+          name="published"
           icon={isPublished ? 'eye' : 'eye-off'}
           accent={isPublished ? 'accentLime' : 'textSecondary'}
           title={t('staffVideos.states.published')}
           subtitle={t(isPublished ? 'staffVideos.publishedHint' : 'staffVideos.hiddenHint')}
-          isOn={isPublished}
-          onChange={setIsPublished}
         />
       </RowGroup>
     </>

@@ -1,25 +1,15 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { RowGroup } from '../../components/Card';
 import { FieldFrame } from '../../components/FieldFrame';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ProductPickerSheet } from '../shared/ProductPickerSheet';
 import { SpotPickerSheet } from '../shared/SpotPickerSheet';
-import type { VideoFormValues } from './videoForm';
+import type { VideoFormValues } from './videoFormValues';
 
 const MAX_PRODUCT_COUNT = 10;
-
-function usePicker() {
-  const [isOpen, setIsOpen] = useState(false);
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-  return { isOpen, openPicker, closePicker: () => setIsOpen(false) };
-}
 
 function RemoveButton({ name, onPress }: { name: string; onPress: () => void }) {
   const { t } = useTranslation();
@@ -37,7 +27,7 @@ function RemoveButton({ name, onPress }: { name: string; onPress: () => void }) 
 export function SpotField({ control }: { control: Control<VideoFormValues> }) {
   const { t } = useTranslation();
   const { value: spot, onChange } = useController({ control, name: 'spot' }).field;
-  const { isOpen, openPicker, closePicker } = usePicker();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <FieldFrame label={t('videos.filmedAt')}>
@@ -50,10 +40,14 @@ export function SpotField({ control }: { control: Control<VideoFormValues> }) {
             trailing={<RemoveButton name={spot.name} onPress={() => onChange(null)} />}
           />
         ) : (
-          <ListRow icon="add" title={t('staffVideos.addSpot')} onPress={openPicker} />
+          <ListRow icon="add" title={t('staffVideos.addSpot')} onPress={() => setIsPickerOpen(true)} />
         )}
       </RowGroup>
-      <SpotPickerSheet isOpen={isOpen} onSelect={({ id, name }) => onChange({ id, name })} onClose={closePicker} />
+      <SpotPickerSheet
+        isOpen={isPickerOpen}
+        onSelect={({ id, name }) => onChange({ id, name })}
+        onClose={() => setIsPickerOpen(false)}
+      />
     </FieldFrame>
   );
 }
@@ -61,7 +55,7 @@ export function SpotField({ control }: { control: Control<VideoFormValues> }) {
 export function ProductsField({ control }: { control: Control<VideoFormValues> }) {
   const { t } = useTranslation();
   const { value: products, onChange } = useController({ control, name: 'products' }).field;
-  const { isOpen, openPicker, closePicker } = usePicker();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const productIds = products.map((product) => product.id);
 
   function addProduct({ id, title }: VideoFormValues['products'][number]) {
@@ -83,10 +77,15 @@ export function ProductsField({ control }: { control: Control<VideoFormValues> }
           />
         ))}
         {products.length < MAX_PRODUCT_COUNT && (
-          <ListRow icon="add" title={t('staffVideos.addProduct')} onPress={openPicker} />
+          <ListRow icon="add" title={t('staffVideos.addProduct')} onPress={() => setIsPickerOpen(true)} />
         )}
       </RowGroup>
-      <ProductPickerSheet isOpen={isOpen} selectedIds={productIds} onSelect={addProduct} onClose={closePicker} />
+      <ProductPickerSheet
+        isOpen={isPickerOpen}
+        selectedIds={productIds}
+        onSelect={addProduct}
+        onClose={() => setIsPickerOpen(false)}
+      />
     </FieldFrame>
   );
 }

@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AnimatedPressable } from '../../components/AnimatedPressable';
 import { AppText } from '../../components/AppText';
 import { cardStyle } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { Notice } from '../../components/Notice';
+import { Spinner } from '../../components/Spinner';
 import { colors, spacing } from '../../constants/theme';
 import { useServices } from '../../services/ServicesContext';
 
@@ -38,7 +39,7 @@ export function VideoPicker({ onPick }: { onPick: (asset: ImagePickerAsset) => v
         style={[cardStyle, styles.picker]}
       >
         {isPending ? (
-          <ActivityIndicator aria-hidden color={colors.accentPink} style={styles.spinner} />
+          <Spinner color="accentPink" style={styles.spinner} />
         ) : (
           <IconCircle icon="videocam" accent="accentPink" size={ICON_SIZE} />
         )}

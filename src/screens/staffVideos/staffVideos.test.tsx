@@ -1,34 +1,31 @@
 import { screen, within } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { pressByRole } from '../../../test/actions';
+import { buildFieldError } from '../../../test/builders/errors';
 import { buildProductSummary } from '../../../test/builders/products';
 import { buildStaff } from '../../../test/builders/users';
 import { buildStaffVideo } from '../../../test/builders/videos';
-import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
+import { buildPage, stubPage } from '../../../test/stubs';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
 const user = buildStaff();
-const createPage = (items) => ({ items, nextCursor: null });
-
-async function pressButton(actor, name) {
-  await actor.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
 
 describe('the list', () => {
   it.each([
     [{ status: 'failed' }, 'Processing failed'],
     [{ published: false }, 'Hidden'],
   ])('marks a video with %o', async (overrides, expectedState) => {
-    api.onGet('/staff/videos').reply(200, createPage([buildStaffVideo(overrides)]));
+    stubPage('/staff/videos', [buildStaffVideo(overrides)]);
     await renderScreen('StaffVideos', { user });
 
     expect(screen.getByText(expectedState)).toBeOnTheScreen();
   });
 
   it('follows a video from Processing to Published', async () => {
-    api.onGet('/staff/videos').replyOnce(200, createPage([buildStaffVideo({ status: 'processing' })]));
-    api.onGet('/staff/videos').reply(200, createPage([buildStaffVideo()]));
+    api.onGet('/staff/videos').replyOnce(200, buildPage([buildStaffVideo({ status: 'processing' })]));
+    stubPage('/staff/videos', [buildStaffVideo()]);
     await renderScreen('StaffVideos', { user });
     expect(screen.getByText('Processing')).toBeOnTheScreen();
 
@@ -41,7 +38,7 @@ describe('a new video', () => {
     const asset = { uri: 'file:///clip.mov', fileName: 'clip.mov', fileSize: 1000, duration: 5000, ...assetOverrides };
     launchImageLibraryAsync.mockResolvedValue({ assets: [asset] });
     const rendered = await renderScreen('NewVideo', { user, services, parentScreen: 'StaffVideos' });
-    await pressButton(rendered.actor, /^Choose a video/);
+    await pressByRole(rendered.actor, /^Choose a video/);
     return rendered;
   }
 
@@ -55,19 +52,17 @@ describe('a new video', () => {
   it('is published with its upload, tags and links', async () => {
     api.onPost('/media').reply(201, { id: 'media-1' });
     api.onPost('/staff/videos').reply(201, buildStaffVideo());
-    api.onGet('/products').reply(200, createPage([buildProductSummary()]));
-    api
-      .onGet('/spots')
-      .reply(200, createPage([{ id: 'spot-1', name: 'Moda rail', type: 'rail', province: 'İstanbul' }]));
+    stubPage('/products', [buildProductSummary()]);
+    stubPage('/spots', [{ id: 'spot-1', name: 'Moda rail', type: 'rail', province: 'İstanbul' }]);
     const { actor } = await chooseVideo();
 
     await actor.paste(screen.getByLabelText('Title'), 'Moda manual');
     await actor.paste(screen.getByLabelText('Tags'), '#manual, sokak#moda ');
-    await pressButton(actor, 'Add a spot');
-    await pressButton(actor, /Moda rail/);
-    await pressButton(actor, 'Add a product');
+    await pressByRole(actor, 'Add a spot');
+    await pressByRole(actor, /Moda rail/);
+    await pressByRole(actor, 'Add a product');
     await actor.press(screen.getByRole('radio', { name: /İznik Lale Tahta/ }));
-    await pressButton(actor, 'Publish');
+    await pressByRole(actor, 'Publish');
 
     expect(getRequestBodies('post', '/staff/videos')).toEqual([
       {
@@ -92,7 +87,7 @@ describe('a new video', () => {
     stubUnfinishedUpload();
     const { actor } = await chooseVideo();
 
-    await pressButton(actor, 'Cancel');
+    await pressByRole(actor, 'Cancel');
 
     expect(api.history.post.find((request) => request.url === '/media').signal.aborted).toBe(true);
     expect(screen.getByRole('button', { name: /^Choose a video/ })).toBeOnTheScreen();
@@ -103,7 +98,7 @@ describe('a new video', () => {
     const { actor } = await chooseVideo();
     await actor.paste(screen.getByLabelText('Title'), 'Moda manual');
 
-    await pressButton(actor, 'Publish');
+    await pressByRole(actor, 'Publish');
 
     expect(screen.getByText('Wait for the upload to finish.')).toBeOnTheScreen();
     expect(getRequestBodies('post', '/staff/videos')).toEqual([]);
@@ -131,7 +126,7 @@ describe('a new video', () => {
     api.onPost('/media').reply(201, { id: 'media-1' });
     const { actor } = await chooseVideo();
 
-    await pressButton(actor, 'Try again');
+    await pressByRole(actor, 'Try again');
 
     expect(screen.getByText('Uploaded')).toBeOnTheScreen();
   });
@@ -139,7 +134,7 @@ describe('a new video', () => {
   it('links to the settings when library access is denied', async () => {
     const { actor, services } = await chooseVideo({}, { requestLibraryPermission: async () => false });
 
-    await pressButton(actor, 'Open settings');
+    await pressByRole(actor, 'Open settings');
 
     expect(services.openSettings).toHaveBeenCalled();
   });
@@ -148,7 +143,7 @@ describe('a new video', () => {
     stubUnfinishedUpload();
     const { actor } = await chooseVideo();
 
-    await pressButton(actor, 'Back');
+    await pressByRole(actor, 'Back');
 
     expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
   });
@@ -156,7 +151,7 @@ describe('a new video', () => {
 
 describe('editing', () => {
   function renderEditor(overrides = {}) {
-    api.onGet('/staff/videos').reply(200, createPage([]));
+    stubPage('/staff/videos', []);
     api.onGet('/staff/videos/video-1').reply(200, buildStaffVideo(overrides));
     return renderScreen('EditVideo', { user, params: { videoId: 'video-1' }, parentScreen: 'StaffVideos' });
   }
@@ -168,8 +163,8 @@ describe('editing', () => {
       products: [{ id: 'product-1', title: 'Kilim' }],
     });
 
-    await pressButton(actor, 'Remove Moda rail');
-    await pressButton(actor, 'Save');
+    await pressByRole(actor, 'Remove Moda rail');
+    await pressByRole(actor, 'Save');
 
     expect(getRequestBodies('patch', '/staff/videos/video-1')).toEqual([
       { title: 'Galata ollie', tags: ['ollie', 'stairs'], published: true, spotId: null, productIds: ['product-1'] },
@@ -181,16 +176,27 @@ describe('editing', () => {
     api.onPatch('/staff/videos/video-1').reply(400, { code: 'validation_failed', message: '', details: { fields } });
     const { actor } = await renderEditor();
 
-    await pressButton(actor, 'Save');
+    await pressByRole(actor, 'Save');
 
     expect(screen.getByRole('alert', { name: 'Use 8 tags at most.' })).toBeOnTheScreen();
+  });
+
+  it('can be saved again after the server refuses its deleted spot', async () => {
+    api.onPatch('/staff/videos/video-1').reply(400, buildFieldError('spotId', 'linked_spot_not_found'));
+    const { actor } = await renderEditor({ spot: { id: 'spot-1', name: 'Moda rail' } });
+    await pressByRole(actor, 'Save');
+
+    await pressByRole(actor, 'Remove Moda rail');
+    await pressByRole(actor, 'Save');
+
+    expect(getRequestBodies('patch', '/staff/videos/video-1').at(-1).spotId).toBeNull();
   });
 
   it('deletes only after confirmation', async () => {
     api.onDelete('/staff/videos/video-1').reply(204);
     const { actor } = await renderEditor();
 
-    await pressButton(actor, 'Delete video');
+    await pressByRole(actor, 'Delete video');
     expect(api.history.delete).toEqual([]);
     await actor.press(within(screen.getByLabelText('Delete this video?')).getByRole('button', { name: 'Delete' }));
 
@@ -202,7 +208,7 @@ describe('editing', () => {
     api.onPost('/staff/videos/video-1/retry').reply(200);
     api.onGet('/staff/videos/video-1').reply(200, buildStaffVideo({ status: 'processing', poster: null }));
 
-    await pressButton(actor, 'Try again');
+    await pressByRole(actor, 'Try again');
 
     expect(screen.getByText('Processing')).toBeOnTheScreen();
   });

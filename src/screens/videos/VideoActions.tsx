@@ -15,6 +15,7 @@ import { formatInteger } from '../../lib/money';
 import { useServices } from '../../services/ServicesContext';
 import { showErrorToast } from '../../stores/overlays';
 import { useRequireSignIn } from '../shared/useRequireSignIn';
+import { useShareText } from '../shared/useShareText';
 
 interface VideoActionsProps {
   video: VideoSummary;
@@ -61,8 +62,9 @@ function LikeButton({ video, variant }: VideoActionsProps) {
 /** Like and Share. */
 export function VideoActions({ video, variant }: VideoActionsProps) {
   const { t } = useTranslation();
-  const { apiUrl, shareText } = useServices();
-  const shareVideo = () => void shareText(`${video.title}\n${apiUrl}/share/videos/${video.id}`).catch(showErrorToast);
+  const { apiUrl } = useServices();
+  const shareText = useShareText();
+  const shareVideo = () => shareText(`${video.title}\n${apiUrl}/share/videos/${video.id}`);
 
   return (
     <Row gap={variant === 'surface' ? spacing.sm : 0}>

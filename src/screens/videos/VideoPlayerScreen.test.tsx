@@ -1,10 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { VideoView } from 'expo-video';
 import { Linking } from 'react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildProductSummary } from '../../../test/builders/products';
 import { buildVideo } from '../../../test/builders/videos';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
+import { stubPage } from '../../../test/stubs';
 import { App } from '../../App';
 
 const spot = { id: 'spot-1', name: 'Galata stairs', type: 'stair', province: 'İstanbul', lat: 41.02, lng: 28.97 };
@@ -77,8 +79,7 @@ it('pauses when another screen opens', async () => {
   startPlayback();
   const player = getPlayer();
 
-  await actor.press(screen.getByRole('button', { name: /Galata stairs/ }));
-  await advanceTimers();
+  await pressByRole(actor, /Galata stairs/);
 
   expect(player.playing).toBe(false);
 });
@@ -109,18 +110,17 @@ it('lists the gear, and omits the section of a missing spot', async () => {
 
 it('switches to a video from More videos', async () => {
   const nextVideo = buildVideo({ id: 'video-2', title: 'Bosphorus 50-50', videoUrl: '/media/videos/media-2' });
-  api.onGet('/videos').reply(200, { items: [buildVideo(), nextVideo], nextCursor: null });
+  stubPage('/videos', [buildVideo(), nextVideo]);
   api.onGet('/videos/video-2').reply(200, nextVideo);
   const { actor } = await renderPlayer();
 
-  await actor.press(screen.getByRole('button', { name: /^Play Bosphorus 50-50/ }));
-  await advanceTimers();
+  await pressByRole(actor, /^Play Bosphorus 50-50/);
 
   expect(getPlayer().uri).toBe('https://api.example.com/media/videos/media-2');
 });
 
 it('shows the not-found state for a listed video that has been unpublished', async () => {
-  api.onGet('/videos').reply(200, { items: [buildVideo()], nextCursor: null });
+  stubPage('/videos', [buildVideo()]);
   api.onGet('/videos/video-1').reply(404, { code: 'not_found', message: '' });
   const { actor } = await renderScreen('Videos');
 

@@ -3,12 +3,13 @@ import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOffline } from '../../api/connectivity';
 import type { VideoSummary } from '../../api/videos';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RemoteImage } from '../../components/RemoteImage';
+import { Spinner } from '../../components/Spinner';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useServices } from '../../services/ServicesContext';
 
@@ -73,7 +74,7 @@ function Playback({ video, onRetry }: { video: VideoSummary; onRetry: () => void
       )}
       {isBuffering && (
         <View style={[StyleSheet.absoluteFill, styles.centered, styles.passive]}>
-          <ActivityIndicator aria-label={t('videos.buffering')} color={colors.textPrimary} style={styles.spinner} />
+          <Spinner label={t('videos.buffering')} color="textPrimary" style={styles.spinner} />
         </View>
       )}
       {hasFailed && <PlaybackFailure onRetry={onRetry} />}

@@ -1,8 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../test/actions';
 import { buildUser } from '../../../test/builders/users';
 import { buildVideo } from '../../../test/builders/videos';
 import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
+import { buildPage, stubPage } from '../../../test/stubs';
 import { invalidateVideos } from '../../api/videos';
 import * as money from '../../lib/money';
 
@@ -10,7 +12,6 @@ const LIKE_URL = '/videos/video-1/like';
 const galataVideo = buildVideo();
 const railVideo = buildVideo({ id: 'video-2', title: 'Bosphorus 50-50', tags: ['rail'], likeCount: 862 });
 
-const createPage = (items, nextCursor = null) => ({ items, nextCursor });
 const getLikeButton = () => screen.getByRole('checkbox', { name: /^Like Galata ollie/ });
 
 function expectLike(isLiked, likeCount) {
@@ -19,7 +20,7 @@ function expectLike(isLiked, likeCount) {
 }
 
 function renderVideos(options = { user: buildUser() }) {
-  api.onGet('/videos').reply(200, createPage([galataVideo, railVideo]));
+  stubPage('/videos', [galataVideo, railVideo]);
   return renderScreen('Videos', options);
 }
 
@@ -52,7 +53,7 @@ describe('the list', () => {
   it('appends the next page', async () => {
     api
       .onGet('/videos')
-      .reply(({ params }) => [200, params.cursor ? createPage([railVideo]) : createPage([galataVideo], 'next')]);
+      .reply(({ params }) => [200, params.cursor ? buildPage([railVideo]) : buildPage([galataVideo], 'next')]);
     await renderScreen('Videos');
 
     expect(await screen.findByText('Bosphorus 50-50')).toBeOnTheScreen();
@@ -62,11 +63,10 @@ describe('the list', () => {
   it('filters by a tapped tag, and clears the filter with All', async () => {
     api
       .onGet('/videos')
-      .reply(({ params }) => [200, createPage(params.tag === 'rail' ? [railVideo] : [galataVideo, railVideo])]);
+      .reply(({ params }) => [200, buildPage(params.tag === 'rail' ? [railVideo] : [galataVideo, railVideo])]);
     const { actor } = await renderScreen('Videos');
 
-    await actor.press(screen.getByRole('button', { name: 'Videos tagged #rail' }));
-    await advanceTimers();
+    await pressByRole(actor, 'Videos tagged #rail');
     expect(screen.getByText('Bosphorus 50-50')).toBeOnTheScreen();
     expect(screen.queryByText('Galata ollie')).toBeNull();
 
@@ -75,7 +75,7 @@ describe('the list', () => {
   });
 
   it('shows the empty state', async () => {
-    api.onGet('/videos').reply(200, createPage([]));
+    stubPage('/videos', []);
     await renderScreen('Videos');
 
     expect(screen.getByRole('heading', { name: 'No videos yet' })).toBeOnTheScreen();
@@ -149,14 +149,14 @@ describe('a like', () => {
     api
       .onGet('/videos')
       .reply(() =>
-        api.history.put.length === 0 ? staleResponse : [200, createPage([buildVideo({ isLiked: true, likeCount: 8 })])],
+        api.history.put.length === 0 ? staleResponse : [200, buildPage([buildVideo({ isLiked: true, likeCount: 8 })])],
       );
     invalidateVideos();
     await advanceTimers();
 
     await actor.press(getLikeButton());
     await advanceTimers();
-    resolveStaleResponse([200, createPage([galataVideo])]);
+    resolveStaleResponse([200, buildPage([galataVideo])]);
     await advanceTimers();
 
     expectLike(true, 8);
@@ -164,11 +164,10 @@ describe('a like', () => {
 
   it('shows on Home', async () => {
     api.onGet('/home').reply(200, { banners: [], newProducts: [], latestVideos: [galataVideo] });
-    api.onGet('/videos').reply(200, createPage([galataVideo]));
+    stubPage('/videos', [galataVideo]);
     api.onPut(LIKE_URL).reply(200, { isLiked: true, likeCount: 8 });
     const { actor } = await renderScreen('Home', { user: buildUser() });
-    await actor.press(screen.getByRole('tab', { name: 'Videos' }));
-    await advanceTimers();
+    await pressByRole(actor, 'Videos', 'tab');
 
     await actor.press(getLikeButton());
     await advanceTimers();

@@ -143,6 +143,14 @@ describe('the map view', () => {
     expect(mapboxMethods.setCamera.mock.lastCall[0]).toMatchObject({ centerCoordinate: [29, 41], zoomLevel: 15 });
   });
 
+  it('starts from a camera that was set before the first layout', () => {
+    render(createMap());
+
+    screen.rerender(createMap({ camera: { center: { lat: 41, lng: 29 }, zoom: 15 } }));
+
+    expect(screen.getByTestId('Camera').props.defaultSettings.zoomLevel).toBe(15);
+  });
+
   it('reports the position of a long press', () => {
     const onLongPress = jest.fn();
     render(createMap({ onLongPress }));

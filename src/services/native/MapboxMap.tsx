@@ -1,7 +1,8 @@
 import { Camera, CircleLayer, LineLayer, MapView, PointAnnotation, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { Point } from 'geojson';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
 import type { MapCamera, Position } from '../../lib/geography';
 import {
@@ -104,10 +105,16 @@ export function MapboxMap(props: MapViewProps) {
   const { label, camera, pins, marker, userPosition, bottomInset = 0, onLongPress, onMarkerDrag } = props;
   const { hasFailed, ...styleHandlers } = useBaseStyle(props.isOffline);
   const cameraRef = useRef<Camera>(null);
-  const [initialStop] = useState(() => toCameraStop(camera));
-  const moveCamera = useCallback((target: MapCamera) => {
-    cameraRef.current?.setCamera({ ...toCameraStop(target), animationDuration: CAMERA_ANIMATION_MS });
-  }, []);
+  // The Camera mounts only after the first layout, so it starts from the latest `camera` rather than the first.
+  const defaultStop = useMemo(() => toCameraStop(camera), [camera]);
+  const animationDuration = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
+
+  const moveCamera = useCallback(
+    (target: MapCamera) => {
+      cameraRef.current?.setCamera({ ...toCameraStop(target), animationDuration });
+    },
+    [animationDuration],
+  );
   useEffect(() => moveCamera(camera), [camera, moveCamera]);
 
   return (
@@ -126,7 +133,7 @@ export function MapboxMap(props: MapViewProps) {
       onLongPress={({ geometry }) => onLongPress?.(toPosition(geometry.coordinates))}
       style={StyleSheet.absoluteFill}
     >
-      <Camera ref={cameraRef} defaultSettings={initialStop} minZoomLevel={MIN_ZOOM} />
+      <Camera ref={cameraRef} defaultSettings={defaultStop} minZoomLevel={MIN_ZOOM} />
       {turkiyeBorder}
       <HiddenPinIdContext value={marker?.id ?? ''}>
         <MapboxPins

@@ -6,6 +6,7 @@ import type { MapServices } from '../MapServices';
 import { locationServices } from './locationServices';
 import { MapboxMap } from './MapboxMap';
 import { NativeViewfinder } from './NativeViewfinder';
+import { storeResizedPhoto } from './photoFiles';
 import { photoLibraryServices } from './photoLibraryServices';
 
 /** On Android, creating a map without an access token throws, and so does `setTelemetryEnabled`, which creates one. */
@@ -22,6 +23,7 @@ function createDirectionsUrl({ lat, lng }: Position): string {
 export const nativeMapServices: MapServices = {
   ...locationServices,
   ...photoLibraryServices,
+  resizePhoto: storeResizedPhoto,
   MapView: configureMapbox(process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN),
   Viewfinder: NativeViewfinder,
   requestCameraPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,

@@ -8,6 +8,7 @@ import { NativeBankPage } from './NativeBankPage';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeMapServices } from './nativeMapServices';
 import { nativePushServices } from './nativePushServices';
+import { deleteStoredPhotos } from './photoFiles';
 
 const TOKEN_KEY = 'sessionToken';
 
@@ -27,8 +28,9 @@ export function createNativeServices(apiUrl: string): AppServices {
       write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
       async clear() {
         await SecureStore.deleteItemAsync(TOKEN_KEY);
-        // Exported files hold the user's data, so they go with the token.
+        // Exported files and draft photos hold the user's data, so they go with the token.
         if (sharedFilesDirectory.exists) sharedFilesDirectory.delete();
+        deleteStoredPhotos();
       },
     },
     subscribeToConnectivity: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),

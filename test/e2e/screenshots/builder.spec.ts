@@ -1,10 +1,8 @@
+import { pressButton } from '../support/actions.ts';
 import { expect, saveScreenshot, test } from '../support/screenshots.ts';
-
-const createPressButton = (page) => (name) => page.getByRole('button', { name, exact: true }).click();
 
 test('the builder, step by step', async ({ openApp, t }) => {
   const page = await openApp('/builder');
-  const pressButton = createPressButton(page);
   const choosePart = async (name) => {
     await page.getByRole('radio', { name }).click();
     await expect(page.getByRole('radio', { name })).toBeChecked();
@@ -15,16 +13,16 @@ test('the builder, step by step', async ({ openApp, t }) => {
   await saveScreenshot(page, 'builder-1-empty');
   await choosePart(/Nazar Tahta/);
   await saveScreenshot(page, 'builder-2-deck');
-  await pressButton(t('builder.next.trucks'));
+  await pressButton(page, t('builder.next.trucks'));
   await choosePart(/149 Truck/);
   await saveScreenshot(page, 'builder-3-trucks');
-  await pressButton(t('builder.next.wheels'));
+  await pressButton(page, t('builder.next.wheels'));
   await choosePart(/Sahil Teker/);
   await saveScreenshot(page, 'builder-4-wheels');
-  await pressButton(t('builder.next.bearings'));
+  await pressButton(page, t('builder.next.bearings'));
   await choosePart(/ABEC 5/);
-  await pressButton(t('builder.next.grip'));
-  await pressButton(t('builder.skip'));
+  await pressButton(page, t('builder.next.grip'));
+  await pressButton(page, t('builder.skip'));
   await saveScreenshot(page, 'builder-5-review');
   await page.getByRole('switch').last().scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'builder-6-hardware');
@@ -32,18 +30,17 @@ test('the builder, step by step', async ({ openApp, t }) => {
 
 test('help me choose, and the shared page', async ({ openApp, shop, t }) => {
   const page = await openApp('/help-me-choose');
-  const pressButton = createPressButton(page);
 
   await page.getByRole('radio', { name: '36' }).click();
   await saveScreenshot(page, 'builder-help-1-questions');
   await page.getByLabel(t('builder.budgetLabel')).fill('2.500');
   await saveScreenshot(page, 'builder-help-2-budget');
-  await pressButton(t('builder.suggest'));
+  await pressButton(page, t('builder.suggest'));
   await expect(page.getByText(t('builder.reasonsTitle'))).toBeVisible();
   await saveScreenshot(page, 'builder-help-3-over-budget');
-  await pressButton(t('builder.changeAnswers'));
+  await pressButton(page, t('builder.changeAnswers'));
   await page.getByLabel(t('builder.budgetLabel')).fill('6.000');
-  await pressButton(t('builder.suggest'));
+  await pressButton(page, t('builder.suggest'));
   await page.getByRole('button', { name: t('builder.changeAnswers') }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'builder-help-4-reasons');
 

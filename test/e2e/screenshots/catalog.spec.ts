@@ -71,7 +71,7 @@ test('product detail', async ({ openApp, t }) => {
     await openProduct(title);
     await saveScreenshot(page, name);
   }
-  await getButton(page, t('catalog.product.enlargePhoto', { position: 1 })).click();
+  await getButton(page, t('media.enlargePhoto', { number: 1 })).click();
   await saveScreenshot(page, 'product-photo');
 });
 

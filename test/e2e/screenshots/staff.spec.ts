@@ -1,7 +1,6 @@
+import { pressButton } from '../support/actions.ts';
 import { STAFF_EMAIL } from '../support/fixtures.ts';
 import { saveScreenshot, test } from '../support/screenshots.ts';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('staff overview, export and campaigns', async ({ openApp, t }) => {
   const page = await openApp('/', { email: STAFF_EMAIL });

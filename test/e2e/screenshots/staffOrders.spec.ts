@@ -1,7 +1,7 @@
+import { pressButton } from '../support/actions.ts';
 import { STAFF_EMAIL } from '../support/fixtures.ts';
 import { saveScreenshot, test } from '../support/screenshots.ts';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const scrollToHeading = (page, name) =>
   page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
 

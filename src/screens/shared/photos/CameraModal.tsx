@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AnimatedPressable } from '../../../components/AnimatedPressable';
 import { Header } from '../../../components/Header';
 import { Notice } from '../../../components/Notice';
@@ -9,6 +9,7 @@ import { useBottomPadding } from '../../../components/ScrollBody';
 import { colors, radii, spacing } from '../../../constants/theme';
 import type { ViewfinderHandle } from '../../../services/MapServices';
 import { useServices } from '../../../services/ServicesContext';
+import { FullScreenModal } from '../FullScreenModal';
 
 /** Open for as long as it is mounted. */
 export function CameraModal({ onCapture, onClose }: { onCapture: (uri: string) => void; onClose: () => void }) {
@@ -28,13 +29,7 @@ export function CameraModal({ onCapture, onClose }: { onCapture: (uri: string) =
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      aria-label={t('media.camera')}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal label={t('media.camera')} animationType="slide" onClose={onClose}>
       <Screen>
         <Header title={t('media.camera')} onBack={onClose} />
         <View style={styles.viewfinder}>
@@ -52,7 +47,7 @@ export function CameraModal({ onCapture, onClose }: { onCapture: (uri: string) =
           </AnimatedPressable>
         </View>
       </Screen>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

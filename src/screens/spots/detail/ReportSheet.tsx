@@ -19,8 +19,10 @@ export function ReportSheet({ spotId, isOpen, onClose }: { spotId: string; isOpe
   const [reason, setReason] = useState<ReportReason>();
   const [note, setNote] = useState('');
 
-  function confirmReport() {
+  function handleSent() {
     onClose();
+    setReason(undefined);
+    setNote('');
     showToast(t('spots.report.sent'));
   }
 
@@ -29,7 +31,7 @@ export function ReportSheet({ spotId, isOpen, onClose }: { spotId: string; isOpe
       label={t('spots.report.send')}
       isDisabled={!reason}
       isLoading={isPending}
-      onPress={() => reason && reportSpot({ reason, note }, { onSuccess: confirmReport })}
+      onPress={() => reason && reportSpot({ reason, note }, { onSuccess: handleSent })}
     />
   );
 

@@ -10,7 +10,7 @@ import { confirmAction, showToast } from '../../../stores/overlays';
 import { useRequireSignIn } from '../../shared/useRequireSignIn';
 import { ReportSheet } from './ReportSheet';
 
-/** Edit for those who may; report and block for a spot of somebody else. */
+/** Edit for those who may, My Spots for the submitter, and report and block for everybody else. */
 export function SpotActions({ spot }: { spot: Spot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -49,7 +49,14 @@ export function SpotActions({ spot }: { spot: Spot }) {
             onPress={() => navigation.navigate('EditSpot', { spotId: spot.id })}
           />
         )}
-        {isApproved && (
+        {isOwn && (
+          <ListRow
+            icon="albums-outline"
+            title={t('spots.mine.title')}
+            onPress={() => navigation.navigate('MySpots', undefined, { pop: true })}
+          />
+        )}
+        {isApproved && !isOwn && (
           <ListRow
             icon="flag-outline"
             title={t('spots.detail.report')}

@@ -27,6 +27,7 @@ import { OfflineBanner } from '../../shared/OfflineBanner';
 import { QueryFallback } from '../../shared/QueryFallback';
 import { SuggestedSetupCard } from '../../shared/SuggestedSetupCard';
 import { useOpenDirections } from '../../shared/useOpenDirections';
+import { useShareText } from '../../shared/useShareText';
 import { SpotActions } from './SpotActions';
 import { SpotFacts } from './SpotFacts';
 import { SpotGallery, useHeroHeight } from './SpotGallery';
@@ -73,7 +74,8 @@ function SpotContent({ spot }: { spot: Spot }) {
 function SpotDetail({ spot }: { spot: Spot }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { MapView, shareText } = useServices();
+  const { MapView } = useServices();
+  const shareText = useShareText();
   const openDirections = useOpenDirections();
   const topInset = useTopInset();
   const heroHeight = useHeroHeight();
@@ -98,7 +100,7 @@ function SpotDetail({ spot }: { spot: Spot }) {
             icon="share-outline"
             label={t('common.share')}
             variant="overlay"
-            onPress={() => void shareText(t('spots.detail.shareMessage', { name, province, url: shareUrl }))}
+            onPress={() => shareText(t('spots.detail.shareMessage', { name, province, url: shareUrl }))}
           />
         )}
       </Header>

@@ -1,13 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Spot } from '../../../api/spots';
 import { AnimatedPressable } from '../../../components/AnimatedPressable';
 import { RemoteImage } from '../../../components/RemoteImage';
 import { Row } from '../../../components/Row';
 import { colors, radii, spacing } from '../../../constants/theme';
-import { PhotoViewer } from '../../shared/PhotoViewer';
+import { PhotoPager } from '../../shared/photos/PhotoPager';
 
 const MAX_HERO_HEIGHT = 448;
 const TITLE_OVERLAP = 98;
@@ -23,30 +23,18 @@ export function SpotGallery({ photos, children }: { photos: Spot['photos']; chil
   const height = useHeroHeight();
   const pagerRef = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
 
   return (
     <View>
       <View style={{ height }}>
-        <ScrollView
+        <PhotoPager
           ref={pagerRef}
-          horizontal
-          pagingEnabled
-          showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) => setSelectedIndex(Math.round(nativeEvent.contentOffset.x / width))}
-        >
-          {photos.map((photo, index) => (
-            <Pressable
-              key={photo.id}
-              role="button"
-              aria-label={t('spots.detail.enlargePhoto', { number: index + 1 })}
-              onPress={() => setViewerIndex(index)}
-            >
-              <RemoteImage image={photo} size="large" style={{ width, height }} />
-            </Pressable>
-          ))}
-        </ScrollView>
+          images={photos}
+          width={width}
+          height={height}
+          renderPhoto={(photo) => <RemoteImage image={photo} size="large" style={StyleSheet.absoluteFill} />}
+          onIndexChange={setSelectedIndex}
+        />
         <LinearGradient
           colors={[colors.overlay, colors.backgroundClear, colors.backgroundClear, colors.overlay, colors.background]}
           locations={[0, 0.22, 0.6, 0.84, 1]}
@@ -69,9 +57,6 @@ export function SpotGallery({ photos, children }: { photos: Spot['photos']; chil
             </AnimatedPressable>
           ))}
         </Row>
-      )}
-      {viewerIndex !== null && (
-        <PhotoViewer images={photos} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
       )}
     </View>
   );

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressByRole } from '../../../../test/actions';
+import { buildFieldError } from '../../../../test/builders/errors';
 import { buildPhoto, buildSpot } from '../../../../test/builders/spots';
 import { buildStaff, buildUser } from '../../../../test/builders/users';
 import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../../test/renderScreen';
@@ -9,16 +11,11 @@ import { clearSpotDraft } from '../../../stores/spotDraft';
 const getButton = (name) => screen.getByRole('button', { name });
 const renderForm = (services = {}) => renderScreen('AddSpot', { user: buildUser(), services });
 
-async function pressButton(actor, name) {
-  await actor.press(getButton(name));
-  await advanceTimers();
-}
-
 async function fillForm(actor) {
-  await pressButton(actor, 'Library');
+  await pressByRole(actor, 'Library');
   await actor.paste(screen.getByLabelText('Name'), 'Moda Rayı');
   await actor.press(screen.getByRole('radio', { name: 'Rail' }));
-  await pressButton(actor, 'Use my location');
+  await pressByRole(actor, 'Use my location');
 }
 
 /** Unmounts the app and resets its in-memory state, keeping only what was written to storage. */
@@ -41,7 +38,7 @@ describe('submitting', () => {
     const { actor } = await renderForm();
     await fillForm(actor);
 
-    await pressButton(actor, 'Send for review');
+    await pressByRole(actor, 'Send for review');
 
     expect(getRequestBodies('post', '/spots')).toMatchObject([
       { name: 'Moda Rayı', type: 'rail', lat: 40.99, lng: 29.03, photoIds: ['photo-1'] },
@@ -52,7 +49,7 @@ describe('submitting', () => {
   it('shows an error at each missing field', async () => {
     const { actor } = await renderForm();
 
-    await pressButton(actor, 'Send for review');
+    await pressByRole(actor, 'Send for review');
 
     expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual(
       expect.arrayContaining([
@@ -69,9 +66,20 @@ describe('submitting', () => {
     const { actor } = await renderForm();
     await fillForm(actor);
 
-    await pressButton(actor, 'Send for review');
+    await pressByRole(actor, 'Send for review');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/already have 5 spots in review/);
+  });
+
+  it('can be repeated after the server refuses a field that has no input', async () => {
+    api.onPost('/spots').reply(400, buildFieldError('lat', 'outside_turkiye'));
+    const { actor } = await renderForm();
+    await fillForm(actor);
+
+    await pressByRole(actor, 'Send for review');
+    await pressByRole(actor, 'Send for review');
+
+    expect(getRequestBodies('post', '/spots')).toHaveLength(2);
   });
 
   it('publishes through the staff route on StaffAddSpot', async () => {
@@ -79,7 +87,7 @@ describe('submitting', () => {
     const { actor } = await renderScreen('StaffAddSpot', { user: buildStaff(), parentScreen: 'MySpots' });
     await fillForm(actor);
 
-    await pressButton(actor, 'Publish');
+    await pressByRole(actor, 'Publish');
 
     expect(getRequestBodies('post', '/staff/spots')).toHaveLength(1);
   });
@@ -89,7 +97,7 @@ describe('the draft', () => {
   it('restores the name, pin and photos after the app is killed with the camera open', async () => {
     const { actor } = await renderForm();
     await fillForm(actor);
-    await pressButton(actor, 'Camera');
+    await pressByRole(actor, 'Camera');
     await killApp();
 
     await renderForm();
@@ -103,10 +111,10 @@ describe('the draft', () => {
     api.onPost('/spots').networkError();
     const { actor } = await renderForm();
     await fillForm(actor);
-    await pressButton(actor, 'Send for review');
+    await pressByRole(actor, 'Send for review');
     await killApp();
 
-    await pressButton((await renderForm()).actor, 'Send for review');
+    await pressByRole((await renderForm()).actor, 'Send for review');
 
     const [firstBody, secondBody] = getRequestBodies('post', '/spots');
     expect(secondBody).toEqual({ ...firstBody, idempotencyKey: expect.stringMatching(firstBody.idempotencyKey) });
@@ -115,7 +123,7 @@ describe('the draft', () => {
   it('is empty after a submission', async () => {
     const { actor } = await renderForm();
     await fillForm(actor);
-    await pressButton(actor, 'Send for review');
+    await pressByRole(actor, 'Send for review');
     await killApp();
 
     await renderForm();
@@ -127,9 +135,9 @@ describe('the draft', () => {
 describe('photos', () => {
   it('uploads the resized copy of a camera photo', async () => {
     const { actor, services } = await renderForm();
-    await pressButton(actor, 'Camera');
+    await pressByRole(actor, 'Camera');
 
-    await pressButton(actor, 'Take photo');
+    await pressByRole(actor, 'Take photo');
 
     expect(services.appendFile.mock.lastCall[2]).toMatchObject({ uri: 'file:///camera-resized.jpg' });
   });
@@ -138,10 +146,10 @@ describe('photos', () => {
     api.onPost('/media').reply(() => (getUploadCount() === 2 ? [400, { code: 'unknown' }] : [201, buildPhoto()]));
     const getUploadCount = () => api.history.post.filter(({ url }) => url === '/media').length;
     const { actor } = await renderForm();
-    await pressButton(actor, 'Library');
-    await pressButton(actor, 'Library');
+    await pressByRole(actor, 'Library');
+    await pressByRole(actor, 'Library');
 
-    await pressButton(actor, 'Upload photo 2 again');
+    await pressByRole(actor, 'Upload photo 2 again');
 
     expect(getUploadCount()).toBe(3);
     expect(screen.queryByRole('button', { name: /again$/ })).toBeNull();
@@ -153,8 +161,8 @@ describe('photos', () => {
     const { actor } = await renderForm({ pickLibraryPhotos: async () => ['file:///a.jpg', 'file:///b.jpg'] });
     await fillForm(actor);
 
-    await pressButton(actor, 'Move photo 2 earlier');
-    await pressButton(actor, 'Send for review');
+    await pressByRole(actor, 'Move photo 2 earlier');
+    await pressByRole(actor, 'Send for review');
 
     expect(getRequestBodies('post', '/spots')).toMatchObject([{ photoIds: ['second', 'first'] }]);
   });
@@ -164,9 +172,9 @@ describe('photos', () => {
     const { actor } = await renderForm();
     await fillForm(actor);
     api.onPost('/media').reply(201, buildPhoto('photo-2'));
-    await pressButton(actor, 'Send for review');
+    await pressByRole(actor, 'Send for review');
 
-    await pressButton(actor, 'Send for review');
+    await pressByRole(actor, 'Send for review');
 
     expect(getRequestBodies('post', '/spots').at(-1).photoIds).toEqual(['photo-2']);
   });
@@ -176,9 +184,9 @@ describe('photos', () => {
     ['Library', 'requestLibraryPermission', 'Photo library access is off'],
   ])('links to settings when the %s permission is denied', async (source, serviceName, expectedMessage) => {
     const { actor, services } = await renderForm({ [serviceName]: async () => false });
-    await pressButton(actor, source);
+    await pressByRole(actor, source);
 
-    await pressButton(actor, 'Open settings');
+    await pressByRole(actor, 'Open settings');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(services.openSettings).toHaveBeenCalled();
@@ -187,7 +195,7 @@ describe('photos', () => {
 
 describe('the position', () => {
   async function placePin(actor, eventName, position) {
-    await pressButton(actor, 'Pick on the map');
+    await pressByRole(actor, 'Pick on the map');
     fireEvent(screen.getByLabelText('Position map'), eventName, position);
     await advanceTimers();
   }
@@ -196,7 +204,7 @@ describe('the position', () => {
     const { actor } = await renderForm();
     await placePin(actor, eventName, { lat: 41, lng: 29 });
 
-    await pressButton(actor, 'Use this position');
+    await pressByRole(actor, 'Use this position');
 
     expect(screen.getByText('41.00000, 29.00000')).toBeOnTheScreen();
   });
@@ -222,9 +230,18 @@ describe('the position', () => {
     expect(getButton(/Falez Bowl/)).toHaveTextContent(/12 m away/);
   });
 
+  it('names a permission that is refused in the picker', async () => {
+    const { actor } = await renderForm({ requestLocationPermission: async () => 'denied' });
+    await pressByRole(actor, 'Pick on the map');
+
+    await pressByRole(actor, 'Go to my location');
+
+    expect(screen.getByText('Location is off')).toBeOnTheScreen();
+  });
+
   it('offers manual placement when no position arrives within 10 s', async () => {
     const { actor } = await renderForm({ getCurrentPosition: () => new Promise(() => undefined) });
-    await pressButton(actor, 'Use my location');
+    await pressByRole(actor, 'Use my location');
 
     await advanceTimers(10_000);
 

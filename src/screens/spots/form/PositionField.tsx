@@ -36,7 +36,7 @@ export function PositionField({ control, spotId }: { control: Control<SpotFormVa
 
   async function placePinAtUser() {
     setHasRequestedLocation(true);
-    const userPosition = await location.locateUser();
+    const { position: userPosition } = await location.locateUser();
     if (userPosition) field.onChange(userPosition);
   }
 

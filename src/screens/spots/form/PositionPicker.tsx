@@ -1,6 +1,6 @@
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOffline } from '../../../api/connectivity';
 import { usePinCheckQuery } from '../../../api/spots';
 import { ActionBar } from '../../../components/ActionBar';
@@ -14,7 +14,7 @@ import { hasErrorCode } from '../../../lib/ApiError';
 import { createOverviewCamera, STREET_ZOOM, type MapCamera, type Position } from '../../../lib/geography';
 import { triggerHaptic } from '../../../lib/haptics';
 import type { MapPin, MapViewProps } from '../../../services/MapServices';
-import { OverlayHost } from '../../shared/OverlayHost';
+import { FullScreenModal } from '../../shared/FullScreenModal';
 import { LocateButton } from '../LocateButton';
 import { useUserPosition } from '../useUserPosition';
 
@@ -76,13 +76,7 @@ export function PositionPicker({ MapView, type, initialPosition, onConfirm, onCl
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      aria-label={t('spots.form.pickerTitle')}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal label={t('spots.form.pickerTitle')} animationType="slide" onClose={onClose}>
       <Screen>
         <Header title={t('spots.form.pickerTitle')} onBack={onClose} />
         <View style={styles.map}>
@@ -111,8 +105,7 @@ export function PositionPicker({ MapView, type, initialPosition, onConfirm, onCl
           />
         </ActionBar>
       </Screen>
-      <OverlayHost />
-    </Modal>
+    </FullScreenModal>
   );
 }
 

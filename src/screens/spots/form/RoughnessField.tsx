@@ -1,10 +1,8 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { FieldFrame } from '../../../components/FieldFrame';
-import { Row } from '../../../components/Row';
-import { spacing } from '../../../constants/theme';
 import type { SpotFormValues } from '../../../stores/spotDraft';
 
 const ROUGHNESSES = ['smooth', 'medium', 'rough'] as const;
@@ -15,7 +13,7 @@ export function RoughnessField({ control }: { control: Control<SpotFormValues> }
   const { field } = useController({ control, name: 'roughness' });
   return (
     <FieldFrame label={t('spots.form.roughness')} hint={t('spots.form.roughnessHint')}>
-      <Row gap={spacing.sm} style={styles.chips}>
+      <ChipGroup>
         {ROUGHNESSES.map((roughness) => (
           <Chip
             key={roughness}
@@ -24,11 +22,7 @@ export function RoughnessField({ control }: { control: Control<SpotFormValues> }
             onPress={() => field.onChange(roughness === field.value ? null : roughness)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexWrap: 'wrap' },
-});

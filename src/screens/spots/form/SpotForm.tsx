@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Controller, useFormState, type UseFormReturn } from 'react-hook-form';
+import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api/connectivity';
 import type { SpotEdit } from '../../../api/spots';
@@ -9,12 +9,11 @@ import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldFrame';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { FormTextField } from '../../../components/TextField';
-import { getErrorMessage, setFieldErrors } from '../../../i18n/errorMessages';
+import { getErrorMessage } from '../../../i18n/errorMessages';
 import { hasErrorCode } from '../../../lib/ApiError';
-import { arePhotosUploaded, type PhotoItem } from '../../../lib/photoItems';
 import type { SpotFormValues } from '../../../stores/spotDraft';
 import { OfflineBanner } from '../../shared/OfflineBanner';
-import { PhotoListField } from '../../shared/PhotoListField';
+import { FormPhotoListField } from '../../shared/photos/FormPhotoListField';
 import { PositionField } from './PositionField';
 import { RoughnessField } from './RoughnessField';
 import { resetExpiredPhotos, toSpotContent } from './spotFormValues';
@@ -44,18 +43,12 @@ export function SpotForm({ form, spotId, submitLabel, offlineMessage, showsRules
   // A field's own error may be scrolled out of view, so the first one is repeated above the button.
   const firstError = errors.root ?? errors.photos ?? errors.name ?? errors.type ?? errors.position;
 
-  function validatePhotos(photos: PhotoItem[]) {
-    if (photos.length === 0) return t('spots.form.photosRequired');
-    return arePhotosUploaded(photos) || t('media.notUploaded');
-  }
-
   function showSubmitError(error: unknown) {
     if (hasErrorCode(error, 'media_not_found')) {
       form.setValue('photos', resetExpiredPhotos(form.getValues('photos'), error.details.missingIds as string[]));
       form.setError('root', { message: t('spots.form.photosExpired') });
       return;
     }
-    setFieldErrors(form, error);
     form.setError('root', { message: getErrorMessage(error) });
   }
 
@@ -66,20 +59,13 @@ export function SpotForm({ form, spotId, submitLabel, offlineMessage, showsRules
       <OfflineBanner message={offlineMessage} />
       <ScrollBody>
         {notice}
-        <Controller
+        <FormPhotoListField
           control={control}
           name="photos"
-          rules={{ validate: validatePhotos }}
-          render={({ field, fieldState }) => (
-            <PhotoListField
-              label={t('spots.form.photos')}
-              hint={t('spots.form.photosHint')}
-              error={fieldState.error?.message}
-              photos={field.value}
-              onChange={field.onChange}
-              maxCount={MAX_PHOTO_COUNT}
-            />
-          )}
+          label={t('spots.form.photos')}
+          hint={t('spots.form.photosHint')}
+          requiredMessage={t('spots.form.photosRequired')}
+          maxCount={MAX_PHOTO_COUNT}
         />
         <FormTextField
           control={control}

@@ -1,6 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSpotQuery, type SpotPin } from '../../../api/spots';
@@ -14,7 +13,7 @@ import { SpotTypeTag } from '../../../components/SpotRow';
 import { radii, spacing } from '../../../constants/theme';
 import { formatDistanceAway } from '../../../i18n/distance';
 import { calculateDistanceMeters, type Position } from '../../../lib/geography';
-import { useServices } from '../../../services/ServicesContext';
+import { useBackButton } from '../../shared/useBackButton';
 
 interface PinCardProps {
   pin: SpotPin;
@@ -27,9 +26,8 @@ interface PinCardProps {
 export function PinCard({ pin, userPosition, onHeightChange, onClose }: PinCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { interceptBackButton } = useServices();
   const { data: spot } = useSpotQuery(pin.id);
-  useFocusEffect(useCallback(() => interceptBackButton(onClose), [interceptBackButton, onClose]));
+  useBackButton(onClose);
 
   const distance = userPosition && formatDistanceAway(calculateDistanceMeters(userPosition, pin));
   const facts = spot && [

@@ -1,6 +1,6 @@
 import type { ShopSettings } from '../../api/staffSettings';
 
-export function createSellerValues({ seller, returnCarrier }: ShopSettings) {
+export function toSellerFormValues({ seller, returnCarrier }: ShopSettings) {
   return {
     tradeName: seller?.tradeName ?? '',
     address: seller?.address ?? '',
@@ -15,7 +15,7 @@ export function createSellerValues({ seller, returnCarrier }: ShopSettings) {
   };
 }
 
-export function toSellerInput(values: ReturnType<typeof createSellerValues>) {
+export function toSellerBody(values: ReturnType<typeof toSellerFormValues>) {
   return {
     ...values,
     mersisNumber: values.mersisNumber.trim() || null,

@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../lib/navigation';
 import { QueryFallback } from '../shared/QueryFallback';
 import { SaleForm } from './SaleForm';
 
-export function SaleScreen({ route }: ScreenProps<'StaffSale'>) {
+export function StaffSaleScreen({ route }: ScreenProps<'StaffSale'>) {
   const { t } = useTranslation();
   const productQuery = useStaffProductQuery(route.params.productId);
   return (

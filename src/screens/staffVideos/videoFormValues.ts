@@ -5,13 +5,13 @@ export type VideoFormValues = Pick<StaffVideo, 'title' | 'published' | 'spot' | 
   tags: string;
 };
 
-export const EMPTY_VIDEO_FORM: VideoFormValues = { title: '', tags: '', published: true, spot: null, products: [] };
+export const EMPTY_VIDEO_VALUES: VideoFormValues = { title: '', tags: '', published: true, spot: null, products: [] };
 
-export function toFormValues({ title, tags, published, spot, products }: StaffVideo): VideoFormValues {
+export function toVideoFormValues({ title, tags, published, spot, products }: StaffVideo): VideoFormValues {
   return { title, tags: tags.map((tag) => `#${tag}`).join(' '), published, spot, products };
 }
 
-export function toRequestBody({ title, tags, published, spot, products }: VideoFormValues) {
+export function toVideoBody({ title, tags, published, spot, products }: VideoFormValues) {
   return {
     title,
     tags: tags.split(/[\s,#]+/).filter(Boolean),

@@ -6,27 +6,42 @@ import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
 import { rowStyle } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../constants/theme';
 import { formatKurus } from '../../lib/money';
-import { useStackNavigation } from '../../lib/navigation';
+import { useStackNavigation, type ScreenProps } from '../../lib/navigation';
 import { QueryFallback } from '../shared/QueryFallback';
+import { useOpenCatalog } from '../shared/useOpenCatalog';
 import { BuilderSkeleton } from './BuilderSkeleton';
 import { PartSummary } from './PartSummary';
 import { SetupPreview } from './SetupPreview';
 import { SetupTotal } from './SetupTotal';
 
-interface SuggestionResultProps {
-  answers: RiderAnswers;
-  onChangeAnswers: () => void;
+/** The answer to Help me choose. Going back returns to the questions as they were answered. */
+export function SuggestionScreen({ route: { params } }: ScreenProps<'Suggestion'>) {
+  const { t } = useTranslation();
+  const answers = {
+    shoeSize: Number(params.shoeSize),
+    terrain: params.terrain,
+    budgetKurus: params.budgetKurus ? Number(params.budgetKurus) : undefined,
+  };
+  return (
+    <Screen>
+      <Header title={t('builder.helpTitle')} />
+      <SuggestionResult answers={answers} />
+    </Screen>
+  );
 }
 
-export function SuggestionResult({ answers, onChangeAnswers }: SuggestionResultProps) {
+function SuggestionResult({ answers }: { answers: RiderAnswers }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const openCatalog = useOpenCatalog();
   const suggestionQuery = useSuggestionQuery(answers);
   if (!suggestionQuery.data) return <QueryFallback query={suggestionQuery} skeleton={<BuilderSkeleton />} />;
 
@@ -35,9 +50,7 @@ export function SuggestionResult({ answers, onChangeAnswers }: SuggestionResultP
     <Button
       label={t('builder.browseCompletes')}
       variant="secondary"
-      onPress={() =>
-        navigation.navigate('Tabs', { screen: 'Catalog', params: { category: 'complete' } }, { pop: true })
-      }
+      onPress={() => openCatalog({ category: 'complete' })}
     />
   );
   if (!suggestion) {
@@ -80,7 +93,7 @@ export function SuggestionResult({ answers, onChangeAnswers }: SuggestionResultP
             ))}
           </RowGroup>
         </View>
-        <Button label={t('builder.changeAnswers')} variant="plain" onPress={onChangeAnswers} />
+        <Button label={t('builder.changeAnswers')} variant="plain" onPress={() => navigation.popTo('HelpMeChoose')} />
       </ScrollBody>
       <ActionBar isRow>
         <SetupTotal setup={setup} />

@@ -16,7 +16,7 @@ import { ProductHeading } from './ProductHeading';
 import { StockChangeSheet, type StockDirection } from './StockChangeSheet';
 import { PriceHistory, StockHistory } from './VariantHistory';
 
-export function StockScreen({ route }: ScreenProps<'StaffStock'>) {
+export function StaffStockScreen({ route }: ScreenProps<'StaffStock'>) {
   const { t } = useTranslation();
   const productQuery = useStaffProductQuery(route.params.productId);
   return (

@@ -1,20 +1,21 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
-import { AnimatedPressable } from '../../components/AnimatedPressable';
-import { AppText } from '../../components/AppText';
-import { FieldFrame, type FieldProps } from '../../components/FieldFrame';
-import { Icon, type IconName } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
-import { colors, radii, spacing } from '../../constants/theme';
-import type { PhotoItem, UploadedImage } from '../../lib/photoItems';
-import type { PhotoFormat } from '../../services/MapServices';
-import { useServices } from '../../services/ServicesContext';
-import { showErrorToast } from '../../stores/overlays';
-import { CameraModal } from './photos/CameraModal';
-import { PhotoTile, photoTileStyle } from './photos/PhotoTile';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { AnimatedPressable } from '../../../components/AnimatedPressable';
+import { AppText } from '../../../components/AppText';
+import { FieldFrame, type FieldProps } from '../../../components/FieldFrame';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
+import { Spinner } from '../../../components/Spinner';
+import { colors, radii, spacing } from '../../../constants/theme';
+import type { PhotoItem, UploadedImage } from '../../../lib/photoItems';
+import type { PhotoFormat } from '../../../services/MapServices';
+import { useServices } from '../../../services/ServicesContext';
+import { showErrorToast } from '../../../stores/overlays';
+import { CameraModal } from './CameraModal';
+import { PhotoTile, photoTileStyle } from './PhotoTile';
 
 interface PhotoListFieldProps extends FieldProps {
   photos: PhotoItem[];
@@ -101,13 +102,7 @@ export function PhotoListField({ photos, onChange, maxCount, format = 'jpeg', ..
             onMoveEarlier={index > 0 ? () => updatePhotos((current) => swapWithPrevious(current, index)) : undefined}
           />
         ))}
-        {isResizing && (
-          <ActivityIndicator
-            aria-label={t('common.loading')}
-            color={colors.textMuted}
-            style={[photoTileStyle, styles.placeholderTile]}
-          />
-        )}
+        {isResizing && <Spinner style={[photoTileStyle, styles.placeholderTile]} />}
         {!isResizing && photos.length < maxCount && (
           <Row gap={spacing.sm} style={[styles.sources, photos.length === 0 && styles.tallSources]}>
             <SourceButton

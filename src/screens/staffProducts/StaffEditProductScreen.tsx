@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaffProductQuery, useUpdateProductMutation, type StaffProduct } from '../../api/staffProducts';
 import { RowGroup } from '../../components/Card';
@@ -11,14 +12,13 @@ import { formatInteger } from '../../lib/money';
 import type { ScreenProps } from '../../lib/navigation';
 import { QueryFallback } from '../shared/QueryFallback';
 import { ProductForm } from './ProductForm';
-import { getChangedFields } from './productFormValues';
+import { toProductBody, toProductFormValues } from './productFormValues';
 
-export function EditProductScreen({ route }: ScreenProps<'StaffEditProduct'>) {
+export function StaffEditProductScreen({ route }: ScreenProps<'StaffEditProduct'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { productId } = route.params;
   const productQuery = useStaffProductQuery(productId);
-  const { mutateAsync: updateProduct } = useUpdateProductMutation(productId);
   const product = productQuery.data;
 
   return (
@@ -32,18 +32,18 @@ export function EditProductScreen({ route }: ScreenProps<'StaffEditProduct'>) {
           />
         )}
       </Header>
-      {product ? (
-        <ProductForm
-          key={productId}
-          product={product}
-          onSave={(body, initialBody) => updateProduct(getChangedFields(initialBody, body))}
-        >
-          <StockAndSaleLinks product={product} />
-        </ProductForm>
-      ) : (
-        <QueryFallback query={productQuery} />
-      )}
+      {product ? <ExistingProductForm key={productId} product={product} /> : <QueryFallback query={productQuery} />}
     </Screen>
+  );
+}
+
+function ExistingProductForm({ product }: { product: StaffProduct }) {
+  const [initialBody] = useState(() => toProductBody(toProductFormValues(product)));
+  const updateMutation = useUpdateProductMutation(product.id, initialBody);
+  return (
+    <ProductForm product={product} saveMutation={updateMutation}>
+      <StockAndSaleLinks product={product} />
+    </ProductForm>
   );
 }
 

@@ -4,13 +4,13 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ProductForm } from './ProductForm';
 
-export function NewProductScreen() {
+export function StaffNewProductScreen() {
   const { t } = useTranslation();
-  const { mutateAsync: createProduct } = useCreateProductMutation();
+  const createMutation = useCreateProductMutation();
   return (
     <Screen>
       <Header title={t('staffProducts.newTitle')} />
-      <ProductForm onSave={(body) => createProduct(body)} />
+      <ProductForm saveMutation={createMutation} />
     </Screen>
   );
 }

@@ -1,0 +1,21 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { PhotoFormat } from '../MapServices';
+import { photoLibraryServices } from './photoLibraryServices';
+
+const getPhotoDirectory = () => new Directory(Paths.cache, 'photos');
+
+/** Moves the resized copy into the app's photo directory, and deletes the picker's or the camera's original. */
+export async function storeResizedPhoto(uri: string, format: PhotoFormat): Promise<string> {
+  const resizedFile = new File(await photoLibraryServices.resizePhoto(uri, format));
+  const directory = getPhotoDirectory();
+  directory.create({ idempotent: true });
+  await resizedFile.move(directory);
+  // The original still has its location metadata. A URI outside the cache is the user's own file, not a copy.
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  return resizedFile.uri;
+}
+
+export function deleteStoredPhotos(): void {
+  const directory = getPhotoDirectory();
+  if (directory.exists) directory.delete();
+}
