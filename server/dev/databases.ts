@@ -32,3 +32,11 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await runMaintenanceQuery(databaseUrl, `drop database if exists ${name} with (force)`);
 }
+
+/** Empties the job queue and every table of the server. */
+export async function truncateTables(client: pg.Client | pg.Pool): Promise<void> {
+  const { rows } = await client.query<{ name: string }>(
+    "select quote_ident(tablename) as name from pg_tables where schemaname = 'public'",
+  );
+  await client.query(`truncate graphile_worker._private_jobs, ${rows.map((row) => row.name).join(', ')}`);
+}

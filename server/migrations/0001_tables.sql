@@ -290,6 +290,7 @@ CREATE TABLE "payment_attempts" (
 	"failure_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"reconcile_at" timestamp (3) with time zone,
+	"is_reported_to_staff" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "payment_attempts_status_check" CHECK ("payment_attempts"."status" in ('awaiting_bank', 'authorizing', 'succeeded', 'failed'))
 );
 --> statement-breakpoint

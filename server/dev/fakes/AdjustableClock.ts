@@ -12,6 +12,10 @@ export class AdjustableClock implements Clock {
     this.offsetMs += minuteCount * 60_000;
   }
 
+  setTime(time: Date): void {
+    this.offsetMs = time.getTime() - Date.now();
+  }
+
   reset(): void {
     this.offsetMs = 0;
   }

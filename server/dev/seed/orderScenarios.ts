@@ -24,7 +24,7 @@ export interface OrderScenario {
   steps: OrderStep[];
 }
 
-const DAY = 24;
+const HOURS_PER_DAY = 24;
 const PAID_DELIVERY: OrderStep[] = ['pay', 'ship', 'deliver'];
 const CASH_DELIVERY: OrderStep[] = ['ship', 'deliver'];
 
@@ -39,23 +39,23 @@ const defineScenario = (
 
 /** Oldest first. Together they reach every order status, a return request and both kinds of open refund. */
 export const ORDER_SCENARIOS = [
-  defineScenario(72 * DAY, 0, 'card', ['deck', 'trucks', 'wheels'], PAID_DELIVERY),
-  defineScenario(53 * DAY, 0, 'transfer', ['deck', 'trucks', 'wheels', 'apparel'], PAID_DELIVERY),
-  defineScenario(39 * DAY, 0, 'card', ['deck', 'wheels', 'bearings'], PAID_DELIVERY, 'amount'),
-  defineScenario(28 * DAY, 1, 'card', ['deck'], PAID_DELIVERY),
-  defineScenario(25 * DAY, 2, 'cod', ['wheels', 'bearings'], CASH_DELIVERY),
-  defineScenario(22 * DAY, 3, 'card', ['apparel'], [...PAID_DELIVERY, 'requestReturn', 'acceptReturn']),
-  defineScenario(19 * DAY, 4, 'card', ['deck', 'trucks'], PAID_DELIVERY),
-  defineScenario(17 * DAY, 0, 'card', ['wheels'], ['pay', 'cancel']),
-  defineScenario(15 * DAY, 1, 'transfer', ['trucks', 'wheels'], PAID_DELIVERY),
-  defineScenario(13 * DAY, 2, 'cod', ['deck'], ['ship', 'refuseParcel']),
-  defineScenario(11 * DAY, 3, 'card', ['deck', 'wheels'], PAID_DELIVERY),
-  defineScenario(9 * DAY, 0, 'card', ['deck', 'apparel'], PAID_DELIVERY),
-  defineScenario(7 * DAY, 4, 'card', ['apparel', 'bearings'], [...PAID_DELIVERY, 'requestReturn']),
-  defineScenario(5 * DAY, 1, 'cod', ['deck'], CASH_DELIVERY),
-  defineScenario(4 * DAY, 2, 'card', ['trucks'], ['payWithUnrefundableCard', 'cancel']),
-  defineScenario(3 * DAY, 3, 'transfer', ['wheels'], ['pay', 'cancel']),
-  defineScenario(2 * DAY, 0, 'card', ['deck', 'trucks'], ['pay', 'ship'], 'free_shipping'),
+  defineScenario(72 * HOURS_PER_DAY, 0, 'card', ['deck', 'trucks', 'wheels'], PAID_DELIVERY),
+  defineScenario(53 * HOURS_PER_DAY, 0, 'transfer', ['deck', 'trucks', 'wheels', 'apparel'], PAID_DELIVERY),
+  defineScenario(39 * HOURS_PER_DAY, 0, 'card', ['deck', 'wheels', 'bearings'], PAID_DELIVERY, 'amount'),
+  defineScenario(28 * HOURS_PER_DAY, 1, 'card', ['deck'], PAID_DELIVERY),
+  defineScenario(25 * HOURS_PER_DAY, 2, 'cod', ['wheels', 'bearings'], CASH_DELIVERY),
+  defineScenario(22 * HOURS_PER_DAY, 3, 'card', ['apparel'], [...PAID_DELIVERY, 'requestReturn', 'acceptReturn']),
+  defineScenario(19 * HOURS_PER_DAY, 4, 'card', ['deck', 'trucks'], PAID_DELIVERY),
+  defineScenario(17 * HOURS_PER_DAY, 0, 'card', ['wheels'], ['pay', 'cancel']),
+  defineScenario(15 * HOURS_PER_DAY, 1, 'transfer', ['trucks', 'wheels'], PAID_DELIVERY),
+  defineScenario(13 * HOURS_PER_DAY, 2, 'cod', ['deck'], ['ship', 'refuseParcel']),
+  defineScenario(11 * HOURS_PER_DAY, 3, 'card', ['deck', 'wheels'], PAID_DELIVERY),
+  defineScenario(9 * HOURS_PER_DAY, 0, 'card', ['deck', 'apparel'], PAID_DELIVERY),
+  defineScenario(7 * HOURS_PER_DAY, 4, 'card', ['apparel', 'bearings'], [...PAID_DELIVERY, 'requestReturn']),
+  defineScenario(5 * HOURS_PER_DAY, 1, 'cod', ['deck'], CASH_DELIVERY),
+  defineScenario(4 * HOURS_PER_DAY, 2, 'card', ['trucks'], ['payWithUnrefundableCard', 'cancel']),
+  defineScenario(3 * HOURS_PER_DAY, 3, 'transfer', ['wheels'], ['pay', 'cancel']),
+  defineScenario(2 * HOURS_PER_DAY, 0, 'card', ['deck', 'trucks'], ['pay', 'ship'], 'free_shipping'),
   defineScenario(30, 4, 'cod', ['wheels'], ['ship']),
   defineScenario(21, 2, 'transfer', ['trucks'], []),
   defineScenario(9, 4, 'card', ['bearings'], ['failPayment']),

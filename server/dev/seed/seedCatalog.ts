@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { addDays } from 'date-fns';
+import { minutesInDay } from 'date-fns/constants';
 import pLimit from 'p-limit';
 import { saveSale } from '../../src/modules/catalog/sales.ts';
 import { createProduct } from '../../src/modules/catalog/saveProduct.ts';
@@ -11,7 +12,6 @@ import { DEMO_PARTS } from './catalog/demoParts.ts';
 import type { DemoProduct } from './catalog/demoProduct.ts';
 import { getAssetPath, storeAssetImage, type SeedContext } from './seedContext.ts';
 
-const MINUTES_PER_DAY = 24 * 60;
 const SALE_DURATION_DAYS = 21;
 const CONCURRENT_PRODUCT_COUNT = 4;
 
@@ -35,7 +35,7 @@ async function seedProducts(context: SeedContext, saleEndsAt: Date): Promise<voi
   );
 
   for (const { fileStem, ageDays, salePriceKurus, ...input } of demoProducts) {
-    dependencies.clock.advanceMinutes(-ageDays * MINUTES_PER_DAY);
+    dependencies.clock.advanceMinutes(-ageDays * minutesInDay);
     const product = await createProduct(dependencies, staff, input);
     dependencies.clock.reset();
     if (salePriceKurus) {

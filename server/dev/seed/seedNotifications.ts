@@ -51,7 +51,7 @@ export async function seedNotifications({ dependencies, shopper, customers }: Se
     clock.reset();
     clock.advanceMinutes(-ageDays * minutesInDay);
     const { id } = await database.transaction((transaction) => startBroadcast(transaction, content, clock.now()));
-    await sendBroadcastBatchJob.run({ broadcastId: id }, dependencies, { isLastAttempt: true });
+    await sendBroadcastBatchJob.run({ broadcastId: id }, dependencies);
   }
 
   clock.reset();

@@ -40,9 +40,17 @@ export function decodeCursor<Key>(cursor: string, keySchema: z.ZodType<Key>): Ke
 
 const timestampKeySchema = z.tuple([timestampInputField, idField]);
 
+function decodeTimestampCursor(cursor: string): SQL {
+  const [timestamp, id] = decodeCursor(cursor, timestampKeySchema);
+  return sql`(${timestamp.toISOString()}::timestamptz, ${id}::uuid)`;
+}
+
 /** The keyset condition of a list ordered by `timestampColumn desc, idColumn desc`; index both columns ascending. */
 export function isBeforeCursor(timestampColumn: PgColumn, idColumn: PgColumn, cursor?: string): SQL | undefined {
-  if (!cursor) return undefined;
-  const [timestamp, id] = decodeCursor(cursor, timestampKeySchema);
-  return sql`(${timestampColumn}, ${idColumn}) < (${timestamp.toISOString()}::timestamptz, ${id}::uuid)`;
+  return cursor ? sql`(${timestampColumn}, ${idColumn}) < ${decodeTimestampCursor(cursor)}` : undefined;
+}
+
+/** As `isBeforeCursor`, for a list in ascending order. */
+export function isAfterCursor(timestampColumn: PgColumn, idColumn: PgColumn, cursor?: string): SQL | undefined {
+  return cursor ? sql`(${timestampColumn}, ${idColumn}) > ${decodeTimestampCursor(cursor)}` : undefined;
 }

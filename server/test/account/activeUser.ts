@@ -24,7 +24,7 @@ export const PERSONAL_DATA = {
   iban: 'TR320010009999901234567890',
 };
 
-async function signUp(server) {
+async function createAccount(server) {
   const { displayName, email, phone, street } = PERSONAL_DATA;
   const { token, user } = (await signInWithCode(server, { email })).body;
   const api = server.createClient(token);
@@ -39,7 +39,7 @@ async function signUp(server) {
 }
 
 /** Leaves three closed orders: paid by card, cancelled, and returned with its refund completed. */
-async function useShop(server, user, { staff, variant }) {
+async function createShopRecords(server, user, { staff, variant }) {
   const lines = [toLine(variant)];
   const coupon = await createTestCoupon(server, user);
   await deliverTestOrder(staff, await placePaidCardOrder(server, user, lines, { couponId: coupon.id }));
@@ -56,7 +56,7 @@ async function useShop(server, user, { staff, variant }) {
 }
 
 /** Returns the ids of the user's uploads. */
-async function useCommunity(server, user) {
+async function createSpotRecords(server, user) {
   const otherSpot = await createTestSpot(server);
   await user.api.put(`/me/favourites/spots/${otherSpot.id}`).expect(204);
   await user.api
@@ -75,10 +75,10 @@ async function useCommunity(server, user) {
 /** A user with PERSONAL_DATA who has used every feature and has no open order. The jobs have not been run. */
 export async function createActiveUser(server) {
   const shop = await createTestShop(server);
-  const user = await signUp(server);
+  const user = await createAccount(server);
   const deviceToken = await registerTestDevice(user);
-  await useShop(server, user, shop);
-  const uploadIds = await useCommunity(server, user);
+  await createShopRecords(server, user, shop);
+  const uploadIds = await createSpotRecords(server, user);
   const video = await createTestVideo(server);
   await user.api.put(`/videos/${video.id}/like`).expect(200);
   // An unused code leaves rows in the code and rate-limit tables.

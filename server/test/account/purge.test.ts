@@ -104,7 +104,7 @@ describe('GET /me/export', () => {
       user: { email: PERSONAL_DATA.email, phone: PERSONAL_DATA.phone },
       addresses: [{ line: PERSONAL_DATA.street }],
       orders: { length: 3 },
-      spots: { length: 2 },
+      spots: [{ photoUrls: [expect.stringContaining(server.url)] }, { status: 'pending' }],
     });
   });
 

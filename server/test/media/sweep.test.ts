@@ -1,6 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { detachMedia } from '../../src/modules/media/attachMedia.ts';
 import { media } from '../../src/modules/media/tables.ts';
+import { silenceErrorLog } from '../builders/errorLog.ts';
 import { createTestImage } from '../builders/media.ts';
 import { createTestSpot } from '../builders/spots.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -25,6 +26,18 @@ describe('deleteUnattachedMedia', () => {
     await server.advanceMinutes(RETENTION_MINUTES + 1);
 
     expect([await getStatus(image), await server.database.$count(media)]).toEqual([404, 0]);
+  });
+
+  it('deletes the later uploads when deleting the files of the oldest fails', async () => {
+    await createTestImage(server, null);
+    server.dependencies.clock.advanceMinutes(1);
+    const image = await createTestImage(server, null);
+    vi.spyOn(server.dependencies.mediaStorage, 'deleteFiles').mockRejectedValueOnce(new Error('EACCES'));
+    silenceErrorLog();
+
+    await expect(server.advanceMinutes(RETENTION_MINUTES + 1)).rejects.toThrow('sweeps failed');
+
+    expect(await getStatus(image)).toBe(404);
   });
 
   it('keeps attached media', async () => {

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { revokeSession } from '../../src/modules/auth/sessions.ts';
 import { createTestNotification, listPushes, registerTestDevice, signInAgain } from '../builders/notifications.ts';
 import { createTestUser } from '../builders/users.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -48,7 +47,7 @@ describe('POST /me/devices', () => {
   it('drops the device when its session is revoked', async () => {
     const user = await createUserWithTwoDevices();
 
-    await revokeSession(server.dependencies, user.token);
+    await user.api.post('/auth/sign-out').expect(204);
 
     expect(await listNotifiedTokens(user)).toEqual(['second']);
   });
@@ -66,7 +65,7 @@ describe('POST /me/devices', () => {
     const newOwner = await createTestUser(server);
     await registerTestDevice(newOwner, { token: 'first' });
 
-    await revokeSession(server.dependencies, previousOwner.token);
+    await previousOwner.api.post('/auth/sign-out').expect(204);
 
     expect(await listNotifiedTokens(newOwner)).toEqual(['first']);
   });

@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { silenceErrorLog } from '../builders/errorLog.ts';
 import {
   buildOrderRequest,
   createTestShop,
@@ -90,7 +91,7 @@ describe('the order confirmation', () => {
   it('stays queued when the mail server fails', async () => {
     const { shopper, variant } = await createTestShop(server);
     vi.spyOn(server.dependencies.emailSender, 'send').mockRejectedValue(new Error('SMTP timeout'));
-    vi.spyOn(console, 'error').mockImplementationOnce(() => {});
+    silenceErrorLog();
     await placeTestOrder(shopper, [toLine(variant)]);
 
     await server.runJobs();

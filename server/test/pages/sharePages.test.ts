@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { archiveTestProduct, createTestProduct, createTestSale } from '../builders/catalog.ts';
 import { createTestImage } from '../builders/media.ts';
 import { createTestSpot } from '../builders/spots.ts';
@@ -19,7 +19,7 @@ async function getPage(path, language = 'en') {
 }
 
 describe('video page', () => {
-  test('shows a guest the title, image and video', async () => {
+  it('shows a guest the title, image and video', async () => {
     const video = await createTestVideo(server);
     const { text, openGraph } = await getPage(`/share/videos/${video.id}`);
     expect(text).toContain(`<h1>${video.title}</h1>`);
@@ -27,7 +27,7 @@ describe('video page', () => {
     expect((await fetch(openGraph.video)).headers.get('Content-Type')).toBe('video/mp4');
   });
 
-  test('links to the app, the spot and the gear', async () => {
+  it('links to the app, the spot and the gear', async () => {
     const [spot, product] = [await createTestSpot(server), await createTestProduct(server)];
     const video = await createTestVideo(server, { spotId: spot.id, productIds: [product.id] });
     const { text } = await getPage(`/share/videos/${video.id}`);
@@ -38,7 +38,7 @@ describe('video page', () => {
     ]);
   });
 
-  test.each([
+  it.each([
     ['tr-TR,tr;q=0.9,en;q=0.8', 'Uygulamada aç'],
     ['en-GB', 'Open in the app'],
     ['de', 'Open in the app'],
@@ -47,7 +47,7 @@ describe('video page', () => {
     expect((await getPage(`/share/videos/${video.id}`, language)).text).toContain(expectedText);
   });
 
-  test('serves each asset that it refers to', async () => {
+  it('serves each asset that it refers to', async () => {
     const video = await createTestVideo(server);
     const { text } = await getPage(`/share/videos/${video.id}`);
     const stylesheet = (await server.guest.get('/static/page.css')).text;
@@ -57,7 +57,7 @@ describe('video page', () => {
 });
 
 describe('product page', () => {
-  test('previews the cover image and the sale price', async () => {
+  it('previews the cover image and the sale price', async () => {
     const image = await createTestImage(server);
     const product = await createTestProduct(server, { imageIds: [image.id], variants: [{ priceKurus: 245_000 }] });
     await createTestSale(server, product.variants[0], 199_990);
@@ -68,20 +68,20 @@ describe('product page', () => {
     });
   });
 
-  test('marks a sold-out variant', async () => {
+  it('marks a sold-out variant', async () => {
     const product = await createTestProduct(server, { variants: [{ label: 'M' }, { label: 'L', stock: 0 }] });
     expect((await getPage(`/share/products/${product.id}`)).text).toContain('L · Sold out');
   });
 });
 
-test('the spot page omits the name of the submitter', async () => {
+it('the spot page omits the name of the submitter', async () => {
   const spot = await createTestSpot(server);
   const { text } = await getPage(`/share/spots/${spot.id}`);
   expect(text).toContain(spot.name);
   expect(text).not.toContain(spot.submitter.displayName);
 });
 
-test.each([
+it.each([
   ['videos', () => createTestVideo(server, { title: MARKUP })],
   ['products', () => createTestProduct(server, { title: MARKUP, brand: MARKUP, description: MARKUP })],
   ['spots', () => createTestSpot(server, { name: MARKUP, description: MARKUP, surfaceNotes: MARKUP })],
@@ -97,7 +97,7 @@ async function createArchivedProduct() {
   return product;
 }
 
-test.each([
+it.each([
   ['an unpublished video', 'videos', () => createTestVideo(server, { published: false })],
   ['an archived product', 'products', createArchivedProduct],
   ['a pending spot', 'spots', () => createTestSpot(server, { status: 'pending' })],

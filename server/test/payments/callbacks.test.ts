@@ -1,5 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { getStock } from '../builders/catalog.ts';
+import { silenceErrorLog } from '../builders/errorLog.ts';
+import { readInbox } from '../builders/notifications.ts';
 import {
   answerChallenge,
   buildOrderRequest,
@@ -160,6 +162,15 @@ describe('a charge with an unknown result', () => {
     expect(await getStock(server, variant)).toBe(0);
   });
 
+  it('is reported to staff once while the provider stays down', async () => {
+    const { staff, order } = await createUnknownCharge('lost_reply');
+
+    await server.advanceMinutes(2);
+    await server.advanceMinutes(2);
+
+    expect(await readInbox(staff)).toMatchObject([{ deepLink: `rampa://staff/orders/${order.id}` }]);
+  });
+
   it.each([
     ['lost_reply', { status: 'preparing', paymentStatus: 'paid' }],
     ['lost_request', { paymentStatus: 'unpaid', allowedActions: ['pay', 'cancel'] }],
@@ -175,7 +186,7 @@ describe('a charge with an unknown result', () => {
   it('is reconciled when the request dies between auth and the commit', async () => {
     const { shopper, order, provider } = await createCardOrder();
     vi.spyOn(provider, 'retrieve').mockRejectedValueOnce(new Error('simulated crash'));
-    vi.spyOn(console, 'error').mockImplementationOnce(() => {});
+    silenceErrorLog();
     await postCallback(server, await answerChallenge(server, shopper, order)).expect(500);
 
     await server.advanceMinutes(31);

@@ -86,6 +86,14 @@ describe('paying by card', () => {
     expect(response.body.details).toEqual({ reason: 'card_declined' });
   });
 
+  it("logs the provider's error code of a failed attempt", async () => {
+    const { shopper, order } = await createCardOrder();
+
+    await payTestOrder(server, shopper, order, { cardNumber: TEST_CARDS.stolen });
+
+    expect(server.logEntries).toContainEqual(expect.objectContaining({ errorCode: '10043' }));
+  });
+
   it('keeps the order unpaid and payable while the provider is down', async () => {
     const { shopper, order } = await createCardOrder();
     server.dependencies.paymentProvider.faults = { initialize: 'lost_request' };

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   addTestPoints,
   createTestShop,
@@ -81,6 +81,18 @@ describe('redeeming points', () => {
 
     expect(coupon).toMatchObject({ kind, amountKurus });
     expect(await getPoints(user)).toMatchObject({ balance, coupons: [coupon] });
+  });
+
+  it('gives a coupon 90 days of 24 hours on a server whose time zone has daylight saving', async ({
+    onTestFinished,
+  }) => {
+    vi.stubEnv('TZ', 'Europe/Berlin');
+    onTestFinished(() => vi.unstubAllEnvs());
+    server.dependencies.clock.setTime(new Date('2027-03-01T09:00:00Z'));
+
+    const { body: coupon } = await postRedemption(await createUserWithPoints(500)).expect(201);
+
+    expect(coupon.expiresAt).toMatch(/^2027-05-30T09:/);
   });
 
   it('reports the points that each reward still needs', async () => {

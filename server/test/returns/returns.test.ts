@@ -85,14 +85,19 @@ describe('requesting a return', () => {
   });
 
   it.each([
-    [14, 201],
-    [15, 409],
-  ])('%i days after delivery returns %i', async (dayCount, status) => {
-    const { shopper, order, cheapLine } = await createDeliveredOrder();
-    server.dependencies.clock.advanceMinutes(dayCount * 1440);
+    ['23:55 on day 14', 14 * 24 * 60 + 11 * 60 + 55, 201],
+    ['00:00 on day 15', 14 * 24 * 60 + 12 * 60, 409],
+  ])(
+    'after a delivery at noon, Istanbul time, at %s (%i minutes later) returns %i',
+    async (_time, minuteCount, status) => {
+      const { clock } = server.dependencies;
+      clock.setTime(new Date('2027-03-01T12:00:00+03:00'));
+      const { shopper, order, cheapLine } = await createDeliveredOrder();
+      clock.advanceMinutes(minuteCount);
 
-    await postReturn(shopper, order, [cheapLine]).expect(status);
-  });
+      await postReturn(shopper, order, [cheapLine]).expect(status);
+    },
+  );
 
   it('returns 409 before delivery', async () => {
     const { shopper, variant } = await createTestShop(server);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { videoLikes } from '../../src/modules/videos/tables.ts';
 import { deleteUserLikes } from '../../src/modules/videos/userLikes.ts';
 import { createTestUser } from '../builders/users.ts';
@@ -12,27 +12,27 @@ const server = useTestServer();
 const setLike = (user, video, isLiked) => user.api[isLiked ? 'put' : 'delete'](`/videos/${video.id}/like`).expect(200);
 const getLikeCount = async (video) => (await server.guest.get(`/videos/${video.id}`)).body.likeCount;
 
-test('a repeated PUT counts one like', async () => {
+it('a repeated PUT counts one like', async () => {
   const user = await createTestUser(server);
   const video = await createTestVideo(server);
   await setLike(user, video, true);
   expect((await setLike(user, video, true)).body).toEqual({ isLiked: true, likeCount: 1 });
 });
 
-test('DELETE after PUT returns likeCount to its original value', async () => {
+it('DELETE after PUT returns likeCount to its original value', async () => {
   const user = await createTestUser(server);
   const video = await createTestVideo(server, { likeCount: 7 });
   await setLike(user, video, true);
   expect((await setLike(user, video, false)).body).toEqual({ isLiked: false, likeCount: 7 });
 });
 
-test('DELETE without a like leaves likeCount unchanged', async () => {
+it('DELETE without a like leaves likeCount unchanged', async () => {
   const user = await createTestUser(server);
   const video = await createTestVideo(server, { likeCount: 7 });
   expect((await setLike(user, video, false)).body.likeCount).toBe(7);
 });
 
-test('isLiked is true only for the user and the video of the like', async () => {
+it('isLiked is true only for the user and the video of the like', async () => {
   const [user, otherUser] = [await createTestUser(server), await createTestUser(server)];
   const video = await createTestVideo(server);
   await createTestVideo(server);
@@ -44,18 +44,18 @@ test('isLiked is true only for the user and the video of the like', async () => 
   expect(await listLikedIds(server.guest)).toEqual([]);
 });
 
-test('returns 401 for a guest', async () => {
+it('returns 401 for a guest', async () => {
   const video = await createTestVideo(server);
   await server.guest.put(`/videos/${video.id}/like`).expect(401);
 });
 
-test('returns 404 for an unpublished video', async () => {
+it('returns 404 for an unpublished video', async () => {
   const user = await createTestUser(server);
   const video = await createTestVideo(server, { published: false });
   await user.api.put(`/videos/${video.id}/like`).expect(404);
 });
 
-test('likeCount equals the row count after any concurrent requests', async () => {
+it('likeCount equals the row count after any concurrent requests', async () => {
   const users = await Promise.all(Array.from({ length: 4 }, () => createTestUser(server)));
   const video = await createTestVideo(server);
   const requests = fc.array(fc.tuple(fc.nat(users.length - 1), fc.boolean()), { minLength: 5, maxLength: 15 });
@@ -70,7 +70,7 @@ test('likeCount equals the row count after any concurrent requests', async () =>
   );
 });
 
-test('deleteUserLikes lowers likeCount by the likes of that user only', async () => {
+it('deleteUserLikes lowers likeCount by the likes of that user only', async () => {
   const [user, otherUser] = [await createTestUser(server), await createTestUser(server)];
   const [likedByBoth, likedByOther] = [await createTestVideo(server), await createTestVideo(server)];
   await setLike(user, likedByBoth, true);

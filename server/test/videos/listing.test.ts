@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { spots } from '../../src/modules/spots/tables.ts';
 import { archiveTestProduct, createTestProduct } from '../builders/catalog.ts';
 import { createTestSpot } from '../builders/spots.ts';
@@ -17,18 +17,18 @@ async function listVideoIds(query = {}) {
 const HIDDEN_STATES = [{ published: false }, { status: 'processing' }, { status: 'failed' }];
 
 describe('GET /videos', () => {
-  test('lists the newest video first', async () => {
+  it('lists the newest video first', async () => {
     const newer = await createTestVideo(server, { createdAt: new Date('2026-05-02') });
     const older = await createTestVideo(server, { createdAt: new Date('2026-05-01') });
     expect(await listVideoIds()).toEqual([newer.id, older.id]);
   });
 
-  test.each(HIDDEN_STATES)('omits a video with %o', async (state) => {
+  it.each(HIDDEN_STATES)('omits a video with %o', async (state) => {
     await createTestVideo(server, state);
     expect(await listVideoIds()).toEqual([]);
   });
 
-  test('pages through 21 videos with equal createdAt without a repeat', async () => {
+  it('pages through 21 videos with equal createdAt without a repeat', async () => {
     const createdAt = new Date('2026-05-01');
     await Promise.all(Array.from({ length: 21 }, () => createTestVideo(server, { createdAt })));
     const firstPage = (await server.guest.get('/videos')).body;
@@ -37,27 +37,27 @@ describe('GET /videos', () => {
     expect(new Set([...firstPage.items.map((video) => video.id), ...secondPageIds]).size).toBe(21);
   });
 
-  test.each(['grind', '#GRIND', ' GRİND '])('filters by the tag %j', async (tag) => {
+  it.each(['grind', '#GRIND', ' GRİND '])('filters by the tag %j', async (tag) => {
     const video = await createTestVideo(server, { tags: ['rail', 'grind'] });
     await createTestVideo(server, { tags: ['ollie'] });
     expect(await listVideoIds({ tag })).toEqual([video.id]);
   });
 
-  test('filters by spotId', async () => {
+  it('filters by spotId', async () => {
     const spot = await createTestSpot(server);
     const video = await createTestVideo(server, { spotId: spot.id });
     await createTestVideo(server);
     expect(await listVideoIds({ spotId: spot.id })).toEqual([video.id]);
   });
 
-  test('filters by productId', async () => {
+  it('filters by productId', async () => {
     const product = await createTestProduct(server);
     const video = await createTestVideo(server, { productIds: [product.id] });
     await createTestVideo(server);
     expect(await listVideoIds({ productId: product.id })).toEqual([video.id]);
   });
 
-  test('lists nothing for a pending spot', async () => {
+  it('lists nothing for a pending spot', async () => {
     const spot = await createTestSpot(server, { status: 'pending' });
     await createTestVideo(server, { spotId: spot.id });
     expect(await listVideoIds({ spotId: spot.id })).toEqual([]);
@@ -65,7 +65,7 @@ describe('GET /videos', () => {
 });
 
 describe('GET /videos/{id}', () => {
-  test('returns the spot, and the products in the order that staff chose', async () => {
+  it('returns the spot, and the products in the order that staff chose', async () => {
     const spot = await createTestSpot(server);
     const deck = await createTestProduct(server);
     const wheels = await createTestProduct(server, { category: 'complete' });
@@ -77,32 +77,32 @@ describe('GET /videos/{id}', () => {
     });
   });
 
-  test('omits an archived product', async () => {
+  it('omits an archived product', async () => {
     const product = await createTestProduct(server);
     const video = await createTestVideo(server, { productIds: [product.id] });
     await archiveTestProduct(server, product.id);
     expect((await server.guest.get(`/videos/${video.id}`)).body.products).toEqual([]);
   });
 
-  test('omits a spot that is not approved', async () => {
+  it('omits a spot that is not approved', async () => {
     const spot = await createTestSpot(server, { status: 'rejected' });
     const video = await createTestVideo(server, { spotId: spot.id });
     expect((await server.guest.get(`/videos/${video.id}`)).body.spot).toBeNull();
   });
 
-  test('keeps the video when its spot is deleted', async () => {
+  it('keeps the video when its spot is deleted', async () => {
     const spot = await createTestSpot(server);
     const video = await createTestVideo(server, { spotId: spot.id });
     await server.database.delete(spots).where(eq(spots.id, spot.id));
     expect((await server.guest.get(`/videos/${video.id}`)).body).toMatchObject({ id: video.id, spot: null });
   });
 
-  test.each(HIDDEN_STATES)('returns 404 for a video with %o', async (state) => {
+  it.each(HIDDEN_STATES)('returns 404 for a video with %o', async (state) => {
     const video = await createTestVideo(server, state);
     await server.guest.get(`/videos/${video.id}`).expect(404);
   });
 
-  test('returns 404 for an unknown id', async () => {
+  it('returns 404 for an unknown id', async () => {
     await server.guest.get(`/videos/${randomUUID()}`).expect(404);
   });
 });
@@ -113,23 +113,23 @@ describe('videoUrl', () => {
     return (await server.guest.get(`/videos/${video.id}`)).body.videoUrl;
   }
 
-  test('serves the whole file as video/mp4', async () => {
+  it('serves the whole file as video/mp4', async () => {
     const response = await server.guest.get(await createVideoUrl()).expect('Content-Type', 'video/mp4');
     expect(response.body).toEqual(TEST_VIDEO_CONTENT);
   });
 
-  test('returns 206 with Content-Range for bytes=0-1', async () => {
+  it('returns 206 with Content-Range for bytes=0-1', async () => {
     const response = await server.guest.get(await createVideoUrl()).set('Range', 'bytes=0-1');
     expect(response).toMatchObject({ status: 206, headers: { 'content-range': 'bytes 0-1/10' } });
     expect(response.body.toString()).toBe('01');
   });
 
-  test('returns 416 for a range that starts past the end', async () => {
+  it('returns 416 for a range that starts past the end', async () => {
     const response = await server.guest.get(await createVideoUrl()).set('Range', 'bytes=10-');
     expect(response).toMatchObject({ status: 416, headers: { 'content-range': 'bytes */10' } });
   });
 
-  test('returns 404 for an unpublished video', async () => {
+  it('returns 404 for an unpublished video', async () => {
     const video = await createTestVideo(server, { published: false });
     await server.guest.get(`/media/videos/${video.mediaId}`).expect(404);
   });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { PLAYABLE_FILE_NAME } from '../../src/modules/videos/videoFiles.ts';
 import { archiveTestProduct, createTestProduct } from '../builders/catalog.ts';
 import { createTestImage } from '../builders/media.ts';
@@ -24,70 +24,70 @@ beforeEach(async () => {
 const patchVideo = (video, changes) => staff.api.patch(`/staff/videos/${video.id}`).send(changes);
 
 describe('POST /media with a video', () => {
-  test('refuses a video of 10 minutes and 1 second', async () => {
+  it('refuses a video of 10 minutes and 1 second', async () => {
     const response = await uploadVideo(staff, await renderClip({ size: '16x16', durationSeconds: 601, frameRate: 1 }));
     expect(response).toMatchObject({ status: 400, body: { code: 'video_too_long' } });
   });
 
-  test('accepts a video of exactly 10 minutes', async () => {
+  it('accepts a video of exactly 10 minutes', async () => {
     const response = await uploadVideo(staff, await renderClip({ size: '16x16', durationSeconds: 600, frameRate: 1 }));
     expect(response.ok).toBe(true);
   });
 
-  test('refuses an MP4 that holds only audio', async () => {
+  it('refuses an MP4 that holds only audio', async () => {
     const response = await uploadVideo(staff, await renderFile('-f lavfi -i sine=d=1 audio.mp4'));
     expect(response).toMatchObject({ status: 415, body: { code: 'video_unreadable' } });
   });
 
-  test('refuses an MP4 that is truncated before moov', async () => {
+  it('refuses an MP4 that is truncated before moov', async () => {
     const response = await uploadVideo(staff, clip.subarray(0, clip.indexOf('moov') - 4));
     expect(response).toMatchObject({ status: 415, body: { code: 'video_unreadable' } });
   });
 
-  test('refuses a playlist named clip.mp4', async () => {
+  it('refuses a playlist named clip.mp4', async () => {
     const response = await uploadVideo(staff, Buffer.from("ffconcat version 1.0\nfile 'other.mp4'\n"));
     expect(response.status).toBe(415);
   });
 
-  test('refuses a video from a shopper', async () => {
+  it('refuses a video from a shopper', async () => {
     const response = await uploadVideo(await createTestUser(server), clip);
     expect(response.status).toBe(415);
   });
 });
 
 describe('POST /staff/videos', () => {
-  test('normalizes the tags and removes duplicates', async () => {
+  it('normalizes the tags and removes duplicates', async () => {
     const video = await submitVideo(staff, clip, { tags: ['#OLLIE', 'ollie', ' Park Edit ', 'İzmir', 'Kadıköy'] });
     expect(video.tags).toEqual(['ollie', 'park-edit', 'izmir', 'kadıköy']);
   });
 
-  test('stores the spot and the products', async () => {
+  it('stores the spot and the products', async () => {
     const spot = await createTestSpot(server);
     const product = await createTestProduct(server);
     const video = await submitVideo(staff, clip, { spotId: spot.id, productIds: [product.id] });
     expect(video).toMatchObject({ spot: { name: spot.name }, products: [{ id: product.id, title: product.title }] });
   });
 
-  test('returns the first video when the request is repeated', async () => {
+  it('returns the first video when the request is repeated', async () => {
     const video = await submitVideo(staff, clip);
     const response = await staff.api.post('/staff/videos').send({ title: video.title, mediaId: video.mediaId });
     expect(response.body.id).toBe(video.id);
   });
 
-  test('refuses the mediaId of an image', async () => {
+  it('refuses the mediaId of an image', async () => {
     const image = await createTestImage(server, staff);
     const response = await staff.api.post('/staff/videos').send({ title: 'Ollie', mediaId: image.id });
     expect(response).toMatchObject({ status: 400, body: { code: 'media_not_found' } });
   });
 
-  test('returns 403 for a shopper', async () => {
+  it('returns 403 for a shopper', async () => {
     const shopper = await createTestUser(server);
     await shopper.api.post('/staff/videos').send({ title: 'Ollie', mediaId: randomUUID() }).expect(403);
   });
 });
 
 describe('PATCH /staff/videos/{id}', () => {
-  test('keeps the fields that the body omits', async () => {
+  it('keeps the fields that the body omits', async () => {
     const product = await createTestProduct(server);
     const video = await createTestVideo(server, { productIds: [product.id], published: false });
     const response = await patchVideo(video, { title: 'Yeni başlık' });
@@ -99,7 +99,7 @@ describe('PATCH /staff/videos/{id}', () => {
     });
   });
 
-  test('removes the links for spotId null and empty productIds', async () => {
+  it('removes the links for spotId null and empty productIds', async () => {
     const [spot, product] = [await createTestSpot(server), await createTestProduct(server)];
     const video = await createTestVideo(server, { spotId: spot.id, productIds: [product.id] });
     expect((await patchVideo(video, { spotId: null, productIds: [] })).body).toMatchObject({
@@ -108,21 +108,21 @@ describe('PATCH /staff/videos/{id}', () => {
     });
   });
 
-  test('unpublishing removes the video from the public list only', async () => {
+  it('unpublishing removes the video from the public list only', async () => {
     const video = await createTestVideo(server);
     await patchVideo(video, { published: false }).expect(200);
     expect((await server.guest.get('/videos')).body.items).toEqual([]);
     expect((await staff.api.get('/staff/videos')).body.items).toMatchObject([{ id: video.id }]);
   });
 
-  test('keeps the link to an archived product', async () => {
+  it('keeps the link to an archived product', async () => {
     const product = await createTestProduct(server);
     const video = await createTestVideo(server, { productIds: [product.id] });
     await archiveTestProduct(server, product.id);
     expect((await patchVideo(video, { productIds: [product.id] })).body.products).toMatchObject([{ id: product.id }]);
   });
 
-  test.each([
+  it.each([
     [{ spotId: randomUUID() }, 'linked_spot_not_found'],
     [{ productIds: [randomUUID()] }, 'linked_product_not_found'],
     [{ tags: ['<b>'] }, 'tag_invalid'],
@@ -138,14 +138,14 @@ describe('PATCH /staff/videos/{id}', () => {
 });
 
 describe('DELETE /staff/videos/{id}', () => {
-  test('deletes a video that has a like', async () => {
+  it('deletes a video that has a like', async () => {
     const video = await createTestVideo(server);
     await staff.api.put(`/videos/${video.id}/like`).expect(200);
     await staff.api.delete(`/staff/videos/${video.id}`).expect(204);
     await staff.api.get(`/staff/videos/${video.id}`).expect(404);
   });
 
-  test('removes the file and the poster at the next sweep', async () => {
+  it('removes the file and the poster at the next sweep', async () => {
     const video = await createTestVideo(server);
     await staff.api.delete(`/staff/videos/${video.id}`);
     await server.advanceMinutes(1);

@@ -3,8 +3,10 @@ import { eq, isNotNull } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { Sweep } from '../../jobs/defineJob.ts';
+import { processRows } from '../../lib/processRows.ts';
 import { anonymizeOrders, hasOpenOrders } from '../orders/orderUserData.ts';
-import { deleteSpotData } from '../spots/spotUserData.ts';
+import { deleteUserSpots } from '../spots/spotUserData.ts';
+import { lockUserRow } from '../users/lockUser.ts';
 import { users } from '../users/tables.ts';
 import { deleteUserLikes } from '../videos/userLikes.ts';
 import { sendDeletionConfirmation } from './sendDeletionConfirmation.ts';
@@ -16,14 +18,14 @@ const MAX_PENDING_HOURS = 30 * 24 - 1;
 export async function purgeAccount(transaction: Transaction, userId: string): Promise<void> {
   await anonymizeOrders(transaction, userId);
   await deleteUserLikes(transaction, userId);
-  await deleteSpotData(transaction, userId);
+  await deleteUserSpots(transaction, userId);
   await transaction.delete(users).where(eq(users.id, userId));
 }
 
 async function purgeAccountIfDue(dependencies: ServerDependencies, userId: string): Promise<void> {
   const overdueBefore = subHours(dependencies.clock.now(), MAX_PENDING_HOURS);
   const purgedUser = await dependencies.database.transaction(async (transaction) => {
-    const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
+    const user = await lockUserRow(transaction, userId);
     if (!user?.deletionRequestedAt) return null;
     if (user.deletionRequestedAt > overdueBefore && (await hasOpenOrders(transaction, userId))) return null;
     await purgeAccount(transaction, userId);
@@ -35,9 +37,5 @@ async function purgeAccountIfDue(dependencies: ServerDependencies, userId: strin
 export const purgeDueAccounts: Sweep = async (dependencies) => {
   const { database, logger } = dependencies;
   const pendingUsers = await database.select({ id: users.id }).from(users).where(isNotNull(users.deletionRequestedAt));
-  for (const { id } of pendingUsers) {
-    await purgeAccountIfDue(dependencies, id).catch((error: unknown) => {
-      logger.error({ err: error, userId: id }, 'account purge failed');
-    });
-  }
+  await processRows(logger, pendingUsers, ({ id }) => purgeAccountIfDue(dependencies, id));
 };

@@ -13,5 +13,5 @@ export function createCodeMessage(purpose: CodePurpose, language: Language, code
     tr: `Kod ${validMinuteCount} dakika geçerli. Kimseyle paylaşma. Kodu sen istemediysen bir şey yapmana gerek yok.`,
     en: `The code is valid for ${validMinuteCount} minutes. Do not share it. If you did not ask for it, ignore this email.`,
   };
-  return { headline: `${HEADLINES[purpose][language]}: ${code}`, details: details[language] };
+  return { summary: `${HEADLINES[purpose][language]}: ${code}`, details: details[language] };
 }

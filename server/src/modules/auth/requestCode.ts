@@ -6,15 +6,14 @@ import { ApiError } from '../../http/ApiError.ts';
 import { consumeRateLimit } from '../../http/rateLimit.ts';
 import type { Language } from '../../lib/language.ts';
 import { findUserByIdentifier, type Identifier } from '../users/identifier.ts';
+import { sendMessage } from '../users/sendMessage.ts';
 import { hashCode, hashRecipient, type CodePurpose } from './codeHashes.ts';
 import { createCodeMessage } from './codeMessages.ts';
 import type { CodeDelivery } from './schemas.ts';
-import { sendMessage } from './sendMessage.ts';
 import { verificationCodes } from './tables.ts';
 
 const CODE_LIFETIME_MINUTES = 10;
 const RESEND_INTERVAL_SECONDS = 60;
-const SECONDS_PER_HOUR = 3600;
 
 interface CodeRequest {
   identifier: Identifier;
@@ -33,7 +32,7 @@ function createTooSoonError({ value: recipient }: Identifier, retryAfterSeconds:
 async function enforceLimits(dependencies: ServerDependencies, { identifier, ipAddress = '' }: CodeRequest) {
   const { database, config, clock } = dependencies;
   const consumeHourlyLimit = (name: string, subject: string, maxCount: number) =>
-    consumeRateLimit(dependencies, { name, subject, maxCount, windowSeconds: SECONDS_PER_HOUR });
+    consumeRateLimit(dependencies, { name, subject, maxCount, windowSeconds: 3600 });
 
   await consumeHourlyLimit('codes_per_ip', ipAddress, config.limits.codesPerIpPerHour);
   const [previous] = await database
@@ -86,7 +85,8 @@ export async function requestCode(dependencies: ServerDependencies, request: Cod
   const codeHash = hashCode(config, identifier, purpose, code);
   await storeCodeHash(dependencies, identifier, codeHash);
   try {
-    await sendMessage(dependencies, identifier, createCodeMessage(purpose, language, code, CODE_LIFETIME_MINUTES));
+    const message = createCodeMessage(purpose, language, code, CODE_LIFETIME_MINUTES);
+    await sendMessage(dependencies, { [identifier.kind]: identifier.value }, message);
   } catch (error) {
     logger.warn({ err: error, channel: identifier.kind }, 'code delivery failed');
     // Deleting the undelivered code allows a retry before RESEND_INTERVAL_SECONDS has passed.

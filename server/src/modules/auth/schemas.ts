@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { identifierFields, parseIdentifier } from '../users/identifier.ts';
 import { userSchema } from '../users/schemas.ts';
 
-export const codeField = z
+const codeField = z
   .string()
   .max(16)
   .transform((value) => value.replaceAll(/[\s-]/g, ''))

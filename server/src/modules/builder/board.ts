@@ -34,7 +34,7 @@ function findSmallestPart(parts: Part[], dimension: 'boltLengthMils' | 'riserHei
   return findLowest(sufficientParts, (part) => [getSizeMils(part), part.priceKurus]) ?? null;
 }
 
-export type RequiredHardware = Omit<Hardware, 'isIncluded'>;
+type RequiredHardware = Omit<Hardware, 'isIncluded'>;
 
 /** Trucks need bolts, and large wheels need risers. The bolts are long enough for the risers. */
 export function selectHardware({ trucks, wheels }: Board, hardwareParts: Part[]): RequiredHardware[] {

@@ -1,7 +1,7 @@
 import type { Fit, Slot } from './schemas.ts';
 
 /** The dimensions that decide a fit. One mil is a thousandth of an inch. */
-export interface BoardDimensions {
+interface BoardDimensions {
   deckWidthMils?: number | null;
   axleWidthMils?: number | null;
   wheelDiameterMm?: number | null;
@@ -17,7 +17,7 @@ const MAX_MEDIUM_WHEEL_HARDNESS_A = 98;
 const DIMENSION_MISSING: Fit = { level: 'unknown', reason: 'dimension_missing' };
 const DECK_NOT_CHOSEN: Fit = { level: 'unknown', reason: 'deck_not_chosen' };
 
-export function checkAxleFit(deckWidthMils: number, axleWidthMils: number): Fit {
+function checkAxleFit(deckWidthMils: number, axleWidthMils: number): Fit {
   const offsetMils = Math.abs(axleWidthMils - deckWidthMils);
   const isWider = axleWidthMils > deckWidthMils;
   if (offsetMils <= MAX_FITTING_AXLE_OFFSET_MILS) return { level: 'fits', reason: 'axle_matches' };
@@ -27,7 +27,7 @@ export function checkAxleFit(deckWidthMils: number, axleWidthMils: number): Fit 
   return { level: 'mismatch', reason: isWider ? 'axle_too_wide' : 'axle_too_narrow' };
 }
 
-export function checkGripFit(deckWidthMils: number, gripWidthMils: number): Fit {
+function checkGripFit(deckWidthMils: number, gripWidthMils: number): Fit {
   return gripWidthMils >= deckWidthMils
     ? { level: 'fits', reason: 'grip_covers_deck' }
     : { level: 'mismatch', reason: 'grip_too_narrow' };

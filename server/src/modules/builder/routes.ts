@@ -1,6 +1,8 @@
+import { z } from 'zod';
 import { defineRawRoute, defineRoute } from '../../http/defineRoute.ts';
 import { idParams } from '../../http/fields.ts';
 import { createPageSchema } from '../../http/pagination.ts';
+import { createNotFoundPage } from '../pages/notFoundPage.ts';
 import { sendPage } from '../pages/sendPage.ts';
 import { evaluateSetup } from './evaluateSetup.ts';
 import { listOptions } from './listOptions.ts';
@@ -57,11 +59,13 @@ export const builderRoutes = [
     path: '/share/setup',
     summary: "Show a shared set-up's public page at current prices",
     access: 'public',
-    query: setupQuery,
+    // Any text passes, so that a truncated link gets the not-found page instead of a JSON error.
+    query: z.object({ variantIds: z.string().optional(), omittedHardware: z.string().optional() }),
     contentType: 'text/html',
     async handle({ query, language, response }, dependencies) {
-      const setup = await evaluateSetup(dependencies, query);
-      sendPage(response, createSetupPage(setup, query, language, dependencies.config.publicUrl));
+      const validQuery = setupQuery.safeParse(query).data;
+      const page = validQuery ? await createSetupPage(dependencies, validQuery, language) : null;
+      sendPage(response, page ?? createNotFoundPage(language));
     },
   }),
 ];

@@ -1,11 +1,11 @@
+import type { ServerDependencies } from '../../dependencies.ts';
 import type { Language } from '../../lib/language.ts';
 import { formatKurus } from '../../lib/money.ts';
 import { html } from '../pages/html.ts';
-import { createNotFoundPage } from '../pages/notFoundPage.ts';
 import { renderHeroImage, renderLinkRow } from '../pages/pageParts.ts';
 import { renderOpenInAppLink, type PageContent } from '../pages/sendPage.ts';
-import { formatSetupQuery } from './evaluateSetup.ts';
-import type { HardwareKind, Part, Setup, SetupQuery, Slot } from './schemas.ts';
+import { evaluateSetup, formatSetupQuery } from './evaluateSetup.ts';
+import type { HardwareKind, Part, SetupQuery, Slot } from './schemas.ts';
 
 const TEXTS = {
   tr: {
@@ -57,9 +57,14 @@ function renderPart(part: Part, kind: Slot | HardwareKind, language: Language) {
   });
 }
 
-export function createSetupPage(setup: Setup, query: SetupQuery, language: Language, publicUrl: string): PageContent {
+export async function createSetupPage(
+  dependencies: ServerDependencies,
+  query: SetupQuery,
+  language: Language,
+): Promise<PageContent | null> {
+  const setup = await evaluateSetup(dependencies, query);
   const [firstPart] = setup.parts;
-  if (!firstPart) return createNotFoundPage(language);
+  if (!firstPart) return null;
 
   const texts = TEXTS[language];
   const total = formatKurus(setup.totalKurus);
@@ -84,7 +89,7 @@ export function createSetupPage(setup: Setup, query: SetupQuery, language: Langu
   const preview = {
     url: setup.shareUrl,
     description: `${setup.parts.map((part) => part.title).join(', ')} · ${total}`,
-    imageUrl: firstPart.image ? `${publicUrl}${firstPart.image.url}?size=large` : undefined,
+    imageUrl: firstPart.image ? dependencies.config.publicUrl + firstPart.image.url : undefined,
   };
   return { language, title: texts.title, body, preview };
 }

@@ -1,7 +1,7 @@
 import type { PaymentMethod } from '../orders/tables.ts';
 import type { Coupon } from '../points/tables.ts';
 
-export const SHIPPING_KURUS = 7500;
+const SHIPPING_KURUS = 7500;
 export const FREE_SHIPPING_THRESHOLD_KURUS = 150_000;
 export const COD_FEE_KURUS = 3000;
 
@@ -13,7 +13,7 @@ export interface Totals {
   totalKurus: number;
 }
 
-export type CouponTerms = Pick<Coupon, 'kind' | 'amountKurus'>;
+type CouponTerms = Pick<Coupon, 'kind' | 'amountKurus'>;
 
 export function calculateTotals(subtotalKurus: number, paymentMethod?: PaymentMethod, coupon?: CouponTerms): Totals {
   const discountKurus = Math.min(coupon?.amountKurus ?? 0, subtotalKurus);

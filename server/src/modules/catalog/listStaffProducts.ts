@@ -1,10 +1,11 @@
 import { and, desc, sql, type SQL } from 'drizzle-orm';
+import { escapeLikePattern } from '../../db/textSearch.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createPage, isBeforeCursor, PAGE_SIZE } from '../../http/pagination.ts';
 import { productStatusColumn } from './loadStaffProduct.ts';
 import { selectCoverImage } from './loadVariants.ts';
 import { hasOpenSale, selectCurrentPrice } from './prices.ts';
-import { escapeLikePattern, splitSearchTerms } from './search.ts';
+import { splitSearchTerms } from './search.ts';
 import type { StaffProductListQuery } from './staffSchemas.ts';
 import { LOW_STOCK_THRESHOLD, products, variants } from './tables.ts';
 

@@ -1,4 +1,5 @@
 import { and, sql, type SQL } from 'drizzle-orm';
+import { escapeLikePattern } from '../../db/textSearch.ts';
 import type { Category } from './categories.ts';
 import { productListings } from './tables.ts';
 
@@ -30,8 +31,6 @@ export function splitSearchTerms(query = ''): string[] {
     .filter(Boolean)
     .slice(0, MAX_TERM_COUNT);
 }
-
-export const escapeLikePattern = (text: string) => text.replaceAll(/[\\%_]/g, '\\$&');
 
 export const canContainTypo = (term: string) => TYPO_TOLERANT_TERM.test(term);
 

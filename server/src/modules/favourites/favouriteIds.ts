@@ -33,7 +33,7 @@ export async function loadFavouriteIds(executor: QueryExecutor, userId: string):
   return { productIds: getIds(productRows), spotIds: getIds(spotRows), restockVariantIds: getIds(variantRows) };
 }
 
-/** Throws 409 `favourite_limit_reached` when adding `id` would take the list past its limit. */
+/** Throws 409 when adding `id` would take the list past its limit. The caller holds the user's lock. */
 export async function assertListHasCapacity(
   executor: QueryExecutor,
   userId: string,

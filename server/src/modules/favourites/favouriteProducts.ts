@@ -5,6 +5,7 @@ import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../http/pag
 import { loadProductSummaries } from '../catalog/productSummaries.ts';
 import type { ProductSummary } from '../catalog/schemas.ts';
 import { products } from '../catalog/tables.ts';
+import { lockUser } from '../users/lockUser.ts';
 import { assertListHasCapacity } from './favouriteIds.ts';
 import { favouriteProducts } from './tables.ts';
 
@@ -29,8 +30,14 @@ export async function listFavouriteProducts(
 export async function addFavouriteProduct({ database, clock }: ServerDependencies, userId: string, productId: string) {
   const [product] = await loadProductSummaries(database, [productId], clock.now());
   if (!product) throw createNotFoundError('product', productId);
-  await assertListHasCapacity(database, userId, 'productIds', productId);
-  await database.insert(favouriteProducts).values({ userId, productId, createdAt: clock.now() }).onConflictDoNothing();
+  await database.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
+    await assertListHasCapacity(transaction, userId, 'productIds', productId);
+    await transaction
+      .insert(favouriteProducts)
+      .values({ userId, productId, createdAt: clock.now() })
+      .onConflictDoNothing();
+  });
 }
 
 export async function removeFavouriteProduct({ database }: ServerDependencies, userId: string, productId: string) {

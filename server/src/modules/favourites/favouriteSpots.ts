@@ -5,6 +5,7 @@ import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../http/pag
 import type { SpotSummary } from '../spots/schemas.ts';
 import { isSpotVisibleTo, spotSummaryColumns } from '../spots/spotSummaries.ts';
 import { spots } from '../spots/tables.ts';
+import { lockUser } from '../users/lockUser.ts';
 import { assertListHasCapacity } from './favouriteIds.ts';
 import { favouriteSpots } from './tables.ts';
 
@@ -26,6 +27,7 @@ export async function listFavouriteSpots(
 
 export async function addFavouriteSpot({ database, clock }: ServerDependencies, userId: string, spotId: string) {
   await database.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
     // The lock keeps the spot from being deleted before the insert.
     const [spot] = await transaction
       .select({ id: spots.id })

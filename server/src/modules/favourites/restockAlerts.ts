@@ -4,6 +4,7 @@ import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../http/pagination.ts';
 import { getVariantColumns, loadVariants } from '../catalog/loadVariants.ts';
 import { products, variants } from '../catalog/tables.ts';
+import { lockUser } from '../users/lockUser.ts';
 import { assertListHasCapacity } from './favouriteIds.ts';
 import type { RestockAlert } from './schemas.ts';
 import { restockAlerts } from './tables.ts';
@@ -38,8 +39,11 @@ export async function addRestockAlert({ database, clock }: ServerDependencies, u
   if (variant.stock > 0) {
     throw new ApiError(409, 'variant_in_stock', `An alert requires stock 0; variant ${variantId} has ${variant.stock}`);
   }
-  await assertListHasCapacity(database, userId, 'restockVariantIds', variantId);
-  await database.insert(restockAlerts).values({ userId, variantId, createdAt: clock.now() }).onConflictDoNothing();
+  await database.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
+    await assertListHasCapacity(transaction, userId, 'restockVariantIds', variantId);
+    await transaction.insert(restockAlerts).values({ userId, variantId, createdAt: clock.now() }).onConflictDoNothing();
+  });
 }
 
 export async function removeRestockAlert({ database }: ServerDependencies, userId: string, variantId: string) {

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { QueryExecutor } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { Sweep } from '../../jobs/defineJob.ts';
+import { processRows } from '../../lib/processRows.ts';
 import { media } from './tables.ts';
 
 const UNATTACHED_RETENTION_HOURS = 24;
@@ -14,10 +15,10 @@ const isForeignKeyViolation = (error: unknown) =>
   error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.code === FOREIGN_KEY_VIOLATION;
 
 /** Deletes the row and files of `mediaId` if `condition` holds. Media that a foreign key refers to is kept. */
-export async function deleteMedia(
+async function deleteMedia(
   { database, mediaStorage }: ServerDependencies,
   mediaId: string,
-  condition?: SQL,
+  condition: SQL,
 ): Promise<void> {
   const isSelected = and(eq(media.id, mediaId), condition);
   try {
@@ -49,5 +50,5 @@ export const deleteUnattachedMedia: Sweep = async (dependencies) => {
     .orderBy(asc(media.unattachedSince))
     .limit(SWEEP_BATCH_SIZE);
   // `isDue` is evaluated again under the row lock, because a request may attach the media meanwhile.
-  for (const { id } of rows) await deleteMedia(dependencies, id, isDue);
+  await processRows(dependencies.logger, rows, ({ id }) => deleteMedia(dependencies, id, isDue));
 };

@@ -20,6 +20,7 @@ interface NewNotifications extends NotificationContent {
 
 const toValue = (name: string, type: string) => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
 
+/** `for key share` skips a recipient who is being deleted, whose foreign key would fail the whole transaction. */
 function defineInsertStatement(name: string, recipientCondition: SQL) {
   const isBroadcast = sql`${toValue('broadcastId', 'uuid')} is not null`;
   return defineRawStatement<{ entryCount: number }>(
@@ -31,6 +32,7 @@ function defineInsertStatement(name: string, recipientCondition: SQL) {
         ${toValue('body', 'jsonb')}, ${toValue('deepLink', 'text')}, ${toValue('now', 'timestamptz')}
       from ${users}
       where ${recipientCondition} and ${isSubscribedTo(sql.placeholder('topic'))}
+      for key share
       returning id, user_id
     ), pushes as (
       insert into pending_pushes (notification_id, is_broadcast, due_at)

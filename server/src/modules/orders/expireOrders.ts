@@ -2,6 +2,7 @@ import { subHours, subMinutes } from 'date-fns';
 import { and, eq, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { Sweep } from '../../jobs/defineJob.ts';
+import { processRows } from '../../lib/processRows.ts';
 import { isPaymentInProgress } from '../payments/paymentAttempts.ts';
 import { changeOrderStatus } from './changeOrderStatus.ts';
 import { SYSTEM_ACTOR, withLockedOrder, type OrderContext } from './lockOrder.ts';
@@ -9,7 +10,7 @@ import { CARD_RESERVATION_MINUTES, PAYMENT_WINDOW_HOURS } from './orderRules.ts'
 import { releaseOrderStock } from './orderStock.ts';
 import { orders, type Order, type PaymentMethod } from './tables.ts';
 
-const wasPlacedBy = (paymentMethod: PaymentMethod, time: Date) =>
+const isPlacedBefore = (paymentMethod: PaymentMethod, time: Date) =>
   and(eq(orders.paymentMethod, paymentMethod), lte(orders.createdAt, time));
 
 /** Skips an order that was paid or cancelled meanwhile, or whose charge has an unknown result. */
@@ -22,24 +23,24 @@ async function changeUnpaidOrders(
     .select({ id: orders.id })
     .from(orders)
     .where(and(eq(orders.status, 'pending_payment'), condition));
-  for (const { id } of dueOrders) {
-    await withLockedOrder(dependencies, id, SYSTEM_ACTOR, async (context, order) => {
+  await processRows(dependencies.logger, dueOrders, ({ id }) =>
+    withLockedOrder(dependencies, id, SYSTEM_ACTOR, async (context, order) => {
       if (order.status !== 'pending_payment' || (await isPaymentInProgress(context.transaction, order))) return;
       await change(context, order);
-    });
-  }
+    }),
+  );
 }
 
 export const releaseExpiredReservations: Sweep = (dependencies) => {
-  const isExpired = wasPlacedBy('card', subMinutes(dependencies.clock.now(), CARD_RESERVATION_MINUTES));
+  const isExpired = isPlacedBefore('card', subMinutes(dependencies.clock.now(), CARD_RESERVATION_MINUTES));
   return changeUnpaidOrders(dependencies, and(isExpired, sql`${orders.isStockReserved}`), releaseOrderStock);
 };
 
 export const cancelExpiredOrders: Sweep = (dependencies) => {
   const now = dependencies.clock.now();
   const isExpired = or(
-    wasPlacedBy('card', subHours(now, PAYMENT_WINDOW_HOURS.card)),
-    wasPlacedBy('transfer', subHours(now, PAYMENT_WINDOW_HOURS.transfer)),
+    isPlacedBefore('card', subHours(now, PAYMENT_WINDOW_HOURS.card)),
+    isPlacedBefore('transfer', subHours(now, PAYMENT_WINDOW_HOURS.transfer)),
   );
   return changeUnpaidOrders(dependencies, isExpired, (context, order) =>
     changeOrderStatus(context, order, { status: 'cancelled', reason: 'expired' }),

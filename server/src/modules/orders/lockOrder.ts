@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { getFirstRow, type Transaction } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { lockOrderOwner } from '../points/pointsLedger.ts';
+import { lockUserRow } from '../users/lockUser.ts';
 import { orders, type Order } from './tables.ts';
 
 export type Actor = { role: 'shopper' | 'staff'; userId: string } | { role: 'system' };
@@ -35,7 +35,7 @@ export function withLockedOrder<Result>(
     if (!owner || (actor.role === 'shopper' && actor.userId !== owner.userId)) {
       throw createNotFoundError('order', orderId);
     }
-    if (owner.userId) await lockOrderOwner(transaction, owner.userId);
+    if (owner.userId) await lockUserRow(transaction, owner.userId);
     const order = await lockOrder(transaction, orderId);
     return change({ transaction, actor, logger, now: clock.now() }, order);
   });

@@ -5,7 +5,7 @@ import { calculateOrderPoints } from '../points/pointsRules.ts';
 import type { OrderContext } from './lockOrder.ts';
 import type { CancellationReason, Order } from './tables.ts';
 
-export interface OrderNotification {
+interface OrderNotification {
   title: LocalizedText;
   body: LocalizedText;
 }

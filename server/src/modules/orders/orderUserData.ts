@@ -1,9 +1,8 @@
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
 import { paymentAttempts, refunds } from '../payments/tables.ts';
-import { lockOrderOwner } from '../points/pointsLedger.ts';
 import { coupons, pointsEntries } from '../points/tables.ts';
-import { returns } from '../returns/tables.ts';
+import { returnLines, returns } from '../returns/tables.ts';
 import { hasOpenRefund, hasOpenReturn, isOpenOrder } from './orderConditions.ts';
 import { orderDocuments, orderEvents, orderLines, orders } from './tables.ts';
 
@@ -17,11 +16,10 @@ export async function hasOpenOrders(executor: QueryExecutor, userId: string): Pr
 }
 
 /**
- * Removes the personal fields of the user's orders; call it before deleting the user's row. Amounts, lines and the
+ * Removes the personal fields of the user's orders; the caller holds the user's lock. Amounts, lines and the
  * province stay for the accounts. The IBAN of a refund that is still owed stays until that refund is completed.
  */
 export async function anonymizeOrders(transaction: Transaction, userId: string): Promise<void> {
-  await lockOrderOwner(transaction, userId);
   const orderIds = selectOrderIds(transaction, userId);
   await transaction.delete(orderDocuments).where(inArray(orderDocuments.orderId, orderIds));
   await transaction.update(orderEvents).set({ note: null }).where(inArray(orderEvents.orderId, orderIds));
@@ -58,6 +56,11 @@ export async function exportOrderData(executor: QueryExecutor, userId: string) {
     orderDocuments: await executor.select().from(orderDocuments).where(inArray(orderDocuments.orderId, orderIds)),
     paymentAttempts: await executor.select().from(paymentAttempts).where(inArray(paymentAttempts.orderId, orderIds)),
     returns: await executor.select().from(returns).where(inArray(returns.orderId, orderIds)),
+    returnLines: await executor
+      .select(getTableColumns(returnLines))
+      .from(returnLines)
+      .innerJoin(returns, eq(returns.id, returnLines.returnId))
+      .where(inArray(returns.orderId, orderIds)),
     refunds: await executor.select().from(refunds).where(inArray(refunds.orderId, orderIds)),
     pointsEntries: await executor.select().from(pointsEntries).where(eq(pointsEntries.userId, userId)),
     coupons: await executor.select().from(coupons).where(eq(coupons.userId, userId)),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idField, timestampField } from '../../http/fields.ts';
 import { pageQuery } from '../../http/pagination.ts';
+import { addressSchema } from '../addresses/schemas.ts';
 import { cartLineSchema, MAX_LINE_COUNT, totalsFields } from '../cart/schemas.ts';
 import { imageSchema } from '../media/schemas.ts';
 import { paymentAttemptSchema, refundSchema } from '../payments/schemas.ts';
@@ -93,16 +94,7 @@ export const orderEventSchema = z
   })
   .meta({ id: 'OrderEvent' });
 
-const addressSnapshotSchema = z
-  .object({
-    fullName: z.string(),
-    phone: z.string(),
-    city: z.string(),
-    district: z.string(),
-    line: z.string(),
-    postalCode: z.string().nullable(),
-  })
-  .meta({ id: 'AddressSnapshot' });
+const addressSnapshotSchema = addressSchema.omit({ id: true }).meta({ id: 'AddressSnapshot' });
 
 export const orderSchema = z
   .object({

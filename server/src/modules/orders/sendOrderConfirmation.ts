@@ -8,9 +8,9 @@ import { SHOP_TIME_ZONE } from '../../lib/clock.ts';
 import type { Language } from '../../lib/language.ts';
 import { formatKurus } from '../../lib/money.ts';
 import { loadShopSettings } from '../settings/loadShopSettings.ts';
+import { sendMessage } from '../users/sendMessage.ts';
 import { users } from '../users/tables.ts';
 import { getPaymentDeadline } from './orderRules.ts';
-import { sendShopperMessage } from './sendShopperMessage.ts';
 import { orderDocuments, orders, type Order } from './tables.ts';
 
 const TEXTS = {
@@ -20,7 +20,7 @@ const TEXTS = {
     contractTitle: 'MESAFELİ SATIŞ SÖZLEŞMESİ',
     formatSubject: (reference: string) => `Siparişini aldık: ${reference}`,
     formatSummary: (reference: string, total: string) =>
-      `${reference} numaralı siparişini aldık. Toplam: ${total}. Ön bilgilendirme formu ve sözleşme, uygulamadaki sipariş sayfanda.`,
+      `${reference} numaralı Rampa siparişini aldık. Toplam: ${total}. Ön bilgilendirme formu ve sözleşme, uygulamadaki sipariş sayfanda.`,
     formatTransfer: (account: string, reference: string, deadline: string) =>
       `Havale bilgileri: ${account}. Açıklama: ${reference}. Son ödeme: ${deadline}.`,
   },
@@ -30,7 +30,7 @@ const TEXTS = {
     contractTitle: 'DISTANCE SALES CONTRACT',
     formatSubject: (reference: string) => `We received your order ${reference}`,
     formatSummary: (reference: string, total: string) =>
-      `We received your order ${reference}. Total: ${total}. The pre-information form and the contract are on the order's page in the app.`,
+      `We received your Rampa order ${reference}. Total: ${total}. The pre-information form and the contract are on the order's page in the app.`,
     formatTransfer: (account: string, reference: string, deadline: string) =>
       `Transfer to: ${account}. Description: ${reference}. Pay by: ${deadline}.`,
   },
@@ -78,10 +78,10 @@ export const sendOrderConfirmationJob = defineJob({
     const { formTitle, contractTitle } = TEXTS[documents.language];
     const summary = texts.formatSummary(order.reference, formatKurus(order.totalKurus));
     const transfer = await describeTransfer(dependencies.database, order, language);
-    await sendShopperMessage(dependencies, recipient, {
+    await sendMessage(dependencies, recipient, {
       subject: texts.formatSubject(order.reference),
       summary: transfer ? `${summary}\n${transfer}` : summary,
-      appendix: [formTitle, documents.preInformationForm, contractTitle, documents.distanceSalesContract].join('\n\n'),
+      details: [formTitle, documents.preInformationForm, contractTitle, documents.distanceSalesContract].join('\n\n'),
     });
   },
 });

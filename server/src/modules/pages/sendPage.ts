@@ -14,7 +14,7 @@ const OPEN_IN_APP: LocalizedText = { tr: 'Uygulamada aç', en: 'Open in the app'
 const OPEN_GRAPH_LOCALE: LocalizedText = { tr: 'tr_TR', en: 'en_US' };
 
 /** What a messaging app shows for the page's link. Each URL is absolute. */
-export interface LinkPreview {
+interface LinkPreview {
   url: string;
   description: string;
   imageUrl?: string;

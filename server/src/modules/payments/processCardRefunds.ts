@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { PaymentProvider, ProviderResult, RefundRequest } from '../../adapters/payment/PaymentProvider.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { defineJob, type Sweep } from '../../jobs/defineJob.ts';
+import { processRows } from '../../lib/processRows.ts';
 import { SYSTEM_ACTOR, type OrderContext } from '../orders/lockOrder.ts';
 import type { Order } from '../orders/tables.ts';
 import { getPaymentProvider, loadAttempt, toPaymentReference } from './paymentAttempts.ts';
@@ -112,5 +113,5 @@ export const processDueRefunds: Sweep = async (dependencies) => {
     .where(lte(refunds.processAt, dependencies.clock.now()))
     .orderBy(refunds.processAt)
     .limit(BATCH_SIZE);
-  await Promise.all(dueRefunds.map((refund) => processCardRefund(dependencies, refund)));
+  await processRows(dependencies.logger, dueRefunds, (refund) => processCardRefund(dependencies, refund), BATCH_SIZE);
 };

@@ -4,6 +4,7 @@ import type { PaymentState } from '../../adapters/payment/PaymentProvider.ts';
 import { getFirstRow } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { Sweep } from '../../jobs/defineJob.ts';
+import { processRows } from '../../lib/processRows.ts';
 import { changeOrderStatus } from '../orders/changeOrderStatus.ts';
 import { updateOrder, type OrderContext } from '../orders/lockOrder.ts';
 import { notifyStaffOfOrder } from '../orders/orderNotifications.ts';
@@ -48,11 +49,22 @@ async function applyPaymentState(context: OrderContext, order: Order, attempt: P
   return recordFailure(context, order, attempt, { reason });
 }
 
+/** The shopper may have been charged, and cannot order again until the result is known. */
+async function reportUnknownCharge(context: OrderContext, order: Order, attempt: PaymentAttempt): Promise<void> {
+  if (attempt.status !== 'authorizing' || attempt.isReportedToStaff) return;
+  await updateAttempt(context.transaction, attempt.id, { isReportedToStaff: true });
+  await notifyStaffOfOrder(context, order, {
+    tr: 'Ödemenin sonucu alınamadı; iyzico panelinden kontrol et',
+    en: 'A payment has no result yet; check the iyzico panel',
+  });
+}
+
 async function reconcileAttempt(dependencies: ServerDependencies, attempt: PaymentAttempt): Promise<void> {
   const order = getFirstRow(await dependencies.database.select().from(orders).where(eq(orders.id, attempt.orderId)));
   const result = await getPaymentProvider(dependencies).retrieve(toPaymentReference(order, attempt));
   if (result.outcome !== 'succeeded') {
-    dependencies.logger.warn({ attemptId: attempt.id, outcome: result.outcome }, 'payment retrieval failed');
+    dependencies.logger.warn({ attemptId: attempt.id, ...result }, 'payment retrieval failed');
+    await withLockedAttempt(dependencies, attempt, reportUnknownCharge);
     return;
   }
   await withLockedAttempt(dependencies, attempt, (...locked) => applyPaymentState(...locked, result));
@@ -77,5 +89,5 @@ export const reconcilePayments: Sweep = async (dependencies) => {
     .set({ reconcileAt: addMinutes(now, RECONCILE_DELAY_MINUTES) })
     .where(and(inArray(paymentAttempts.id, dueIds), isDue))
     .returning();
-  await Promise.all(attempts.map((attempt) => reconcileAttempt(dependencies, attempt)));
+  await processRows(dependencies.logger, attempts, (attempt) => reconcileAttempt(dependencies, attempt), BATCH_SIZE);
 };

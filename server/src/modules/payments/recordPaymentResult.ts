@@ -28,6 +28,7 @@ export async function recordFailure(
   // A charge request can take effect after a timeout or despite an error reply, so its payment is read once more.
   const reconcileAt = attempt.status === 'authorizing' ? addMinutes(context.now, LATE_CHARGE_CHECK_MINUTES) : null;
   await updateAttempt(context.transaction, attempt.id, { status: 'failed', failureReason: reason, reconcileAt });
+  context.logger.info({ attemptId: attempt.id, reason, errorCode }, 'payment attempt failed');
   if (order.status === 'pending_payment' && !NON_PAYMENT_FAILURES.includes(reason)) {
     await updateOrder(context, order, { paymentStatus: 'failed' });
   }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { DECLINE_REASONS } from '../../adapters/payment/PaymentProvider.ts';
 import { createIdColumn, createTimestampColumn, isOneOf } from '../../db/columns.ts';
 import { orders } from '../orders/tables.ts';
@@ -29,6 +29,8 @@ export const paymentAttempts = pgTable(
     createdAt: createTimestampColumn().notNull(),
     /** When a sweep next reads this payment from the provider: an unknown result, or a fraud review. */
     reconcileAt: createTimestampColumn(),
+    /** Whether staff were notified that the result of this charge is unknown. */
+    isReportedToStaff: boolean().notNull().default(false),
   },
   (table) => [
     check('payment_attempts_status_check', isOneOf(table.status, ATTEMPT_STATUSES)),

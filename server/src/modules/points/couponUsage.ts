@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addHours } from 'date-fns';
 import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { coupons } from './tables.ts';
@@ -10,6 +10,6 @@ export async function markCouponUsed(transaction: Transaction, couponId: string,
 }
 
 export async function restoreCoupon(transaction: Transaction, couponId: string, now: Date): Promise<void> {
-  const expiresAt = sql`greatest(${coupons.expiresAt}, ${addDays(now, MIN_RESTORED_VALIDITY_DAYS)})`;
+  const expiresAt = sql`greatest(${coupons.expiresAt}, ${addHours(now, MIN_RESTORED_VALIDITY_DAYS * 24)})`;
   await transaction.update(coupons).set({ usedOrderId: null, expiresAt }).where(eq(coupons.id, couponId));
 }

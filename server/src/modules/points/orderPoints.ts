@@ -1,6 +1,7 @@
 import type { OrderContext } from '../orders/lockOrder.ts';
 import type { Order } from '../orders/tables.ts';
-import { addPointsEntry, lockOrderOwner } from './pointsLedger.ts';
+import { lockUserRow } from '../users/lockUser.ts';
+import { addPointsEntry } from './pointsLedger.ts';
 import { calculateOrderPoints } from './pointsRules.ts';
 
 export async function awardOrderPoints({ transaction, now }: OrderContext, order: Order): Promise<void> {
@@ -19,7 +20,7 @@ export async function awardOrderPoints({ transaction, now }: OrderContext, order
 export async function reverseOrderPoints(context: OrderContext, order: Order, pointCount: number): Promise<void> {
   const { transaction, now, logger } = context;
   if (!order.userId || !order.pointsAwarded) return;
-  const { pointsBalance } = await lockOrderOwner(transaction, order.userId);
+  const pointsBalance = (await lockUserRow(transaction, order.userId))?.pointsBalance ?? 0;
   const shortfallPoints = Math.max(0, pointCount - pointsBalance);
   if (shortfallPoints > 0)
     logger.warn({ orderId: order.id, shortfallPoints }, 'points reversal clamped to the balance');

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { addDays } from 'date-fns';
+import { addHours } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 import { getFirstRow } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
@@ -38,7 +38,7 @@ export function redeemPoints(
       throw new ApiError(400, 'insufficient_points', `kind ${kind} costs ${costPoints}; balance is ${pointsBalance}`);
     }
     const createdAt = clock.now();
-    const expiresAt = addDays(createdAt, COUPON_VALIDITY_DAYS);
+    const expiresAt = addHours(createdAt, COUPON_VALIDITY_DAYS * 24);
     await addPointsEntry(transaction, { userId, delta: -costPoints, reason: 'redeem', couponKind: kind, createdAt });
     const rows = await transaction
       .insert(coupons)

@@ -2,9 +2,9 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineJob } from '../../jobs/defineJob.ts';
 import type { LocalizedText } from '../../lib/language.ts';
-import { sendShopperMessage } from '../orders/sendShopperMessage.ts';
 import { orders } from '../orders/tables.ts';
 import { loadShopSettings } from '../settings/loadShopSettings.ts';
+import { sendMessage } from '../users/sendMessage.ts';
 import { users } from '../users/tables.ts';
 
 /** A seller who offers an online withdrawal form must confirm its receipt at once. */
@@ -30,9 +30,9 @@ export const sendReturnReceiptJob = defineJob({
       tr: `Ürünleri 14 gün içinde ${returnCarrier?.name ?? 'dilediğin kargo firması'} ile ücretsiz gönder: ${recipient}`,
       en: `Send the goods within 14 days by ${returnCarrier?.name ?? 'any carrier'}, free of charge, to ${recipient}`,
     };
-    await sendShopperMessage(dependencies, user, {
+    await sendMessage(dependencies, user, {
       subject: subject[user.language],
-      summary: `${subject[user.language]}. ${instructions[user.language]}`,
+      summary: `Rampa: ${subject[user.language]}. ${instructions[user.language]}`,
     });
   },
 });

@@ -2,6 +2,7 @@ import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { createTextField, emailField } from '../../http/fields.ts';
+import { PAYMENT_METHODS } from '../orders/tables.ts';
 
 /** Accepts a Turkish IBAN with any spacing or case, and yields its 26 characters. */
 export const ibanField = z
@@ -31,7 +32,7 @@ const createDigitsField = (pattern: RegExp, reason: string) =>
 
 export const carrierIdField = z.string().regex(/^[a-z0-9-]{1,40}$/);
 
-export const sellerSchema = z
+const sellerSchema = z
   .object({
     tradeName: z.string(),
     address: z.string(),
@@ -71,7 +72,7 @@ export const bankAccountInputSchema = z.object({
   iban: ibanField,
 });
 
-export const carrierSchema = z
+const carrierSchema = z
   .object({
     id: z.string(),
     name: z.string(),
@@ -103,7 +104,7 @@ export const shopConfigSchema = z
     seller: z.union([sellerSchema, z.null()]),
     returnCarrierName: z.string().nullable(),
     signInMethods: z.array(z.enum(['email', 'phone'])),
-    paymentMethods: z.array(z.enum(['card', 'cod', 'transfer'])),
+    paymentMethods: z.array(z.enum(PAYMENT_METHODS)),
   })
   .meta({ id: 'ShopConfig' });
 

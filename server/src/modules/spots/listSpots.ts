@@ -1,11 +1,9 @@
-import { and, asc, desc, eq, sql } from 'drizzle-orm';
-import { getFirstRow } from '../../db/database.ts';
+import { and, asc, desc, eq } from 'drizzle-orm';
+import { containsEveryTerm } from '../../db/textSearch.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
-import { createPage, isBeforeCursor, PAGE_SIZE } from '../../http/pagination.ts';
-import { escapeLikePattern, splitSearchTerms } from '../catalog/search.ts';
+import { createPage, isAfterCursor, isBeforeCursor, PAGE_SIZE } from '../../http/pagination.ts';
+import { splitSearchTerms } from '../catalog/search.ts';
 import { addDuplicates } from './findDuplicates.ts';
-import { isAfterCursor } from './isAfterCursor.ts';
-import type { SpotPin } from './schemas.ts';
 import { selectSpots, toSpot } from './selectSpots.ts';
 import { isSpotVisibleTo, spotSummaryColumns } from './spotSummaries.ts';
 import { spotReports, spots, type SpotStatus, type SpotType } from './tables.ts';
@@ -21,10 +19,7 @@ const OLDEST_FIRST = [asc(spots.createdAt), asc(spots.id)];
 const getSortKey = (spot: { createdAt: Date; id: string }) => [spot.createdAt, spot.id];
 const isOlderThanCursor = (cursor?: string) => isBeforeCursor(spots.createdAt, spots.id, cursor);
 
-function matchesQuery(query?: string) {
-  const patterns = splitSearchTerms(query).map((term) => `%${escapeLikePattern(term)}%`);
-  return and(...patterns.map((pattern) => sql`${spots.searchText} like normalize_search_text(${pattern})`));
-}
+const matchesQuery = (query?: string) => containsEveryTerm(spots.searchText, splitSearchTerms(query));
 
 export async function listApprovedSpots(
   { database }: ServerDependencies,
@@ -72,34 +67,4 @@ export async function countModerationTasks({ database }: ServerDependencies) {
     database.$count(spotReports),
   ]);
   return { pendingCount, reportCount };
-}
-
-/** Changes whenever a visible spot is added, removed or edited, and costs far less than `listSpotPins`. */
-export async function calculatePinsChecksum({ database }: ServerDependencies, viewerId?: string): Promise<string> {
-  const rows = await database
-    .select({ checksum: sql<string>`coalesce(sum(uuid_hash_extended(${spots.id}, ${spots.revision})), 0)` })
-    .from(spots)
-    .where(isSpotVisibleTo(viewerId));
-  return getFirstRow(rows).checksum;
-}
-
-// Five decimals locate a pin to about one meter.
-const roundCoordinate = (degrees: number) => Math.round(degrees * 1e5) / 1e5;
-
-export async function listSpotPins({ database }: ServerDependencies, viewerId?: string): Promise<SpotPin[]> {
-  const { id, type, lat, lng, name, province, revision } = spots;
-  const rows = await database
-    .select({ id, type, lat, lng, name, province, revision })
-    .from(spots)
-    .where(isSpotVisibleTo(viewerId))
-    .orderBy(...NEWEST_FIRST);
-  return rows.map((row) => [
-    row.id,
-    row.type,
-    roundCoordinate(row.lat),
-    roundCoordinate(row.lng),
-    row.name,
-    row.province,
-    row.revision,
-  ]);
 }

@@ -1,5 +1,5 @@
 import { and, eq, or } from 'drizzle-orm';
-import { getFirstRow, type Transaction } from '../../db/database.ts';
+import { getFirstRow } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import type { User } from '../users/tables.ts';
@@ -7,7 +7,7 @@ import { addDuplicates } from './findDuplicates.ts';
 import type { Spot, StaffSpot } from './schemas.ts';
 import { selectSpots, toSpot } from './selectSpots.ts';
 import { isSpotVisibleTo } from './spotSummaries.ts';
-import { spotPhotos, spots, type SpotRow } from './tables.ts';
+import { spotPhotos, spots } from './tables.ts';
 
 function isReadableBy(viewer: User | null) {
   if (viewer?.isStaff) return undefined;
@@ -37,15 +37,4 @@ export async function loadCoverImageId({ database }: ServerDependencies, spotId:
     .where(and(eq(spots.id, spotId), eq(spotPhotos.sortIndex, 0), isSpotVisibleTo()));
   if (!cover) throw createNotFoundError('spot', spotId);
   return cover.mediaId;
-}
-
-/** With `submitterId`, a spot of another user is a 404. */
-export async function lockSpot(transaction: Transaction, spotId: string, submitterId?: string): Promise<SpotRow> {
-  const [spot] = await transaction
-    .select()
-    .from(spots)
-    .where(and(eq(spots.id, spotId), submitterId ? eq(spots.submitterId, submitterId) : undefined))
-    .for('no key update');
-  if (!spot) throw createNotFoundError('spot', spotId);
-  return spot;
 }

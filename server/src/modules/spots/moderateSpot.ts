@@ -2,10 +2,10 @@ import { eq } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { lockUser } from '../users/lockUser.ts';
 import type { User } from '../users/tables.ts';
-import { loadStaffSpot, lockSpot } from './loadSpot.ts';
+import { loadStaffSpot } from './loadSpot.ts';
+import { lockSpot, lockSpotByIdempotencyKey } from './lockSpot.ts';
 import type { NewSpot, SpotEdit, SpotReview, StaffSpot } from './schemas.ts';
 import { notifySubmitterOfReview } from './spotNotifications.ts';
-import { lockSpotByIdempotencyKey } from './submitSpot.ts';
 import { FIRST_REVISION, spotReports, spots } from './tables.ts';
 import { assertRevision, insertSpot, updateSpotContent } from './writeSpot.ts';
 

@@ -4,10 +4,19 @@ import { idParams } from '../../http/fields.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { getImageFileName } from '../media/images.ts';
 import { sendMediaFile } from '../media/sendMediaFile.ts';
-import { calculatePinsChecksum, listApprovedSpots, listSpotPins } from './listSpots.ts';
+import { blockRoutes } from './blockRoutes.ts';
+import { listApprovedSpots } from './listSpots.ts';
 import { loadCoverImageId, loadSpot } from './loadSpot.ts';
-import { safetyRoutes } from './safetyRoutes.ts';
-import { spotPinSchema, spotSchema, spotSearchQuery, spotSummarySchema, spotTypeSchema } from './schemas.ts';
+import {
+  newSpotReportSchema,
+  spotPinSchema,
+  spotSchema,
+  spotSearchQuery,
+  spotSummarySchema,
+  spotTypeSchema,
+} from './schemas.ts';
+import { calculatePinsChecksum, listSpotPins } from './spotPins.ts';
+import { reportSpot } from './spotReports.ts';
 import { staffSpotRoutes } from './staffRoutes.ts';
 import { submissionRoutes } from './submissionRoutes.ts';
 
@@ -57,7 +66,16 @@ export const spotsRoutes = [
       await sendMediaFile(response, dependencies.mediaStorage, imageId, getImageFileName('small'));
     },
   }),
+  defineRoute({
+    method: 'post',
+    path: '/spots/{id}/reports',
+    summary: 'Report an approved spot to staff',
+    access: 'user',
+    params: idParams,
+    body: newSpotReportSchema,
+    handle: ({ user, params, body }, dependencies) => reportSpot(dependencies, user.id, params.id, body),
+  }),
   ...submissionRoutes,
-  ...safetyRoutes,
+  ...blockRoutes,
   ...staffSpotRoutes,
 ];

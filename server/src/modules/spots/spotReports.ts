@@ -1,11 +1,11 @@
 import { and, asc, eq } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { createPage, PAGE_SIZE } from '../../http/pagination.ts';
+import { createPage, isAfterCursor, PAGE_SIZE } from '../../http/pagination.ts';
 import { consumeRateLimit } from '../../http/rateLimit.ts';
+import { lockUser } from '../users/lockUser.ts';
 import { users } from '../users/tables.ts';
-import { isAfterCursor } from './isAfterCursor.ts';
-import { lockSpot } from './loadSpot.ts';
+import { lockSpot } from './lockSpot.ts';
 import type { NewSpotReport } from './schemas.ts';
 import { notifyStaffOfReport } from './spotNotifications.ts';
 import { spotSummaryColumns } from './spotSummaries.ts';
@@ -23,6 +23,7 @@ export async function reportSpot(
   await consumeRateLimit(dependencies, { ...REPORT_RATE_LIMIT, subject: reporterId });
   const now = dependencies.clock.now();
   await dependencies.database.transaction(async (transaction) => {
+    await lockUser(transaction, reporterId);
     const spot = await lockSpot(transaction, spotId);
     if (spot.status !== 'approved') throw createNotFoundError('spot', spotId);
     const replacedRows = await transaction

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { expireMedia } from '../media/deleteMedia.ts';
@@ -6,8 +6,13 @@ import { media } from '../media/tables.ts';
 import { selectSpots } from './selectSpots.ts';
 import { spotPhotos, spotReports, spots, userBlocks } from './tables.ts';
 
-/** Deletes a user's spots, reports and blocks. The next sweep deletes their photos and unattached uploads. */
-export async function deleteSpotData(transaction: Transaction, userId: string): Promise<void> {
+/**
+ * The next sweep deletes the spots' photos and the user's unattached uploads. Call it before deleting the user: the
+ * cascade would deadlock with a request that has locked one of these spots and then refers to its submitter.
+ */
+export async function deleteUserSpots(transaction: Transaction, userId: string): Promise<void> {
+  // Staff lock a spot before its photos, so the same order here prevents a deadlock with their edit.
+  await transaction.select({ id: spots.id }).from(spots).where(eq(spots.submitterId, userId)).for('no key update');
   const photoIds = transaction
     .select({ id: spotPhotos.mediaId })
     .from(spotPhotos)
@@ -16,8 +21,6 @@ export async function deleteSpotData(transaction: Transaction, userId: string): 
   await expireMedia(transaction, inArray(media.id, photoIds));
   await expireMedia(transaction, and(eq(media.uploaderId, userId), isNotNull(media.unattachedSince)));
   await transaction.delete(spots).where(eq(spots.submitterId, userId));
-  await transaction.delete(spotReports).where(eq(spotReports.reporterId, userId));
-  await transaction.delete(userBlocks).where(or(eq(userBlocks.blockerId, userId), eq(userBlocks.blockedId, userId)));
 }
 
 export async function exportSpotData({ database, config }: ServerDependencies, userId: string) {

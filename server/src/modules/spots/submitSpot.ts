@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
@@ -6,7 +6,8 @@ import { consumeRateLimit } from '../../http/rateLimit.ts';
 import { detachMedia } from '../media/attachMedia.ts';
 import { lockUser } from '../users/lockUser.ts';
 import type { User } from '../users/tables.ts';
-import { loadSpot, lockSpot } from './loadSpot.ts';
+import { loadSpot } from './loadSpot.ts';
+import { lockSpot, lockSpotByIdempotencyKey } from './lockSpot.ts';
 import type { NewSpot, Spot, SpotEdit } from './schemas.ts';
 import { notifyStaffOfSubmission } from './spotNotifications.ts';
 import { spots, type SpotRow } from './tables.ts';
@@ -15,17 +16,6 @@ import { assertRevision, insertSpot, removeSpotPhotos, updateSpotContent } from 
 const MAX_PENDING_SPOT_COUNT = 5;
 // Each submission notifies staff, and deleting a pending spot frees its slot.
 const SUBMISSION_RATE_LIMIT = { name: 'spot_submissions', maxCount: 60, windowSeconds: 3600 };
-
-export async function lockSpotByIdempotencyKey(transaction: Transaction, submitterId: string | null, key?: string) {
-  if (!key) return undefined;
-  const isSubmitter = submitterId ? eq(spots.submitterId, submitterId) : isNull(spots.submitterId);
-  const [spot] = await transaction
-    .select()
-    .from(spots)
-    .where(and(eq(spots.idempotencyKey, key), isSubmitter))
-    .for('no key update');
-  return spot;
-}
 
 /** The caller holds the lock of `user`, so the count holds under concurrent submissions. */
 async function assertBelowPendingLimit(transaction: Transaction, user: User): Promise<void> {

@@ -2,6 +2,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { createPage, isBeforeCursor, PAGE_SIZE } from '../../http/pagination.ts';
+import { lockUser } from '../users/lockUser.ts';
 import { users } from '../users/tables.ts';
 import { isSpotVisibleTo } from './spotSummaries.ts';
 import { spots, userBlocks } from './tables.ts';
@@ -10,6 +11,7 @@ import { spots, userBlocks } from './tables.ts';
 export async function blockUser({ database, clock }: ServerDependencies, blockerId: string, blockedId: string) {
   if (blockerId === blockedId) throw new ApiError(400, 'cannot_block_self', "id must not be the caller's own id");
   await database.transaction(async (transaction) => {
+    await lockUser(transaction, blockerId);
     const [spot] = await transaction
       .select({ id: spots.id })
       .from(spots)

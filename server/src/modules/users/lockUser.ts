@@ -13,9 +13,18 @@ const selectLockedUser = definePreparedStatement((database) =>
     .prepare('lock_user'),
 );
 
+/**
+ * Serializes the changes to one user's data with each other and with the account's deletion. To prevent deadlocks, a
+ * transaction locks the user first, then an order, spot or video, then variants. Returns undefined for a purged user.
+ */
+export async function lockUserRow(transaction: Transaction, userId: string): Promise<User | undefined> {
+  const [user] = await selectLockedUser(transaction).execute({ userId });
+  return user;
+}
+
 /** Locks the signed-in user's row. Throws 401 if the account was deleted after the request was authenticated. */
 export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
-  const [user] = await selectLockedUser(transaction).execute({ userId });
+  const user = await lockUserRow(transaction, userId);
   if (!user || user.deletionRequestedAt) throw new ApiError(401, 'unauthenticated', `User ${userId} is deleted`);
   return user;
 }

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
+import { lockUser } from '../users/lockUser.ts';
 import type { VideoLike } from './schemas.ts';
 import { videoLikes, videos } from './tables.ts';
 import { isVideoPublic } from './videoSelection.ts';
@@ -13,6 +14,8 @@ export function setVideoLike(
   isLiked: boolean,
 ): Promise<VideoLike> {
   return database.transaction(async (transaction) => {
+    // Without this lock, a concurrent account deletion could remove the new like and leave it counted.
+    await lockUser(transaction, userId);
     const [video] = await transaction
       .select({ likeCount: videos.likeCount })
       .from(videos)

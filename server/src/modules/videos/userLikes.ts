@@ -2,7 +2,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
 import { videoLikes, videos } from './tables.ts';
 
-/** Call it before deleting the user: the cascade would remove the likes without lowering `likeCount`. */
+/** Call it under the user's lock, before deleting the user: the cascade would leave `likeCount` too high. */
 export async function deleteUserLikes(transaction: Transaction, userId: string): Promise<void> {
   const isOwnLike = eq(videoLikes.userId, userId);
   // Lock the videos in id order to prevent deadlocks between concurrent deletions.

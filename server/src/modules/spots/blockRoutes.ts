@@ -1,20 +1,10 @@
 import { defineRoute } from '../../http/defineRoute.ts';
 import { idParams } from '../../http/fields.ts';
 import { createPageSchema, pageQuery } from '../../http/pagination.ts';
-import { blockedUserSchema, newSpotReportSchema } from './schemas.ts';
-import { reportSpot } from './spotReports.ts';
+import { blockedUserSchema } from './schemas.ts';
 import { blockUser, listBlockedUsers, unblockUser } from './userBlocks.ts';
 
-export const safetyRoutes = [
-  defineRoute({
-    method: 'post',
-    path: '/spots/{id}/reports',
-    summary: 'Report an approved spot to staff',
-    access: 'user',
-    params: idParams,
-    body: newSpotReportSchema,
-    handle: ({ user, params, body }, dependencies) => reportSpot(dependencies, user.id, params.id, body),
-  }),
+export const blockRoutes = [
   defineRoute({
     method: 'get',
     path: '/me/blocks',

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getStock } from '../builders/catalog.ts';
+import { silenceErrorLog } from '../builders/errorLog.ts';
 import { listPushes, readInbox, registerTestDevice } from '../builders/notifications.ts';
 import {
   createTestShop,
@@ -135,6 +136,19 @@ describe('expiry', () => {
     await server.advanceMinutes(71 * 60);
 
     expect(await getStock(server, variant)).toBe(3);
+  });
+
+  it('cancels the other orders when cancelling one fails', async ({ onTestFinished }) => {
+    const { shopper, variant, order: failingOrder } = await createOrder('transfer');
+    const order = await placeTestOrder(shopper, [toLine(variant)], { paymentMethod: 'transfer' });
+    const pool = server.database.$client;
+    await pool.query(`alter table orders add constraint test_fault check (id <> '${failingOrder.id}') not valid`);
+    onTestFinished(() => pool.query('alter table orders drop constraint test_fault'));
+    silenceErrorLog();
+
+    await expect(server.advanceMinutes(72 * 60)).rejects.toThrow('sweeps failed');
+
+    expect((await getOrder(shopper, order)).status).toBe('cancelled');
   });
 
   it('takes effect once when sweeps run concurrently', async () => {
