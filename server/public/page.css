@@ -31,7 +31,6 @@
   --primary: #1fc7b5;
   --coral: #ff7a5c;
   --mustard: #edbe52;
-  --lime: #b4dd55;
 }
 
 * {
@@ -266,7 +265,4 @@ footer {
 }
 .warning {
   color: var(--mustard);
-}
-.success {
-  color: var(--lime);
 }
