@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { minutesInDay } from 'date-fns/constants';
 import pLimit from 'p-limit';
 import { saveSale } from '../../src/modules/catalog/sales.ts';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { minutesInDay } from 'date-fns/constants';
 import { inArray, lt } from 'drizzle-orm';
 import { sendBroadcastBatchJob, startBroadcast } from '../../src/modules/notifications/broadcasts.ts';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { storeImage } from '../../src/modules/media/storeImage.ts';

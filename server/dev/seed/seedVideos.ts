@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { eq, inArray } from 'drizzle-orm';
 import { getFirstRow } from '../../src/db/database.ts';
 import { products } from '../../src/modules/catalog/tables.ts';

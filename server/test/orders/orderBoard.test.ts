@@ -85,6 +85,12 @@ describe('the order board', () => {
     expect(await listReferences(staff, { query: order.reference.toLowerCase() })).toEqual([order.reference]);
   });
 
+  it.each(['RP', 'rp ', '#RP-'])('finds a reference typed with the prefix "%s"', async (prefix) => {
+    const { staff, order } = await createOrderOf('Barış Öztürk', '+905447654321');
+
+    expect(await listReferences(staff, { query: order.reference.replace('RP-', prefix) })).toEqual([order.reference]);
+  });
+
   it.each(['%', '_', '\\', '％'])('treats %s as plain text', async (query) => {
     const { staff } = await createOrderOf('Barış Öztürk', '+905447654321');
 

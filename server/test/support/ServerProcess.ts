@@ -4,7 +4,7 @@ import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import supertest from 'supertest';
 
-export const SOURCE_ENTRY = ['--import', 'tsx', 'src/main.ts'];
+const SOURCE_ENTRY = ['--import', 'tsx', 'src/main.ts'];
 export const BUILT_ENTRY = ['dist/main.js'];
 
 const START_TIMEOUT_MS = 60_000;

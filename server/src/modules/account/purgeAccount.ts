@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { eq, isNotNull } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';

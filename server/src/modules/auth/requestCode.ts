@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
-import { addMinutes, addSeconds, differenceInSeconds } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { eq, lte } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';

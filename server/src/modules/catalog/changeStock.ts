@@ -11,7 +11,7 @@ export interface StockChange {
   delta: number;
 }
 
-export interface StockChangeCause {
+interface StockChangeCause {
   reason: StockReason;
   orderId?: string;
   staffId?: string;

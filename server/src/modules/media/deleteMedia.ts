@@ -1,5 +1,5 @@
 import { and, asc, eq, lte, type SQL } from 'drizzle-orm';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import pg from 'pg';
 import type { QueryExecutor } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';

@@ -1,4 +1,5 @@
-import { addMinutes, addSeconds } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addSeconds } from 'date-fns/addSeconds';
 import { and, eq, getTableColumns, inArray, lte, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { z } from 'zod';

@@ -1,5 +1,6 @@
 import { and, count, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { getFirstRow, type Database } from '../../db/database.ts';
+import { containsEveryTerm } from '../../db/textSearch.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { Page } from '../../http/pagination.ts';
 import { refunds } from '../payments/tables.ts';
@@ -10,6 +11,8 @@ import type { BoardCounts, BoardQuery, StaffOrderSummary } from './staffSchemas.
 import { orders } from './tables.ts';
 
 const MAX_COUNT = 1000;
+// Banks drop the hyphen from a transfer's description.
+const REFERENCE_PREFIX = /^\s*#?rp\W*(?=\d)/i;
 const PHONE_QUERY = /^[\d\s()+-]+$/;
 
 function buildFilterCondition(filter: BoardQuery['filter']): SQL | undefined {
@@ -29,9 +32,9 @@ function buildFilterCondition(filter: BoardQuery['filter']): SQL | undefined {
 
 /** Every word must occur in the reference, name or phone number. A number may be typed with any separators. */
 function buildSearchCondition(query = ''): SQL | undefined {
-  const words = PHONE_QUERY.test(query) ? [query.replaceAll(/\D/g, '')] : query.normalize('NFKD').split(/\s+/);
-  const patterns = words.filter(Boolean).map((word) => `%${word.replaceAll(/[\\%_]/g, '\\$&')}%`);
-  return and(...patterns.map((pattern) => sql`${orders.searchText} like normalize_search_text(${pattern})`));
+  const text = query.replace(REFERENCE_PREFIX, 'RP-').normalize('NFKD');
+  const words = PHONE_QUERY.test(text) ? [text.replaceAll(/\D/g, '')] : text.split(/\s+/);
+  return containsEveryTerm(orders.searchText, words.filter(Boolean));
 }
 
 export function listBoardOrders(

@@ -1,5 +1,7 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, addHours, endOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { endOfDay } from 'date-fns/endOfDay';
 import { SHOP_TIME_ZONE } from '../../lib/clock.ts';
 import type { StaffOrderSummary } from './staffSchemas.ts';
 import type { Order, OrderStatus } from './tables.ts';

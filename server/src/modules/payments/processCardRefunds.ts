@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { eq, lte } from 'drizzle-orm';
 import { z } from 'zod';
 import type { PaymentProvider, ProviderResult, RefundRequest } from '../../adapters/payment/PaymentProvider.ts';

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { FraudStatus } from '../../adapters/payment/PaymentProvider.ts';
 import { enqueueJob } from '../../jobs/defineJob.ts';
 import { changeOrderStatus } from '../orders/changeOrderStatus.ts';

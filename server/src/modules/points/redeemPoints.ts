@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { and, eq } from 'drizzle-orm';
 import { getFirstRow } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';

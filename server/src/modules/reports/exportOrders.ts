@@ -1,6 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { stringify } from 'csv-stringify/sync';
-import { addDays, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
 import { and, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';

@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { SHOP_TIME_ZONE } from '../../lib/clock.ts';
 import type { Order } from '../orders/tables.ts';
 

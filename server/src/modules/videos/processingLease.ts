@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { videos, type VideoRow } from './tables.ts';
