@@ -20,7 +20,10 @@ export function useCurrentUserQuery() {
 }
 
 /** Undefined for a guest. */
-export const useCurrentUser = (): User | undefined => useCurrentUserQuery().data;
+export function useCurrentUser(): User | undefined {
+  const { data: user } = useCurrentUserQuery();
+  return useIsSignedIn() ? user : undefined;
+}
 
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
   useSessionStore.setState({ token: await tokenStorage.read() });
@@ -32,6 +35,9 @@ export async function startSession(tokenStorage: TokenStorage, token: string, us
   useStoreOwnerStore.setState({ userId: user.id });
 
   await tokenStorage.write(token);
+  // The stored cache outlives its token when the app is killed during sign-out, or the keystore loses the token.
+  const cachedUser = queryClient.getQueryData<User>(CURRENT_USER_KEY);
+  if (cachedUser && cachedUser.id !== user.id) void queryClient.resetQueries();
   queryClient.setQueryData(CURRENT_USER_KEY, user);
   useSessionStore.setState({ token });
   // Public responses carry per-user fields, such as likes.

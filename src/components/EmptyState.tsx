@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ILLUSTRATIONS, type IllustrationName } from '../constants/illustrations';
 import { radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
+import { useRefreshControl } from './useRefreshControl';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -16,12 +17,20 @@ interface EmptyStateProps {
 
 const SHORT_SCREEN_HEIGHT = 700;
 
+/** Gives the EmptyState of a list the list's pull to refresh. */
+export const EmptyStateRefreshContext = createContext<(() => Promise<unknown>) | undefined>(undefined);
+
 /** Fills the rest of the screen. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
   const imageWidth = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 168 : 252;
+  const refreshControl = useRefreshControl(use(EmptyStateRefreshContext));
 
   return (
-    <ScrollView contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={styles.scrollContent}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    >
       <Entrance style={styles.content}>
         <Image
           source={ILLUSTRATIONS[illustration]}

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactNode, type Ref } from 'react';
-import { RefreshControl, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { use, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../constants/theme';
+import { spacing } from '../constants/theme';
+import { useRefreshControl } from './useRefreshControl';
 
 // Keeps the focused field and its error text above an ActionBar that rides on the keyboard.
 const FOCUSED_FIELD_OFFSET = 140;
@@ -12,26 +13,6 @@ const FOCUSED_FIELD_OFFSET = 140;
 export function useBottomPadding(): number {
   const { bottom } = useSafeAreaInsets();
   return spacing.screen + (use(BottomTabBarHeightContext) === undefined ? bottom : 0);
-}
-
-/** Pull to refresh. The spinner shows only for the user's pull, not for background refetches. */
-export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  if (!onRefresh) return undefined;
-
-  const handleRefresh = () => {
-    setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
-  };
-  return (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={handleRefresh}
-      tintColor={colors.textSecondary}
-      colors={[colors.textPrimary]}
-      progressBackgroundColor={colors.surfaceRaised}
-    />
-  );
 }
 
 interface ScrollBodyProps {

@@ -4,7 +4,7 @@ import { buildCartLine } from '../../test/builders/carts';
 import { buildError } from '../../test/builders/errors';
 import { buildOrder } from '../../test/builders/orders';
 import { buildUser } from '../../test/builders/users';
-import { advanceTimers, api, renderScreen } from '../../test/renderScreen';
+import { advanceTimers, api, closeApp, renderScreen } from '../../test/renderScreen';
 import { useCartStore } from '../stores/cart';
 import { useStoreOwnerStore } from '../stores/session';
 
@@ -66,4 +66,16 @@ it('empties the cart when another user signs in', async () => {
   await signIn(actor, buildUser({ id: 'user-2' }));
 
   expect(useCartStore.getState().lines).toEqual([]);
+});
+
+it("does not show another user's stored orders after the token was lost", async () => {
+  api.onGet('/orders').reply(200, { items: [buildOrder()], nextCursor: null });
+  await renderScreen('Orders', { user: buildUser() });
+  await closeApp();
+  api.onGet('/orders').reply(() => new Promise(() => undefined));
+  const { actor } = await renderScreen('SignIn', { parentScreen: 'Orders' });
+
+  await signIn(actor, buildUser({ id: 'user-2' }));
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ const en = {
   errors: {
     offline: 'You are offline',
     unknown: 'Something went wrong. Please try again.',
-    service_unavailable: "We can't be reached right now. Try again shortly.",
+    service_unavailable: "Rampa isn't responding. Try again shortly.",
     unauthenticated: 'Your session has ended. Please sign in again.',
     staff_only: 'Only staff can do this.',
     not_found: 'It may have been removed or the link may be wrong.',
@@ -85,7 +85,7 @@ const tr: typeof en = {
   offlineCached: 'Son kaydedilenler gösteriliyor',
   offlineHint: 'Bağlantını kontrol edip tekrar dene.',
   notFoundTitle: 'Aradığın burada değil',
-  signInRequiredTitle: 'Devam etmek için giriş yap',
+  signInRequiredTitle: 'Önce giriş yap',
   signInRequiredBody: '6 haneli bir kod yeterli. Şifre yok.',
   staffOnlyTitle: 'Yalnızca ekip için',
   discardTitle: 'Değişiklikler silinsin mi?',
@@ -105,7 +105,7 @@ const tr: typeof en = {
   errors: {
     offline: 'Çevrimdışısın',
     unknown: 'Bir şeyler ters gitti. Lütfen tekrar dene.',
-    service_unavailable: 'Şu an bize ulaşılamıyor. Birazdan tekrar dene.',
+    service_unavailable: 'Rampa şu an yanıt vermiyor. Birazdan tekrar dene.',
     unauthenticated: 'Oturumun sona erdi. Lütfen yeniden giriş yap.',
     staff_only: 'Bunu yalnızca ekip yapabilir.',
     not_found: 'Kaldırılmış ya da bağlantı hatalı olabilir.',

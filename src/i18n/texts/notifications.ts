@@ -8,7 +8,7 @@ const en = {
   emptyTitle: 'No notifications yet',
   emptyBody: 'Order updates and the topics you follow will show up here.',
   chooseTopics: 'Choose topics',
-  preferencesNote: 'A topic that is off reaches neither your phone nor your inbox.',
+  preferencesNote: "Topics you turn off won't reach your phone or your inbox.",
   topics: {
     orders: 'Order updates',
     products: 'New products',
@@ -49,7 +49,7 @@ const tr: typeof en = {
   emptyTitle: 'Henüz bildirim yok',
   emptyBody: 'Sipariş güncellemeleri ve takip ettiğin konular burada görünecek.',
   chooseTopics: 'Konuları seç',
-  preferencesNote: 'Kapattığın konular ne telefonuna ne de gelen kutuna gelir.',
+  preferencesNote: 'Kapattığın konularda bildirim almazsın.',
   topics: {
     orders: 'Sipariş güncellemeleri',
     products: 'Yeni ürünler',

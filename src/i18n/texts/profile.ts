@@ -133,7 +133,7 @@ const tr: typeof en = {
     linePlaceholder: 'Mahalle, sokak, bina ve daire no',
     postalCode: 'Posta kodu (isteğe bağlı)',
     emptyTitle: 'Henüz adresin yok',
-    emptyBody: 'Şimdi bir tane kaydet, siparişini saniyeler içinde ver.',
+    emptyBody: 'Adresini kaydet, siparişini hızlıca ver.',
     deleteTitle: 'Adres silinsin mi?',
     deleteBody: 'Daha önce verdiğin siparişler etkilenmez.',
   },

@@ -36,7 +36,7 @@ export function ProductHeading({ product: { brand, title, category }, price }: P
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, marginBottom: -spacing.sm },
+  heading: { gap: spacing.xs },
   // The price moves below a title that leaves it no room.
   titleRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
   title: { maxWidth: '100%' },

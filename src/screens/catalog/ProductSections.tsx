@@ -7,6 +7,7 @@ import { cardStyle, RowGroup } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow, rowStyle } from '../../components/ListRow';
 import type { Category } from '../../constants/categories';
+import { spacing } from '../../constants/theme';
 import { formatDate } from '../../i18n/dates';
 import { formatInteger } from '../../lib/money';
 import { ClipsRail } from '../shared/ClipsRail';
@@ -27,7 +28,11 @@ export function ProductSections({ product, selection }: { product: ProductDetail
   const { sale } = product;
   // A long description goes below the variants, which would otherwise be pushed off the screen.
   const isDescriptionLong = product.description.length > MAX_INLINE_DESCRIPTION_LENGTH;
-  const description = product.description ? <AppText color="textSecondary">{product.description}</AppText> : null;
+  const description = product.description ? (
+    <AppText color="textSecondary" style={!isDescriptionLong && styles.inlineDescription}>
+      {product.description}
+    </AppText>
+  ) : null;
 
   return (
     <>
@@ -90,6 +95,7 @@ function EarnedPointsCard({ pointCount }: { pointCount: number }) {
 }
 
 const styles = StyleSheet.create({
+  inlineDescription: { marginTop: -spacing.sm },
   offlineBanner: { marginHorizontal: 0, marginVertical: 0 },
   pointsCard: { paddingHorizontal: 14 },
   pointsTexts: { flex: 1 },

@@ -71,7 +71,7 @@ function Confirmation({ order }: { order: Order }) {
         <RowGroup>
           <CopyRow label={t('orders.confirmed.reference')} value={order.reference} />
           <ListRow
-            leading={<ThumbnailStack images={order.images} size={46} backgroundColor="surface" />}
+            leading={<ThumbnailStack images={order.images} size={36} backgroundColor="surface" />}
             title={t('orders.itemCount', { count: order.itemCount })}
             subtitle={`${order.addressSnapshot.district}, ${order.addressSnapshot.city}`}
             trailing={<AppText variant="price">{total}</AppText>}

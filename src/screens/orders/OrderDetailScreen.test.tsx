@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { Linking } from 'react-native';
+import { Linking, RefreshControl } from 'react-native';
 import { pressByRole } from '../../../test/actions';
 import {
   BANK_ACCOUNT,
@@ -60,6 +60,16 @@ describe('Orders', () => {
     await renderScreen('Orders', { user: buildUser() });
 
     expect(screen.getByRole('heading', { name: 'No orders yet' })).toBeOnTheScreen();
+  });
+
+  it('can be pulled to refresh while it is empty', async () => {
+    api.onGet('/orders').reply(200, { items: [], nextCursor: null });
+    await renderScreen('Orders', { user: buildUser() });
+    api.onGet('/orders').reply(200, { items: [SHIPPED_ORDER], nextCursor: null });
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('RP-10482')).toBeOnTheScreen();
   });
 
   it('opens an order from its card, which shows the status', async () => {

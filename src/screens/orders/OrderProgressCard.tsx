@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   shippedHero: { minHeight: 132 },
   heroTexts: { flex: 1, gap: spacing.xs },
   timeline: { padding: spacing.lg, paddingTop: 10 },
-  tracking: { paddingLeft: spacing.lg, paddingRight: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  tracking: { paddingHorizontal: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border },
 });

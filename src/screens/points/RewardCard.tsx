@@ -67,7 +67,6 @@ export function RewardCard({ reward, balance }: { reward: Reward; balance: numbe
         isCompact
         label={missingPoints > 0 ? t('points.missing', { count: missingPoints }) : t('points.redeem')}
         accessibilityLabel={missingPoints > 0 ? undefined : t('points.redeemReward', { reward: title })}
-        icon={missingPoints > 0 ? 'lock-closed' : undefined}
         isDisabled={missingPoints > 0}
         isLoading={redeemMutation.isPending}
         onPress={() => void confirmRedemption()}

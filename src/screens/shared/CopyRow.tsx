@@ -27,7 +27,7 @@ export function CopyRow({ label, value, clipboardText = value }: CopyRowProps) {
         <AppText variant="caption" color="textMuted">
           {label}
         </AppText>
-        <AppText variant="price" selectable>
+        <AppText variant="label" selectable>
           {value}
         </AppText>
       </View>
@@ -37,6 +37,7 @@ export function CopyRow({ label, value, clipboardText = value }: CopyRowProps) {
         color="textSecondary"
         label={t('common.copyValue', { label })}
         onPress={() => void copyValue()}
+        style={styles.button}
       />
     </View>
   );
@@ -44,4 +45,6 @@ export function CopyRow({ label, value, clipboardText = value }: CopyRowProps) {
 
 const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
+  // Aligns the icon, rather than its touch target, with the edge of the row.
+  button: { marginRight: -10 },
 });

@@ -4,9 +4,11 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Page } from '../../api/queryClient';
+import { EmptyStateRefreshContext } from '../../components/EmptyState';
 import { RetryNotice } from '../../components/RetryNotice';
-import { useBottomPadding, useRefreshControl } from '../../components/ScrollBody';
+import { useBottomPadding } from '../../components/ScrollBody';
 import { Spinner } from '../../components/Spinner';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { spacing } from '../../constants/theme';
 import { QueryFallback } from './QueryFallback';
 
@@ -36,7 +38,9 @@ export function PagedList<Item extends { id: string }>({
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
 
   if (!items) return <QueryFallback query={query} skeleton={skeleton} />;
-  if (items.length === 0 && emptyState) return emptyState;
+  if (items.length === 0 && emptyState) {
+    return <EmptyStateRefreshContext value={query.refetch}>{emptyState}</EmptyStateRefreshContext>;
+  }
 
   const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
   const footer = query.isFetchNextPageError ? (

@@ -6,9 +6,9 @@ import { refreshStaffOrders, useBoardOrdersQuery, type BoardFilter } from '../..
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { useRefreshControl } from '../../components/ScrollBody';
 import { SearchField } from '../../components/SearchField';
 import { CardsSkeleton } from '../../components/Skeleton';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { spacing } from '../../constants/theme';
 import { useDebouncedValue } from '../../lib/useDebouncedValue';
 import { useStackNavigation, type ScreenProps } from '../../lib/navigation';
