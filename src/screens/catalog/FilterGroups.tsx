@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { FilterOptions, ProductFilters } from '../../api/products';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
-import { Row } from '../../components/Row';
+import { ChipGroup } from '../../components/ChipGroup';
 import { spacing } from '../../constants/theme';
 import {
   DIMENSION_FILTERS,
@@ -36,7 +36,7 @@ export function FilterGroups({ options, filters, onChange }: FilterGroupsProps) 
         <AppText role="heading" variant="label">
           {title}
         </AppText>
-        <Row gap={spacing.sm} style={styles.chips}>
+        <ChipGroup>
           {values.map((value) => (
             <Chip
               key={value}
@@ -46,12 +46,11 @@ export function FilterGroups({ options, filters, onChange }: FilterGroupsProps) 
               onPress={() => onChange(toggleFilterValue(filters, name, value))}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </View>
     ));
 }
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm, marginTop: spacing.xs },
-  chips: { flexWrap: 'wrap' },
 });

@@ -4,12 +4,11 @@ import { StyleSheet } from 'react-native';
 import { countProducts, useFilterOptionsQuery, useProductCountsQuery, type ProductFilters } from '../../api/products';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { RetryNotice } from '../../components/RetryNotice';
 import { Row } from '../../components/Row';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import type { Category } from '../../constants/categories';
-import { radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useDebouncedValue } from '../../lib/useDebouncedValue';
+import { SectionFallback } from '../shared/SectionFallback';
 import { Sheet } from '../shared/Sheet';
 import { FilterGroups } from './FilterGroups';
 import { FLAG_FILTERS } from './filters';
@@ -74,14 +73,10 @@ export function FilterSheet({ query, category, initialFilters, onApply, onClose 
         ))}
       </Row>
       <PriceRangeFields priceRange={priceRange} options={optionsQuery.data} />
-      {optionsQuery.data && <FilterGroups options={optionsQuery.data} filters={choices} onChange={setChoices} />}
-      {!optionsQuery.data && optionsQuery.error && (
-        <RetryNotice error={optionsQuery.error} onRetry={() => void optionsQuery.refetch()} />
-      )}
-      {optionsQuery.isPending && (
-        <SkeletonGroup>
-          <Skeleton height={180} radius={radii.card} />
-        </SkeletonGroup>
+      {optionsQuery.data ? (
+        <FilterGroups options={optionsQuery.data} filters={choices} onChange={setChoices} />
+      ) : (
+        <SectionFallback query={optionsQuery} height={180} />
       )}
     </Sheet>
   );

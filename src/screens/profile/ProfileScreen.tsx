@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUserQuery } from '../../api/session';
 import { AppText } from '../../components/AppText';
 import { TabHeader } from '../../components/Header';
-import { RetryNotice } from '../../components/RetryNotice';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { radii } from '../../constants/theme';
 import { useIsSignedIn } from '../../stores/session';
 import { HeaderActions } from '../shared/HeaderActions';
 import { OfflineBanner } from '../shared/OfflineBanner';
+import { SectionFallback } from '../shared/SectionFallback';
 import { AccountSection } from './AccountSection';
 import { GuestCard } from './GuestCard';
 import { LanguageRow } from './LanguageRow';
@@ -26,12 +24,7 @@ export function ProfileScreen() {
   function renderHeader() {
     if (!isSignedIn) return <GuestCard />;
     if (userQuery.data) return <ProfileHeader user={userQuery.data} />;
-    if (userQuery.error) return <RetryNotice error={userQuery.error} onRetry={() => void userQuery.refetch()} />;
-    return (
-      <SkeletonGroup>
-        <Skeleton height={192} radius={radii.card} />
-      </SkeletonGroup>
-    );
+    return <SectionFallback query={userQuery} height={192} />;
   }
 
   return (

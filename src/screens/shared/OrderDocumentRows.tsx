@@ -6,9 +6,8 @@ import { useOrderDocumentsQuery } from '../../api/orders';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { RetryNotice } from '../../components/RetryNotice';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
+import { SectionFallback } from './SectionFallback';
 import { Sheet } from './Sheet';
 
 type DocumentName = keyof Schemas['OrderDocuments'];
@@ -17,17 +16,10 @@ type DocumentsSource = Parameters<typeof useOrderDocumentsQuery>[0];
 const DOCUMENT_NAMES: DocumentName[] = ['preInformationForm', 'distanceSalesContract'];
 
 function DocumentText({ source, name }: { source: DocumentsSource; name: DocumentName }) {
-  const { data: documents, error, refetch } = useOrderDocumentsQuery(source);
-  if (!documents && error) return <RetryNotice error={error} onRetry={() => void refetch()} />;
-  if (!documents) {
-    return (
-      <SkeletonGroup>
-        <Skeleton height={480} radius={radii.card} />
-      </SkeletonGroup>
-    );
-  }
+  const documentsQuery = useOrderDocumentsQuery(source);
+  if (!documentsQuery.data) return <SectionFallback query={documentsQuery} height={480} />;
 
-  return documents[name].split(/\n{2,}/).map((section, index) => {
+  return documentsQuery.data[name].split(/\n{2,}/).map((section, index) => {
     const [heading, ...lines] = section.split('\n');
     return (
       <View key={index} style={styles.section}>
