@@ -7,4 +7,8 @@ const createProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 });
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};

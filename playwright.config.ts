@@ -19,7 +19,7 @@ export default defineConfig({
   globalSetup: './test/e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -34,9 +34,11 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
 }
 
 /** Empties the job queue and every table of the server. */
-export async function truncateTables(client: pg.Client | pg.Pool): Promise<void> {
+export async function deleteAllRows(client: pg.Client | pg.Pool): Promise<void> {
   const { rows } = await client.query<{ name: string }>(
     "select quote_ident(tablename) as name from pg_tables where schemaname = 'public'",
   );
-  await client.query(`truncate graphile_worker._private_jobs, ${rows.map((row) => row.name).join(', ')}`);
+  // One statement, so that foreign keys are checked at its end. TRUNCATE is far slower on many small tables.
+  const deletions = rows.map((row, index) => `deletion_${index} as (delete from ${row.name})`);
+  await client.query(`with ${deletions.join(', ')} delete from graphile_worker._private_jobs`);
 }

@@ -3,7 +3,7 @@ import { connectClient } from '../../src/db/connect.ts';
 import { createWorkerOptions } from '../../src/jobs/worker.ts';
 import { users } from '../../src/modules/users/tables.ts';
 import type { DevDependencies } from '../createDevDependencies.ts';
-import { truncateTables } from '../databases.ts';
+import { deleteAllRows } from '../databases.ts';
 import { seedCatalog } from './seedCatalog.ts';
 import { seedNotifications } from './seedNotifications.ts';
 import { seedOrders } from './seedOrders.ts';
@@ -34,7 +34,7 @@ export async function seedEmptyDatabase(dependencies: DevDependencies): Promise<
   try {
     await client.query("select pg_advisory_lock(hashtext('rampa.seed'))");
     const marker = await client.query('select from pg_namespace where nspname = $1', [MARKER_SCHEMA_NAME]);
-    if (marker.rowCount) await truncateTables(client);
+    if (marker.rowCount) await deleteAllRows(client);
     if ((await dependencies.database.$count(users)) > 0) return;
 
     await client.query(`create schema if not exists ${MARKER_SCHEMA_NAME}`);

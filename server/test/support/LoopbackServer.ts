@@ -8,7 +8,7 @@ import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
 import { createDevApp } from '../../dev/createDevApp.ts';
 import { createDevDependencies } from '../../dev/createDevDependencies.ts';
-import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName, truncateTables } from '../../dev/databases.ts';
+import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName, deleteAllRows } from '../../dev/databases.ts';
 import { loadDevConfig } from '../../dev/devConfig.ts';
 import { Outbox } from '../../dev/fakes/Outbox.ts';
 import { createDatabase } from '../../src/db/database.ts';
@@ -45,7 +45,7 @@ export class LoopbackServer {
 
   /** Empties the database and the media directory, and resets the clock and every fake. */
   async reset() {
-    await truncateTables(this.database.$client);
+    await deleteAllRows(this.database.$client);
     await rm(this.#config.mediaDirectory, { recursive: true, force: true });
 
     this.logEntries = [];
