@@ -246,7 +246,7 @@ const tr: typeof en = {
   terrainQuestion: 'Nerede kayacak?',
   terrains: {
     mixed: { title: 'Her yerde biraz', subtitle: 'Yeni başlıyor ya da henüz belli değil' },
-    street: { title: 'Meydan ve banklar', subtitle: 'Düz mermerde ve betonda hareketler' },
+    street: { title: 'Meydan ve banklar', subtitle: 'Mermer ve betonda hareketler' },
     park: { title: 'Kaykay parkı', subtitle: 'Rampalar ve bowl’lar' },
     rough: { title: 'Yol ve sahil', subtitle: 'Asfaltta ve parke taşında gezinti' },
   },
@@ -255,7 +255,7 @@ const tr: typeof en = {
   budgetPlaceholder: 'Sınır yok',
   suggest: 'Kaykayımı göster',
   changeAnswers: 'Yanıtları değiştir',
-  openInBuilder: 'Bu kaykayla devam et',
+  openInBuilder: 'Bununla devam et',
   withinBudgetTitle: 'Bütçene uygun',
   withinBudgetBody: '{{amount}} artıyor. Bütün parçalar stokta ve birbirine uyumlu.',
   readyTitle: 'Kaymaya hazır',

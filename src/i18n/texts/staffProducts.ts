@@ -107,6 +107,7 @@ const en = {
     price_not_above_sale: 'It must be above the sale price. End the sale first to go lower.',
     sale_price_not_lower: 'A sale price must be below the regular price.',
     end_not_after_start: 'The end must be after the start, and in the future.',
+    idempotency_key_reused: 'Your earlier attempt went through. Go back and check it first.',
     insufficient_stock: 'There is not that much in stock.',
   },
 };
@@ -214,6 +215,7 @@ const tr: typeof en = {
     price_not_above_sale: 'İndirimli fiyatın üstünde olmalı. Daha düşüğü için önce indirimi bitir.',
     sale_price_not_lower: 'İndirimli fiyat normal fiyatın altında olmalı.',
     end_not_after_start: 'Bitiş, başlangıçtan ve şu andan sonra olmalı.',
+    idempotency_key_reused: 'Önceki denemen kaydedilmiş. Geri dönüp önce ona bak.',
     insufficient_stock: 'Stokta bu kadar ürün yok.',
   },
 };

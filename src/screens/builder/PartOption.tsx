@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { OptionCard } from '../../components/OptionRow';
 import { RemoteImage } from '../../components/RemoteImage';
+import { Row } from '../../components/Row';
 import { colors, radii, spacing } from '../../constants/theme';
 import { formatKurus } from '../../lib/money';
 import { selectPart, useBuilderDraftStore } from '../../stores/builderDraft';
@@ -26,10 +27,16 @@ export const PartOption = memo(function PartOption({ option }: { option: Schemas
       <OptionCard isSelected={selectedVariant !== undefined} onPress={() => selectPart(part.slot, part.variantId)}>
         <RemoteImage image={part.image} size="small" style={styles.image} />
         <View style={styles.texts}>
-          <AppText variant="label" numberOfLines={2}>
-            {part.brand} {part.title}
-            {variants.length > 1 && <AppText variant="caption" color="textSecondary">{` ${part.label}`}</AppText>}
-          </AppText>
+          <Row gap={6}>
+            <AppText variant="label" numberOfLines={selectedVariant ? undefined : 1} style={styles.title}>
+              {part.brand} {part.title}
+            </AppText>
+            {variants.length > 1 && !selectedVariant && (
+              <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.size}>
+                {part.label}
+              </AppText>
+            )}
+          </Row>
           <View style={styles.facts}>
             <FitTag part={part} />
             <AppText variant="price" color={part.previousPriceKurus ? 'accentCoral' : 'textPrimary'}>
@@ -70,7 +77,9 @@ function SelectionDetails({ part, variants }: { part: BoardPart; variants: Board
 const styles = StyleSheet.create({
   option: { borderRadius: radii.card, backgroundColor: colors.surface },
   image: { width: 54, height: 54, marginLeft: -6, marginVertical: -2, borderRadius: radii.input },
-  texts: { flex: 1, gap: spacing.xs, marginVertical: -2 },
+  texts: { flex: 1, gap: spacing.xs, marginVertical: -2, marginLeft: -2, marginRight: -4 },
+  title: { flexShrink: 1 },
+  size: { maxWidth: '40%', flexShrink: 0 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -39,16 +39,17 @@ export function StepIndicator({ step, setup }: { step: BuilderStep; setup: Setup
                   </View>
                 )}
               </View>
-              <AppText
-                variant="tagLabel"
-                color={part || isCurrent ? 'textPrimary' : 'textMuted'}
-                align="center"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={styles.label}
-              >
-                {name}
-              </AppText>
+              <View style={styles.label}>
+                <AppText
+                  variant="tagLabel"
+                  color={part || isCurrent ? 'textPrimary' : 'textMuted'}
+                  align="center"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {name}
+                </AppText>
+              </View>
             </AnimatedPressable>
             {index < SLOTS.length - 1 && (
               <View style={[styles.connector, part && !isCurrent && styles.completedConnector]} />

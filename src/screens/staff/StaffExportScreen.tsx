@@ -16,11 +16,14 @@ import { RetryNotice } from '../../components/RetryNotice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { toShopDay } from '../../i18n/dates';
+import { formatDate, getShopDayStart, toShopDay } from '../../i18n/dates';
 import { useServices } from '../../services/ServicesContext';
 import { createPresetRanges, findRangeProblem, PRESET_NAMES } from './exportRanges';
 
 const getFileName = ({ from, to }: DayRange) => `rampa-siparisler-${from}-${to}.csv`;
+
+const formatRange = ({ from, to }: DayRange) =>
+  `${formatDate(getShopDayStart(from))} – ${formatDate(getShopDayStart(to))}`;
 
 export function StaffExportScreen() {
   const { t } = useTranslation();
@@ -74,7 +77,7 @@ export function StaffExportScreen() {
               icon="document-text"
               accent={orderCount ? 'accentLime' : 'textSecondary'}
               title={orderCount === undefined ? t('common.loading') : t('staff.orderCount', { count: orderCount })}
-              subtitle={orderCount === 0 ? t('staff.export.empty') : getFileName(range)}
+              subtitle={orderCount === 0 ? t('staff.export.empty') : formatRange(range)}
             />
           </RowGroup>
         )}

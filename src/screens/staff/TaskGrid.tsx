@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Overview } from '../../api/reports';
 import { AnimatedPressable } from '../../components/AnimatedPressable';
 import { AppText } from '../../components/AppText';
 import { cardStyle } from '../../components/Card';
-import { IconCircle } from '../../components/IconCircle';
 import type { IconName } from '../../components/Icon';
+import { IconCircle } from '../../components/IconCircle';
 import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Tag } from '../../components/Tag';
 import { spacing, type AccentName } from '../../constants/theme';
 import { formatInteger } from '../../lib/money';
+
+// Fits the longest one-word label, so larger text gives fewer columns instead of a broken word.
+const MIN_TILE_WIDTH = 100;
 
 interface TaskTileProps {
   label: string;
@@ -24,12 +27,13 @@ interface TaskTileProps {
 }
 
 function TaskTile({ label, count, icon, accent, warning, onPress }: TaskTileProps) {
+  const { fontScale } = useWindowDimensions();
   const hasTasks = count > 0;
   return (
     <AnimatedPressable
       aria-label={[`${label}: ${count}`, warning].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[cardStyle, styles.tile]}
+      style={[cardStyle, styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
       <Row gap={spacing.xs}>
         <AppText
@@ -120,6 +124,6 @@ export function TaskGrid({ taskCounts }: { taskCounts: Overview['taskCounts'] })
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: '30%', gap: 2, padding: spacing.md },
+  tile: { flexGrow: 1, gap: 2, paddingVertical: spacing.md, paddingHorizontal: 10 },
   count: { flex: 1, marginBottom: spacing.xs },
 });

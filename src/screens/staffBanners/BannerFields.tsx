@@ -1,11 +1,10 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateField';
+import { FormSectionHeader } from '../../components/FormSectionHeader';
 import { Row } from '../../components/Row';
-import { SectionHeader } from '../../components/SectionHeader';
 import { FormTextField } from '../../components/TextField';
 import { createRequiredRules } from '../../i18n/textRules';
 import { FormDateField } from '../shared/FormDateField';
@@ -28,7 +27,7 @@ export function BannerTextFields({ control }: FieldGroupProps) {
 
   return (
     <>
-      <SectionHeader title={t('staffBanners.turkishTexts')} />
+      <FormSectionHeader title={t('staffBanners.turkishTexts')} />
       {TEXT_FIELDS.map(({ name, maxLength }) => (
         <FormTextField
           key={name}
@@ -40,12 +39,7 @@ export function BannerTextFields({ control }: FieldGroupProps) {
           rules={name === 'title' ? createRequiredRules() : undefined}
         />
       ))}
-      <View>
-        <SectionHeader title={t('staffBanners.englishTexts')} />
-        <AppText variant="caption" color="textMuted">
-          {t('staffBanners.englishHint')}
-        </AppText>
-      </View>
+      <FormSectionHeader title={t('staffBanners.englishTexts')} hint={t('staffBanners.englishHint')} />
       {TEXT_FIELDS.map(({ englishName, maxLength }) => (
         <FormTextField
           key={englishName}
@@ -69,7 +63,7 @@ export function BannerLinkFields({ control, productTitle }: FieldGroupProps & { 
   });
   return (
     <>
-      <SectionHeader title={t('staffBanners.link')} />
+      <FormSectionHeader title={t('staffBanners.link')} />
       <LinkTargetField
         value={field.value}
         onChange={field.onChange}
@@ -89,7 +83,7 @@ export function BannerDateFields({ control }: FieldGroupProps) {
   });
   return (
     <>
-      <SectionHeader title={t('staffBanners.dates')} />
+      <FormSectionHeader title={t('staffBanners.dates')} />
       <Row style={styles.days}>
         <FormDateField
           control={control}

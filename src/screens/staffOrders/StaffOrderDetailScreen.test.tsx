@@ -69,6 +69,12 @@ describe('closing an order', () => {
 
     await pressByRole(actor, 'Cancel order');
     expect(screen.getByText('₺1.075 goes back to the card')).toBeOnTheScreen();
+  });
+
+  it('cancels it on Confirm', async () => {
+    const { actor } = await renderOrder();
+    await pressByRole(actor, 'Cancel order');
+
     await pressByRole(actor, 'Confirm');
 
     expect(getRequestBodies('post', `${ORDER_URL}/transitions`)).toMatchObject([{ status: 'cancelled' }]);
@@ -118,12 +124,18 @@ describe('a return request', () => {
 
 describe('a refund', () => {
   const REFUND_URL = `${ORDER_URL}/refunds/refund-1`;
+  const FAILED_CARD_REFUND = { method: 'card', status: 'failed', iban: null, failureCode: '10202' };
   const renderRefund = (overrides) =>
     renderOrder({ status: 'cancelled', allowedActions: [], refunds: [buildStaffRefund(overrides)] });
 
-  it('by bank transfer shows the IBAN and is recorded after a confirmation', async () => {
-    const { actor } = await renderRefund();
+  it('by bank transfer shows the IBAN', async () => {
+    await renderRefund();
+
     expect(screen.getByText('TR33 0006 1005 1978 6457 8413 26')).toBeOnTheScreen();
+  });
+
+  it('by bank transfer is recorded after a confirmation', async () => {
+    const { actor } = await renderRefund();
 
     await pressByRole(actor, 'Mark as refunded');
     await pressByRole(actor, 'Yes, it is sent');
@@ -139,9 +151,14 @@ describe('a refund', () => {
     expect(screen.getByText('This field is required.')).toBeOnTheScreen();
   });
 
-  it('that failed shows the error code and can be retried', async () => {
-    const { actor } = await renderRefund({ method: 'card', status: 'failed', iban: null, failureCode: '10202' });
+  it('that failed shows the error code', async () => {
+    await renderRefund(FAILED_CARD_REFUND);
+
     expect(screen.getByText(/code 10202/)).toBeOnTheScreen();
+  });
+
+  it('that failed can be retried', async () => {
+    const { actor } = await renderRefund(FAILED_CARD_REFUND);
 
     await pressByRole(actor, 'Try again');
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useChangeStockMutation, type StaffVariant, type StockChangeBody } from '../../api/staffProducts';
@@ -30,6 +32,8 @@ export function StockChangeSheet({ variant, direction, onClose }: StockChangeShe
   const { t } = useTranslation();
   const { sign, reasons } = DIRECTIONS[direction];
   const changeMutation = useChangeStockMutation(variant.id);
+  // One key for the sheet, so that saving again after a lost response does not change the stock twice.
+  const [idempotencyKey] = useState(() => randomUUID());
   const { control, handleSubmit } = useForm<{ amount: string; reason: StockChangeBody['reason']; note: string }>({
     defaultValues: { amount: '', reason: reasons[0], note: '' },
   });
@@ -43,7 +47,7 @@ export function StockChangeSheet({ variant, direction, onClose }: StockChangeShe
   }
 
   const submitChange = handleSubmit(({ amount, reason, note }) =>
-    changeMutation.mutate({ delta: sign * Number(amount), reason, note }, { onSuccess: handleSaved }),
+    changeMutation.mutate({ delta: sign * Number(amount), reason, note, idempotencyKey }, { onSuccess: handleSaved }),
   );
 
   return (

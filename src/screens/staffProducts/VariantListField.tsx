@@ -5,9 +5,9 @@ import type { StaffVariant } from '../../api/staffProducts';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormSectionHeader } from '../../components/FormSectionHeader';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
-import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../constants/theme';
 import { confirmAction } from '../../stores/overlays';
 import { toVariantFormValues, type ProductFormValues } from './productFormValues';
@@ -42,12 +42,7 @@ export function VariantListField({ form: { control, getValues }, savedVariants }
 
   return (
     <View style={styles.list}>
-      <View>
-        <SectionHeader title={t('staffProducts.variants.title')} />
-        <AppText variant="caption" color="textMuted">
-          {t('staffProducts.variants.hint')}
-        </AppText>
-      </View>
+      <FormSectionHeader title={t('staffProducts.variants.title')} hint={t('staffProducts.variants.hint')} />
       {fields.map(({ id: key, variantId }, index) => {
         const savedVariant = savedVariants.find((variant) => variant.id === variantId);
         const name = t('staffProducts.variants.name', { position: index + 1 });

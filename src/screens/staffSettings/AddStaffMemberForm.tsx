@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAddStaffMemberMutation } from '../../api/staffSettings';
 import { Button } from '../../components/Button';
-import { SectionHeader } from '../../components/SectionHeader';
+import { FormSectionHeader } from '../../components/FormSectionHeader';
 import { FormTextField } from '../../components/TextField';
 import { EMAIL_INPUT_PROPS } from '../../constants/inputProps';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -32,7 +32,7 @@ export function AddStaffMemberForm() {
 
   return (
     <>
-      <SectionHeader title={t('staffSettings.members.addSection')} />
+      <FormSectionHeader title={t('staffSettings.members.addSection')} />
       <FormTextField
         {...EMAIL_INPUT_PROPS}
         autoComplete="off"

@@ -4,8 +4,8 @@ import { useSaveSellerMutation, type ShopSettings } from '../../api/staffSetting
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { FormSectionHeader } from '../../components/FormSectionHeader';
 import { ScrollBody } from '../../components/ScrollBody';
-import { SectionHeader } from '../../components/SectionHeader';
 import { FormTextField } from '../../components/TextField';
 import { EMAIL_INPUT_PROPS, PHONE_INPUT_PROPS } from '../../constants/inputProps';
 import { createRequiredRules } from '../../i18n/textRules';
@@ -45,13 +45,13 @@ function SellerForm({ settings }: { settings: ShopSettings }) {
         <FormTextField {...bindRequiredField('address', 10)} maxLength={300} multiline />
         <FormTextField {...bindRequiredField('phone')} {...PHONE_INPUT_PROPS} placeholder="0216 XXX XX XX" />
         <FormTextField {...bindRequiredField('email')} {...EMAIL_INPUT_PROPS} />
-        <SectionHeader title={t('staffSettings.seller.registrationSection')} />
+        <FormSectionHeader title={t('staffSettings.seller.registrationSection')} />
         <FormTextField {...bindRequiredField('taxOffice', 2)} maxLength={60} autoCapitalize="words" />
         <FormTextField {...bindRequiredField('taxNumber')} maxLength={32} inputMode="numeric" />
         <FormTextField {...bindOptionalField('mersisNumber')} maxLength={32} inputMode="numeric" />
         <FormTextField {...bindOptionalField('kepAddress')} {...EMAIL_INPUT_PROPS} autoComplete="off" />
         <FormTextField {...bindOptionalField('chamber')} maxLength={100} autoCapitalize="words" />
-        <SectionHeader title={t('staffSettings.seller.returnsSection')} />
+        <FormSectionHeader title={t('staffSettings.seller.returnsSection')} />
         <FormSelectField
           control={control}
           name="returnCarrierId"

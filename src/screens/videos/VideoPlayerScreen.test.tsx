@@ -101,10 +101,15 @@ it('opens directions to the spot', async () => {
   expect(services.openDirections).toHaveBeenCalledWith({ lat: 41.02, lng: 28.97 });
 });
 
-it('lists the gear, and omits the section of a missing spot', async () => {
+it('lists the gear', async () => {
   await renderPlayer({ products: [buildProductSummary()] });
 
   expect(screen.getByRole('button', { name: /İznik Lale Tahta/ })).toBeOnTheScreen();
+});
+
+it('omits the spot section of a video without a spot', async () => {
+  await renderPlayer();
+
   expect(screen.queryByRole('heading', { name: 'Filmed at' })).toBeNull();
 });
 

@@ -24,6 +24,12 @@ function renderVideos(options = { user: buildUser() }) {
   return renderScreen('Videos', options);
 }
 
+function stubTagFilter() {
+  api
+    .onGet('/videos')
+    .reply(({ params }) => [200, buildPage(params.tag === 'rail' ? [railVideo] : [galataVideo, railVideo])]);
+}
+
 /** A like API with 7 other likes. Its requests wait for `answerNewestFirst`, which applies them in reverse order. */
 function stubReorderingLikeApi() {
   const waitingRequests = [];
@@ -60,18 +66,23 @@ describe('the list', () => {
     expect(screen.getByText('Galata ollie')).toBeOnTheScreen();
   });
 
-  it('filters by a tapped tag, and clears the filter with All', async () => {
-    api
-      .onGet('/videos')
-      .reply(({ params }) => [200, buildPage(params.tag === 'rail' ? [railVideo] : [galataVideo, railVideo])]);
+  it('filters by a tapped tag', async () => {
+    stubTagFilter();
     const { actor } = await renderScreen('Videos');
 
     await pressByRole(actor, 'Videos tagged #rail');
+
     expect(screen.getByText('Bosphorus 50-50')).toBeOnTheScreen();
     expect(screen.queryByText('Galata ollie')).toBeNull();
+  });
 
-    await actor.press(screen.getByRole('radio', { name: 'All' }));
-    expect(await screen.findByText('Galata ollie')).toBeOnTheScreen();
+  it('clears the tag filter with All', async () => {
+    stubTagFilter();
+    const { actor } = await renderScreen('Videos', { params: { tag: 'rail' } });
+
+    await pressByRole(actor, 'All', 'radio');
+
+    expect(screen.getByText('Galata ollie')).toBeOnTheScreen();
   });
 
   it('shows the empty state', async () => {

@@ -1,0 +1,12 @@
+import { parseDimension } from './dimensionInput';
+
+it.each([
+  ['deckWidthMils', '8.25', 8250],
+  ['deckWidthMils', '8,125"', 8125],
+  ['wheelDiameterMm', '54 mm', 54],
+  ['wheelHardnessA', '99a', 99],
+  ['wheelHardnessA', '83B', null],
+  ['boltLengthMils', '1 1/8', null],
+])('parses %s "%s" as %s', (name, text, expectedValue) => {
+  expect(parseDimension(name, text)).toBe(expectedValue);
+});
