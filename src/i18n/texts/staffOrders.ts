@@ -117,7 +117,7 @@ const tr: typeof en = {
   hoursLeft: '{{count}} saat kaldı',
   moreActions: 'Diğer işlemler: {{reference}}',
   reviewReturn: 'İadeyi incele',
-  reviewRefund: 'Para iadesini aç',
+  reviewRefund: 'Para iadesine bak',
   empty: {
     searchTitle: 'Sipariş bulunamadı',
     searchBody: 'Numaranın, adın ya da telefonun bir kısmını dene.',

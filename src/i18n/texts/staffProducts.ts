@@ -137,7 +137,7 @@ const tr: typeof en = {
   notifyHint: 'Ürün bildirimleri açık olan herkese.',
   fields: {
     photos: 'Fotoğraflar',
-    photosHint: 'İlk fotoğraf kapak olur. En iyi kare fotoğraflar görünür.',
+    photosHint: 'İlk fotoğraf kapak olur. Kare olanlar daha iyi durur.',
     title: 'Ürün adı',
     brand: 'Marka',
     category: 'Kategori',

@@ -7,7 +7,8 @@ import {
   buildSuggestion,
   buildTrucksPart,
 } from '../../../test/builders/setups';
-import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
+import { api, renderScreen } from '../../../test/renderScreen';
+import { isSwitchOn, setSwitch } from '../../../test/switches';
 import { selectPart, useBuilderDraftStore } from '../../stores/builderDraft';
 import { useCartStore } from '../../stores/cart';
 
@@ -77,8 +78,8 @@ describe('Builder', () => {
   it('leaves removed bolts out of the cart', async () => {
     const { actor } = await renderScreen('Builder', { params: LINK });
 
-    fireEvent(await screen.findByRole('switch', { name: /Bolts/ }), 'valueChange', false);
-    await advanceTimers();
+    await screen.findByLabelText(/Bolts/);
+    await setSwitch(/Bolts/, false);
     await pressByRole(actor, 'Add to cart');
 
     expect(getCartVariantIds()).toEqual(['deck-800', 'trucks-800']);
@@ -95,7 +96,9 @@ describe('Builder', () => {
   it("keeps a link's omitted hardware omitted", async () => {
     await renderScreen('Builder', { params: { ...LINK, omittedHardware: 'bolts' } });
 
-    expect(await screen.findByRole('switch', { name: /Bolts/ })).not.toBeChecked();
+    await screen.findByLabelText(/Bolts/);
+
+    expect(isSwitchOn(/Bolts/)).toBe(false);
   });
 
   it('keeps the draft when the user declines to open a link', async () => {

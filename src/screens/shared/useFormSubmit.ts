@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast, showToast } from '../../stores/overlays';
+import { dismissToast, showErrorToast, showToast } from '../../stores/overlays';
 import { showFormError } from './showFormError';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -32,6 +32,8 @@ export function useFormSubmit<Values extends FieldValues, Input>(
   }
 
   async function saveValues(values: Values) {
+    // The toast of an earlier, invalid submit no longer applies.
+    dismissToast();
     if (shouldSave && !(await shouldSave(values))) return;
     mutation.mutate(toInput(values), {
       onSuccess: () => leaveWithToast(savedMessage ?? t('common.saved')),

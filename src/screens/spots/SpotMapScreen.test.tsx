@@ -2,7 +2,6 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressByRole } from '../../../test/actions';
 import { buildSpot, toPinTuple } from '../../../test/builders/spots';
-import { MapView } from '../../../test/fakes/mapbox';
 import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
 import { queryClient } from '../../api/queryClient';
 

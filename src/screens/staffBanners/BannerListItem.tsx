@@ -36,7 +36,7 @@ export function BannerListItem({ banner, canMoveUp, canMoveDown, onMove, onEdit 
       <AnimatedPressable aria-label={t('staffBanners.edit', { title })} onPress={onEdit}>
         <BannerCard {...banner} />
         <View style={styles.editMark}>
-          <Icon name="pencil" size={16} />
+          <Icon name="create-outline" size={16} />
         </View>
       </AnimatedPressable>
       <Row gap={spacing.sm} style={styles.footer}>

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fillFields, pressByRole } from '../../../test/actions';
 import { buildError, buildFieldError } from '../../../test/builders/errors';
 import { buildStaffProduct, buildStaffProductSummary, buildStaffVariant } from '../../../test/builders/staffProducts';
 import { buildStaff } from '../../../test/builders/users';
 import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
 import { stubPage } from '../../../test/stubs';
+import { setSwitch } from '../../../test/switches';
 
 const PRODUCT_PATH = '/staff/products/product-1';
 const STOCK_PATH = '/staff/variants/variant-1/stock-changes';
@@ -111,7 +112,7 @@ describe('the editor', () => {
   it('archives the product after a confirmation', async () => {
     const { actor } = await renderProductScreen('StaffEditProduct');
 
-    fireEvent(screen.getByRole('switch', { name: 'Published' }), 'valueChange', false);
+    await setSwitch('Published', false);
     await pressByRole(actor, 'Save');
     await pressByRole(actor, 'Archive');
 

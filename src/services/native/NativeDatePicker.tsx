@@ -2,8 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { format } from 'date-fns/format';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import type { DatePickerProps } from '../AppServices';
 
@@ -45,7 +44,7 @@ function IosDatePicker({ title, day, onSelect, onDismiss }: DatePickerProps) {
             locale={i18n.language}
             onValueChange={(_event, selectedDate) => setDate(selectedDate)}
           />
-          <Button isCompact label={t('common.done')} onPress={() => onSelect(toDay(date))} />
+          <Button color={colors.primary} title={t('common.done')} onPress={() => onSelect(toDay(date))} />
         </View>
       </View>
     </Modal>
