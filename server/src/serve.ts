@@ -3,7 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import { promisify } from 'node:util';
 import { StartupError } from './config.ts';
 import type { ServerDependencies } from './dependencies.ts';
-import { startWorker } from './jobs/worker.ts';
+import { superviseWorker } from './jobs/superviseWorker.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 const IDLE_CONNECTION_CLOSE_INTERVAL_MS = 100;
@@ -11,7 +11,8 @@ const IDLE_CONNECTION_CLOSE_INTERVAL_MS = 100;
 /** Serves HTTP and runs the job worker until SIGINT or SIGTERM, then finishes the requests and jobs in flight. */
 export async function serveUntilSignal(listener: RequestListener, dependencies: ServerDependencies): Promise<void> {
   const { config, database, logger } = dependencies;
-  const worker = await startWorker(dependencies);
+  const shutdown = new AbortController();
+  const workerStopped = superviseWorker(dependencies, shutdown.signal);
   const server = createServer(listener).listen(config.port);
   await once(server, 'listening').catch((error: Error) => {
     throw new StartupError(`Cannot listen on PORT ${config.port}: ${error.message}`);
@@ -22,7 +23,8 @@ export async function serveUntilSignal(listener: RequestListener, dependencies: 
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
   // close() waits for keep-alive connections that become idle only after it was called.
   setInterval(() => server.closeIdleConnections(), IDLE_CONNECTION_CLOSE_INTERVAL_MS).unref();
-  await Promise.all([promisify(server.close.bind(server))(), worker.stop()]);
+  shutdown.abort();
+  await Promise.all([promisify(server.close.bind(server))(), workerStopped]);
   await database.$client.end();
 }
 

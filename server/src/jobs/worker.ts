@@ -1,8 +1,6 @@
-import { Logger, run, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
+import { Logger, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { ServerDependencies } from '../dependencies.ts';
 import { jobs, sweeps } from './registry.ts';
-
-const WORKER_CONCURRENCY = 4;
 
 /** Runs every sweep; a failing sweep does not stop the others. */
 export async function runSweeps(dependencies: ServerDependencies): Promise<void> {
@@ -41,12 +39,4 @@ export function createWorkerOptions(dependencies: ServerDependencies): RunnerOpt
       if (String(level) === 'error') dependencies.logger.warn(message);
     }),
   };
-}
-
-export function startWorker(dependencies: ServerDependencies): Promise<Runner> {
-  return run({
-    ...createWorkerOptions(dependencies),
-    concurrency: WORKER_CONCURRENCY,
-    crontab: '* * * * * runSweeps ?max=1',
-  });
 }

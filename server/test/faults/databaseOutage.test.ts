@@ -69,6 +69,17 @@ describe('when the connections to PostgreSQL are cut', () => {
     await expect.poll(() => smtpSink.recipients, POLL_OPTIONS).toEqual([shopper.email]);
   });
 
+  it('keeps running jobs while a finished job cannot be recorded', async () => {
+    const { shopper, variant } = await createTestShop(server);
+    const [proxy, smtpSink] = [await startDatabaseProxy(), await startTestSmtpSink()];
+    await startServerProcess(server, { DATABASE_URL: proxy.url, SMTP_URL: smtpSink.url });
+    proxy.cutsAt = 'delete from "graphile_worker"';
+
+    for (let orderIndex = 0; orderIndex < 5; orderIndex += 1) await placeTestOrder(shopper, [toLine(variant)]);
+
+    await expect.poll(() => smtpSink.recipients.length, POLL_OPTIONS).toBe(5);
+  });
+
   it('returns a connection to the pool when BEGIN fails', async () => {
     const shopper = await createTestShopper(server);
     const proxy = await startDatabaseProxy();
