@@ -7,7 +7,7 @@ import { createWorkerOptions } from './worker.ts';
 const RUNNER_OPTIONS = {
   concurrency: 4,
   crontab: '* * * * * runSweeps ?max=1',
-  // Only in batch mode is a failure to record a job's result retried; otherwise it is an unhandled rejection.
+  // In batch mode a failure to record a job's result emits pool:fatalError; otherwise it is an unhandled rejection.
   preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
 };
 const RESTART_DELAY_MS = 2000;
@@ -15,7 +15,11 @@ const RESTART_DELAY_MS = 2000;
 /** Starts a runner and waits for its first failure or for `signal`. Returns the promise of its graceful stop. */
 async function runUntilFailure(dependencies: ServerDependencies, signal: AbortSignal) {
   const events = new EventEmitter();
-  const failure = Promise.race([once(events, 'worker:getJob:error'), once(events, 'aborted')]);
+  const failure = Promise.race([
+    once(events, 'worker:getJob:error'),
+    once(events, 'pool:fatalError'),
+    once(events, 'aborted'),
+  ]);
   const handleAbort = () => events.emit('aborted');
   signal.addEventListener('abort', handleAbort);
   try {
@@ -29,7 +33,7 @@ async function runUntilFailure(dependencies: ServerDependencies, signal: AbortSi
 
 /**
  * Runs jobs and sweeps until `signal` aborts, then waits for the jobs in flight. graphile-worker does not outlast a
- * database outage (it stops when it runs out of retries, and a failed task lookup stays cached), so a runner
+ * database outage (it stops when it cannot record a result, and a failed task lookup stays cached), so a runner
  * that fails is replaced while its remaining jobs finish.
  */
 export async function superviseWorker(dependencies: ServerDependencies, signal: AbortSignal): Promise<void> {
