@@ -2,7 +2,6 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../constants/theme';
-import { toUpperCase } from '../i18n/i18n';
 import { isLightImage } from '../lib/thumbHash';
 import { AppText } from './AppText';
 import { RemoteImage, type ImageReference } from './RemoteImage';
@@ -13,6 +12,7 @@ const MAX_SHORT_TITLE_LENGTH = 18;
 
 interface BannerCardProps {
   image: ImageReference | null;
+  /** Turkish, or already in upper case. */
   eyebrow: string;
   title: string;
   subtitle: string;
@@ -34,7 +34,7 @@ export function BannerCard({ image, eyebrow, title, subtitle, children }: Banner
       <View style={styles.texts}>
         {eyebrow ? (
           <AppText variant="overline" color="accentMustard" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {toUpperCase(eyebrow)}
+            {eyebrow.toLocaleUpperCase('tr')}
           </AppText>
         ) : null}
         <AppText

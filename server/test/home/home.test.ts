@@ -55,6 +55,14 @@ describe('GET /home', () => {
     expect(await getBannerTitles('en')).toEqual(['Series', 'Kargo']);
   });
 
+  it('uppercases a Turkish eyebrow by Turkish rules for an English reader', async () => {
+    await createBanner({ eyebrow: 'Sezon indirimi' });
+
+    const response = await server.guest.get('/home').set('Accept-Language', 'en');
+
+    expect(response.body.banners[0].eyebrow).toBe('SEZON İNDİRİMİ');
+  });
+
   it('omits a banner whose target product is archived', async () => {
     const product = await createTestProduct(server);
     await createBanner({ target: { type: 'product', productId: product.id } });

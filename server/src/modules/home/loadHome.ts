@@ -8,9 +8,16 @@ import type { StaffBanner } from './schemas.ts';
 const NEW_PRODUCT_COUNT = 10;
 const LATEST_VIDEO_COUNT = 6;
 
+/** The eyebrow is uppercased here, because only its own language tells whether "i" becomes "I" or "İ". */
 function localizeBanner(banner: StaffBanner, language: Language): StaffBanner {
-  if (language === 'tr' || banner.englishTitle === '') return banner;
-  return { ...banner, eyebrow: banner.englishEyebrow, title: banner.englishTitle, subtitle: banner.englishSubtitle };
+  if (language === 'tr' || banner.englishTitle === '')
+    return { ...banner, eyebrow: banner.eyebrow.toLocaleUpperCase('tr') };
+  return {
+    ...banner,
+    eyebrow: banner.englishEyebrow.toUpperCase(),
+    title: banner.englishTitle,
+    subtitle: banner.englishSubtitle,
+  };
 }
 
 export async function loadHome(dependencies: ServerDependencies, language: Language) {
