@@ -41,7 +41,9 @@ export function useSaveAddressMutation(addressId?: string) {
         : sendRequest('post', '/me/addresses', { body }),
     onSuccess: (saved) =>
       updateCachedAddresses((addresses) =>
-        addressId ? addresses.map((address) => (address.id === addressId ? saved : address)) : [saved, ...addresses],
+        addresses.some(({ id }) => id === saved.id)
+          ? addresses.map((address) => (address.id === saved.id ? saved : address))
+          : [saved, ...addresses],
       ),
     meta: { hasInlineError: true },
   });

@@ -63,10 +63,21 @@ describe('POST /me/addresses', () => {
     expect(response.body.details.fields).toMatchObject([{ path, reason }]);
   });
 
+  it('stores a repeated address once', async () => {
+    const user = await createTestUser(server);
+    await postAddress(user).expect(201);
+
+    const response = await postAddress(user).expect(201);
+
+    expect(await listAddresses(user)).toEqual([response.body]);
+  });
+
   it('stores at most 20 addresses under concurrent requests', async () => {
     const user = await createTestUser(server);
 
-    const responses = await Promise.all(Array.from({ length: 22 }, () => postAddress(user)));
+    const responses = await Promise.all(
+      Array.from({ length: 22 }, (_value, index) => postAddress(user, { line: `Moda Cad. ${index}` })),
+    );
 
     expect(responses.filter((response) => response.body.code === 'too_many_addresses')).toHaveLength(2);
     expect(await listAddresses(user)).toHaveLength(20);

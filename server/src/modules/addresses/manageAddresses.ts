@@ -19,6 +19,10 @@ export function listAddresses(executor: QueryExecutor, userId: string): Promise<
     .orderBy(desc(addresses.createdAt), desc(addresses.id));
 }
 
+const hasSameFields = (address: Address, input: AddressInput) =>
+  Object.entries(input).every(([name, value]) => address[name as keyof AddressInput] === value);
+
+/** Returns the saved address when an equal one exists, so that a retry after a lost response adds no duplicate. */
 export function createAddress(
   { database, clock }: ServerDependencies,
   userId: string,
@@ -26,7 +30,10 @@ export function createAddress(
 ): Promise<Address> {
   return database.transaction(async (transaction) => {
     await lockUser(transaction, userId);
-    if ((await transaction.$count(addresses, eq(addresses.userId, userId))) >= MAX_ADDRESS_COUNT) {
+    const savedAddresses = await listAddresses(transaction, userId);
+    const equalAddress = savedAddresses.find((address) => hasSameFields(address, input));
+    if (equalAddress) return equalAddress;
+    if (savedAddresses.length >= MAX_ADDRESS_COUNT) {
       throw new ApiError(409, 'too_many_addresses', `A user can have at most ${MAX_ADDRESS_COUNT} addresses`, {
         maxCount: MAX_ADDRESS_COUNT,
       });
