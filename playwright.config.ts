@@ -9,10 +9,10 @@ if (!executablePath) throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
 
-const createScreenshotProject = (locale, viewport) => ({
-  name: `${locale}-${viewport.width}`,
+const createScreenshotProject = (name, use) => ({
+  name,
   testDir: 'test/e2e/screenshots',
-  use: { locale, viewport, deviceScaleFactor: 2 },
+  use: { deviceScaleFactor: 2, ...use },
 });
 
 export default defineConfig({
@@ -35,9 +35,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'test/e2e/flows' },
-    createScreenshotProject('tr', LARGE_PHONE),
-    createScreenshotProject('en', SMALL_PHONE),
-    createScreenshotProject('en', LARGE_PHONE),
-    createScreenshotProject('tr', SMALL_PHONE),
+    createScreenshotProject('tr-390', { locale: 'tr', viewport: LARGE_PHONE }),
+    createScreenshotProject('en-360', { locale: 'en', viewport: SMALL_PHONE }),
+    createScreenshotProject('en-390', { locale: 'en', viewport: LARGE_PHONE }),
+    createScreenshotProject('tr-360', { locale: 'tr', viewport: SMALL_PHONE }),
+    createScreenshotProject('tr-360-large-text', { locale: 'tr', viewport: SMALL_PHONE, textSizePercent: 130 }),
   ],
 });

@@ -27,28 +27,38 @@ async function findSeriousViolations(page) {
     );
 }
 
+// Icons keep their size, as on a phone. `maxFontSizeMultiplier` has no effect in a browser, so capped text grows too.
+const createPageStyle = (textSizePercent) => `
+  .preview-banner { display: none }
+  html, input, textarea, button { text-size-adjust: ${textSizePercent}% !important }
+  [style*='font-family: ionicons'] { text-size-adjust: 100% }
+`;
+
 export const test = flowTest.extend({
+  /** The phone's text size setting. */
+  textSizePercent: [100, { option: true }],
+
   /** Translates a key into the project's language. */
   t: async ({ locale }, use) =>
     use(await createInstance().init({ resources, lng: locale, interpolation: { escapeValue: false } })),
 
-  /** As in the flows, with a phone's safe-area insets and without the preview's banners. */
-  openApp: ({ openApp, viewport }, use) =>
+  /** As in the flows, with a phone's safe-area insets and text size, and without the preview's banners. */
+  openApp: ({ openApp, viewport, textSizePercent }, use) =>
     use(async (path, options) => {
       const page = await openApp('about:blank', options);
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS_BY_WIDTH[viewport.width] });
-      await page.addInitScript(() => {
+      await page.addInitScript((pageStyle) => {
         const styleSheet = new CSSStyleSheet();
-        styleSheet.replaceSync('.preview-banner { display: none }');
+        styleSheet.replaceSync(pageStyle);
         document.adoptedStyleSheets = [styleSheet];
-      });
+      }, createPageStyle(textSizePercent));
       await page.goto(path ?? '/');
       return page;
     }),
 });
 
-/** Saves screenshots/<language>-<width>/<name>.png, and fails the test on a serious accessibility violation. */
+/** Saves screenshots/<project>/<name>.png, and fails the test on a serious accessibility violation. */
 export async function saveScreenshot(page, name) {
   await waitForImages(page);
   await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
