@@ -1,5 +1,12 @@
 import { Text, type TextProps } from 'react-native';
-import { colors, typography, type ColorName, type TextVariant } from '../constants/theme';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  MAX_FONT_SCALES_BY_VARIANT,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '../constants/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -10,7 +17,7 @@ interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', color = 'textPrimary', align, style, ...textProps }: AppTextProps) {
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -57,11 +57,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.full,
   },
-  compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg, gap: 6 },
+  compact: { minHeight: MIN_TOUCH_SIZE, gap: 6 },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, getTint, MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme';
 import { useAnnouncement } from '../lib/useAnnouncement';
+import { useIsLargeText } from '../lib/useIsLargeText';
 import { AnimatedPressable } from './AnimatedPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -25,7 +26,18 @@ interface NoticeProps {
 export function Notice({ tone, title, message, icon = TONES[tone].icon, action, style }: NoticeProps) {
   const { accent } = TONES[tone];
   useAnnouncement(tone === 'error' ? [title, message].filter(Boolean).join('. ') : undefined);
+  const isActionBelow = useIsLargeText() && Boolean(message);
 
+  const actionButton = action && (
+    <AnimatedPressable
+      onPress={() => action.onPress()}
+      style={[styles.action, isActionBelow ? styles.actionBelow : styles.actionBeside]}
+    >
+      <AppText variant="chipLabel" color={accent} align={isActionBelow ? undefined : 'right'}>
+        {action.label}
+      </AppText>
+    </AnimatedPressable>
+  );
   return (
     <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.base, style]}>
       <View style={[styles.notice, { backgroundColor: getTint(accent), borderColor: `${colors[accent]}55` }]}>
@@ -37,14 +49,9 @@ export function Notice({ tone, title, message, icon = TONES[tone].icon, action, 
               {message}
             </AppText>
           ) : null}
+          {isActionBelow && actionButton}
         </View>
-        {action && (
-          <AnimatedPressable onPress={() => action.onPress()} style={styles.action}>
-            <AppText variant="chipLabel" color={accent} align="right">
-              {action.label}
-            </AppText>
-          </AnimatedPressable>
-        )}
+        {!isActionBelow && actionButton}
       </View>
     </View>
   );
@@ -62,5 +69,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   texts: { flex: 1, gap: 1, paddingVertical: spacing.md },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '32%', justifyContent: 'center' },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actionBeside: { maxWidth: '32%' },
+  // The touch target overlaps the padding, so that the label sits close to the message.
+  actionBelow: { marginTop: -spacing.xs, marginBottom: -10 },
 });

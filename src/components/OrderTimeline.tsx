@@ -4,6 +4,7 @@ import type { Schemas } from '../api/client';
 import { ORDER_STATUS_STYLES } from '../constants/orderStyles';
 import { colors, radii, spacing } from '../constants/theme';
 import { formatDateTime } from '../i18n/dates';
+import { useIsLargeText } from '../lib/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -40,6 +41,7 @@ export function OrderTimeline<Event extends OrderEvent>({
   getEventDetail = (event) => event.note,
 }: OrderTimelineProps<Event>) {
   const { t } = useTranslation();
+  const isTimeBelow = useIsLargeText();
   const accentColor = colors[ORDER_STATUS_STYLES[order.status].accent];
   const pastSteps = order.timeline.flatMap((event) => toSteps(event, getEventDetail(event)));
   const upcomingSteps: Step[] = (UPCOMING_STATUSES[order.status] ?? []).map((name) => ({ name }));
@@ -51,6 +53,11 @@ export function OrderTimeline<Event extends OrderEvent>({
       {steps.map(({ name, at, detail }, index) => {
         const isLatest = index === latestIndex;
         const isDone = index < latestIndex || (isLatest && upcomingSteps.length === 0);
+        const time = (
+          <AppText variant="caption" color="textMuted" style={styles.time}>
+            {at ? formatDateTime(at) : t('orders.timeline.upcoming')}
+          </AppText>
+        );
         return (
           <View key={index} accessible role="listitem" style={styles.step}>
             <View style={styles.rail}>
@@ -71,15 +78,14 @@ export function OrderTimeline<Event extends OrderEvent>({
               >
                 {t(`orders.timeline.${name}`)}
               </AppText>
+              {isTimeBelow && time}
               {detail ? (
                 <AppText variant="caption" color="textMuted">
                   {detail}
                 </AppText>
               ) : null}
             </View>
-            <AppText variant="caption" color="textMuted" style={styles.time}>
-              {at ? formatDateTime(at) : t('orders.timeline.upcoming')}
-            </AppText>
+            {!isTimeBelow && time}
           </View>
         );
       })}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../constants/theme';
 import { AnimatedPressable } from './AnimatedPressable';
 import { AppText } from './AppText';
 import { FieldFrame, getFieldBoxStyle, type FieldProps } from './FieldFrame';
@@ -36,7 +37,7 @@ export function PickerField({
         <AppText
           variant="bodyLarge"
           color={valueText ? 'textPrimary' : 'textMuted'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.value}
         >
           {text}
@@ -48,5 +49,5 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.xs },
 });

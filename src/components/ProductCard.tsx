@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { memo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ProductSummary } from '../api/products';
-import { radii, spacing } from '../constants/theme';
+import { MAX_FONT_SCALE, radii, spacing } from '../constants/theme';
 import { AnimatedPressable } from './AnimatedPressable';
 import { AppText } from './AppText';
 import { PriceText, usePriceLabel } from './PriceText';
@@ -16,7 +16,7 @@ export const COMPACT_CARD_WIDTH = 104;
 interface ProductCardProps {
   product: ProductSummary;
   onPress: (product: ProductSummary) => void;
-  /** The 104 pt card of a rail. Otherwise the card fills the width of its parent. */
+  /** The narrow card of a rail. Otherwise the card fills the width of its parent. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -37,11 +37,16 @@ function getTag(t: TFunction, product: ProductSummary, isCompact?: boolean): Com
 export const ProductCard = memo(function ProductCard({ product, onPress, isCompact, style }: ProductCardProps) {
   const { t } = useTranslation();
   const { brand, title, image, priceKurus, previousPriceKurus, hasPriceRange } = product;
+  const compactWidth = COMPACT_CARD_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
   const tag = getTag(t, product, isCompact);
   const label = [`${brand} ${title}`, usePriceLabel(product), tag?.label].filter(Boolean).join(', ');
 
   return (
-    <AnimatedPressable aria-label={label} onPress={() => onPress(product)} style={[isCompact && styles.compact, style]}>
+    <AnimatedPressable
+      aria-label={label}
+      onPress={() => onPress(product)}
+      style={[isCompact && { width: compactWidth }, style]}
+    >
       <RemoteImage
         image={image}
         size="medium"
@@ -66,7 +71,6 @@ export const ProductCard = memo(function ProductCard({ product, onPress, isCompa
 });
 
 const styles = StyleSheet.create({
-  compact: { width: COMPACT_CARD_WIDTH },
   image: { aspectRatio: 1, marginBottom: spacing.sm, borderRadius: radii.card },
   compactImage: { marginBottom: 6, borderRadius: radii.thumbnail },
   soldOutImage: { opacity: 0.5 },

@@ -32,6 +32,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="chipLabel"
               color={isSelected ? 'textPrimary' : 'textSecondary'}
               numberOfLines={1}
+              adjustsFontSizeToFit
               style={styles.label}
             >
               {segment.label}

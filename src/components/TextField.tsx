@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type FieldPath, type FieldValues, type UseControllerProps } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, spacing, typography } from '../constants/theme';
+import { colors, MAX_FONT_SCALE, spacing, typography } from '../constants/theme';
 import { FieldFrame, getFieldBoxStyle, type FieldProps } from './FieldFrame';
 
 interface TextFieldProps extends FieldProps, TextInputProps {
@@ -17,7 +17,7 @@ export const textInputTheme = {
   placeholderTextColor: colors.textMuted,
   selectionColor: colors.primary,
   keyboardAppearance: 'dark',
-  maxFontSizeMultiplier: 1.6,
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
 } satisfies TextInputProps;
 
 export function TextField({

@@ -72,3 +72,15 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 1.6;
+
+/** As in the system's own apps, large titles grow less than body text, so that a long word still fits on a line. */
+export const MAX_FONT_SCALES_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1,
+  heroTitle: 1.15,
+  title1: 1.2,
+  title2: 1.3,
+  priceLarge: 1.3,
+  button: 1.4,
+};

@@ -18,4 +18,6 @@ export const ibanInputProps = {
   placeholder: 'TR00 0000 0000 0000 0000 0000 00',
   autoCapitalize: 'characters',
   autoCorrect: false,
+  // At a larger size, the last digits scroll out of the field.
+  maxFontSizeMultiplier: 1,
 } as const;

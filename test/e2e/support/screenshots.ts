@@ -53,6 +53,10 @@ export const test = flowTest.extend({
         styleSheet.replaceSync(pageStyle);
         document.adoptedStyleSheets = [styleSheet];
       }, createPageStyle(textSizePercent));
+      await page.addInitScript((fontScale) => {
+        // A sandboxed frame, such as the bank page, has no storage.
+        if (window === window.top) localStorage.setItem('preview.fontScale', fontScale);
+      }, textSizePercent / 100);
       await page.goto(path ?? '/');
       return page;
     }),
