@@ -7,10 +7,11 @@ export class StartupError extends Error {}
 
 const requiredText = z.string({ error: 'is required' });
 const positiveInteger = z.coerce.number().int().positive();
-const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' });
+const createUrlField = (protocol: RegExp, error: string) => requiredText.pipe(z.url({ protocol, error }));
+const httpUrl = createUrlField(/^https?$/, 'must be an http(s) URL');
 
 const databaseVariables = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
+  DATABASE_URL: createUrlField(/^postgres(ql)?$/, 'must be a postgres:// URL'),
 });
 
 const coreVariables = databaseVariables
@@ -46,14 +47,14 @@ const coreVariables = databaseVariables
 
 const smtpVariables = z
   .object({
-    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+    SMTP_URL: createUrlField(/^smtps?$/, 'must be an smtp:// or smtps:// URL'),
     SMTP_FROM: requiredText,
   })
   .transform((variables) => ({ url: variables.SMTP_URL, from: variables.SMTP_FROM }));
 
 const smppVariables = z
   .object({
-    SMPP_URL: z.url({ protocol: /^s?smpp$/, error: 'must be an smpp:// or ssmpp:// URL' }),
+    SMPP_URL: createUrlField(/^s?smpp$/, 'must be an smpp:// or ssmpp:// URL'),
     SMPP_SYSTEM_ID: requiredText,
     SMPP_PASSWORD: requiredText,
     SMPP_SENDER_ID: requiredText.max(11),

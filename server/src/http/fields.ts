@@ -4,6 +4,10 @@ import { z } from 'zod';
 export const idField = z.guid().toLowerCase();
 export const idParams = z.object({ id: idField });
 
+export const clientIdField = idField
+  .optional()
+  .meta({ description: 'A new id from the client; repeating it updates that resource instead of creating another' });
+
 /** A response timestamp: the handler returns a Date and the client receives an ISO 8601 string. */
 export const timestampField = z.date();
 

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { archiveTestProduct, createTestProduct, createTestVariant, setTestPrice } from '../builders/catalog.ts';
+import {
+  archiveTestProduct,
+  changeTestStock,
+  createTestProduct,
+  createTestVariant,
+  setTestPrice,
+} from '../builders/catalog.ts';
 import { ALL_TOPICS_ENABLED, readInbox } from '../builders/notifications.ts';
 import { createTestStaff, createTestUser } from '../builders/users.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -144,6 +150,66 @@ describe('previousPriceKurus', () => {
   });
 });
 
+describe('a running sale of several variants', () => {
+  let product;
+  beforeEach(async () => {
+    product = await createTestProduct(server, { variants: [{}, {}] });
+  });
+
+  async function putSalePrices(salePrices) {
+    advanceClock(60);
+    const prices = product.variants
+      .map(({ id }, index) => ({ variantId: id, salePriceKurus: salePrices[index] }))
+      .filter((price) => price.salePriceKurus !== null);
+    const body = { endsAt: getTimeAfterMinutes(server, DAY_MINUTES), prices };
+    return (await staff.api.put(`/staff/products/${product.id}/sale`).send(body).expect(200)).body;
+  }
+
+  it.each([
+    ['joins', null, 70_000],
+    ['is repriced', 80_000, 70_000],
+    ['leaves', 80_000, null],
+  ])("keeps one variant's previous price when another %s", async (_change, firstKurus, secondKurus) => {
+    await putSalePrices([firstKurus, 80_000]);
+
+    await putSalePrices([secondKurus, 80_000]);
+
+    const { variants } = await getProduct(server, product.id);
+    expect(variants[1]).toMatchObject({ priceKurus: 80_000, previousPriceKurus: 100_000 });
+  });
+
+  it('keeps its start when a variant joins', async () => {
+    const { sale } = await putSalePrices([null, 80_000]);
+
+    expect((await putSalePrices([70_000, 80_000])).sale.startsAt).toBe(sale.startsAt);
+  });
+});
+
+describe('the price history', () => {
+  async function listPrices() {
+    const { items } = (await staff.api.get(`/staff/variants/${variant.id}/prices`)).body;
+    return items.map((period) => period.priceKurus);
+  }
+
+  it('has one period for a sale that was extended', async () => {
+    await putSale(80_000);
+    advanceClock(60);
+
+    await putSale(80_000, { endsInMinutes: 3 * DAY_MINUTES });
+
+    expect(await listPrices()).toEqual([100_000, 80_000, 100_000]);
+  });
+
+  it('has no trace of a sale that was cancelled before its start', async () => {
+    await putSale(80_000, { startsInMinutes: 60 });
+    advanceClock(5);
+
+    await staff.api.delete(`/staff/products/${variant.productId}/sale`);
+
+    expect(await listPrices()).toEqual([100_000]);
+  });
+});
+
 describe('sale notifications', () => {
   let subscriber;
   beforeEach(async () => {
@@ -176,6 +242,13 @@ describe('sale notifications', () => {
   it('notifies nobody when the sale is cancelled before its start', async () => {
     await putSale(80_000, { startsInMinutes: 60, notify: true });
     await staff.api.delete(`/staff/products/${variant.productId}/sale`);
+
+    expect(await readInboxAfterMinutes(60)).toEqual([]);
+  });
+
+  it('notifies nobody when the variant sells out before the start', async () => {
+    await putSale(80_000, { startsInMinutes: 60, notify: true });
+    await changeTestStock(server, variant, -variant.stock);
 
     expect(await readInboxAfterMinutes(60)).toEqual([]);
   });

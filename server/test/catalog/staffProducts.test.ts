@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { changeTestStock, createTestProduct, createTestSale } from '../builders/catalog.ts';
 import { createTestImage } from '../builders/media.ts';
@@ -48,6 +49,23 @@ describe('POST /staff/products', () => {
     expect(getFieldProblems(await postProduct(overrides))).toEqual([expectedProblem]);
   });
 
+  it('creates one product for concurrent requests with the same id', async () => {
+    const id = randomUUID();
+
+    await Promise.all([createProduct({ id }), createProduct({ id })]);
+
+    expect((await staff.api.get('/staff/products')).body.items).toMatchObject([{ id, stock: 10 }]);
+  });
+
+  it('applies the later fields and keeps the stock when a request repeats its id', async () => {
+    const { id, variants } = await createProduct({ id: randomUUID() });
+    await changeTestStock(server, variants[0], -2);
+
+    const product = await createProduct({ id, title: 'Ebru II' });
+
+    expect(product).toMatchObject({ title: 'Ebru II', variants: [{ id: variants[0].id, stock: 8 }] });
+  });
+
   it("stores nothing when an image is another user's upload", async () => {
     const image = await createTestImage(server, await createTestUser(server));
 
@@ -83,6 +101,25 @@ describe('PATCH /staff/products/{id}', () => {
       { label: 'XS', stock: 3 },
       { label: 'S', id: product.variants[0].id },
     ]);
+  });
+
+  it('returns 409 instead of removing a variant that is not in loadedVariantIds', async () => {
+    const product = await createProduct();
+    await patchProduct(product, { variants: [...product.variants, { ...VARIANT, label: '8.5"' }] });
+
+    const loadedVariantIds = product.variants.map(({ id }) => id);
+    const response = await patchProduct(product, { variants: product.variants, loadedVariantIds });
+
+    expect([response.status, response.body.code]).toEqual([409, 'variant_added']);
+  });
+
+  it("leaves a draft's corrected price out of the lowest recent price", async () => {
+    const draft = await createProduct({ active: false, variants: [{ ...VARIANT, priceKurus: 2450 }] });
+    server.dependencies.clock.advanceMinutes(5);
+
+    const response = await patchProduct(draft, { active: true, variants: [{ ...VARIANT, id: draft.variants[0].id }] });
+
+    expect(response.body.variants[0].lowestRecentPriceKurus).toBe(245_000);
   });
 
   it('refuses a variant of another product', async () => {
@@ -145,6 +182,14 @@ describe('new product notifications', () => {
     expect(inbox).toMatchObject([{ topic: 'products', deepLink: `rampa://products/${product.id}` }]);
   });
 
+  it('notifies once when a request repeats its id', async () => {
+    const input = { id: randomUUID(), notify: true };
+
+    const inbox = await readSubscriberInbox(() => Promise.all([createProduct(input), createProduct(input)]));
+
+    expect(inbox).toHaveLength(1);
+  });
+
   it('notifies nobody without notify', async () => {
     expect(await readSubscriberInbox(() => createProduct())).toEqual([]);
   });
@@ -171,6 +216,18 @@ describe('GET /staff/products', () => {
     const response = await staff.api.get('/staff/products').query(query);
 
     expect(response.body.items.map((item) => item.title)).toEqual(expectedTitles);
+  });
+
+  it('tells a scheduled sale from a running one', async () => {
+    const product = await createTestProduct(server, { title: 'Planlı' });
+    await createTestSale(server, product.variants[0], 60_000, { startsInMinutes: 60 });
+
+    const response = await staff.api.get('/staff/products').query({ status: 'on_sale' });
+
+    expect(response.body.items).toMatchObject([
+      { title: 'Planlı', isSaleRunning: false },
+      { title: 'İndirimli', isSaleRunning: true },
+    ]);
   });
 
   it('summarizes the variants', async () => {

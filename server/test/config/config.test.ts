@@ -14,8 +14,14 @@ const ENVIRONMENT = {
 const loadAllConfig = (environment) => ({ ...loadConfig(environment), ...loadProviderConfig(environment) });
 
 describe('production configuration', () => {
-  it.each(Object.keys(ENVIRONMENT))('names %s when it is empty', (name) => {
-    expect(() => loadAllConfig({ ...ENVIRONMENT, [name]: '' })).toThrow(`Invalid configuration: ${name} `);
+  it.each(Object.keys(ENVIRONMENT))('reports %s as required when it is empty', (name) => {
+    expect(() => loadAllConfig({ ...ENVIRONMENT, [name]: '' })).toThrow(`Invalid configuration: ${name} is required`);
+  });
+
+  it('names the expected protocol of an invalid URL', () => {
+    expect(() => loadAllConfig({ ...ENVIRONMENT, PUBLIC_URL: 'rampa.test' })).toThrow(
+      'PUBLIC_URL must be an http(s) URL',
+    );
   });
 
   it('disables each optional provider that has no variable', () => {

@@ -81,6 +81,15 @@ describe('/staff/banners', () => {
     expect(await getBannerTitles()).toEqual(['Yeni']);
   });
 
+  it('keeps one banner, with the later texts, when a request repeats its id', async () => {
+    const id = randomUUID();
+    await createBanner({ id });
+
+    await createBanner({ id, title: 'Yeni' });
+
+    expect(await getBannerTitles()).toEqual(['Yeni']);
+  });
+
   it('deletes a banner', async () => {
     await staff.api.delete(`/staff/banners/${(await createBanner()).id}`);
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { buildTrackingUrl } from '../../src/modules/settings/carriers.ts';
 import { createTestSettings, TEST_BANK_ACCOUNT, TEST_SELLER } from '../builders/settings.ts';
@@ -92,6 +93,15 @@ describe('carriers', () => {
     expect([carriers[0], carriers.at(-1)]).toMatchObject([{ id: 'yurtici' }, { ...CARRIER_INPUT, isActive: true }]);
   });
 
+  it('adds one carrier when a request repeats its id', async () => {
+    const input = { ...CARRIER_INPUT, id: randomUUID() };
+    await sendAsStaff('post', '/carriers', input);
+
+    const { carriers } = (await sendAsStaff('post', '/carriers', input)).body;
+
+    expect(carriers.filter((carrier) => carrier.name === input.name)).toHaveLength(1);
+  });
+
   it('changes a default carrier at its index', async () => {
     const response = await sendAsStaff('put', '/carriers/yurtici', { ...CARRIER_INPUT, isActive: false });
 
@@ -119,6 +129,14 @@ describe('carriers', () => {
       expect(response.body.details.fields).toMatchObject([{ reason: 'tracking_url_invalid' }]);
     },
   );
+
+  it.each(['{N}', '{no}', '{{n}}', '{n', '%7Bn%7D'])('refuses the placeholder %s', async (placeholder) => {
+    const trackingUrlTemplate = `https://kurye.test/takip?no=${placeholder}`;
+
+    const response = await sendAsStaff('post', '/carriers', { ...CARRIER_INPUT, trackingUrlTemplate });
+
+    expect(response.body.details.fields).toMatchObject([{ reason: 'tracking_placeholder_invalid' }]);
+  });
 
   it('URL-encodes the tracking number', () => {
     expect(buildTrackingUrl(CARRIER_INPUT, 'A 1&$&')).toBe('https://kurye.test/takip?no=A%201%26%24%26');

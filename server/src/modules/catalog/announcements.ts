@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, lte } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { formatKurus } from '../../lib/money.ts';
 import { startBroadcast } from '../notifications/broadcasts.ts';
@@ -26,7 +26,7 @@ export async function announceNewProduct(transaction: Transaction, productId: st
   );
 }
 
-/** Announces each due sale once. A sale that shows no discount in the catalog is not advertised as one. */
+/** Announces each due sale once. Only a variant that is in stock and shows a discount in the catalog is advertised. */
 export async function announceDueSales(transaction: Transaction, now: Date): Promise<void> {
   const dueIds = transaction
     .select({ id: products.id })
@@ -49,6 +49,7 @@ export async function announceDueSales(transaction: Transaction, now: Date): Pro
           eq(products.id, id),
           eq(products.active, true),
           eq(variants.active, true),
+          gt(variants.stock, 0),
           isNotNull(selectPreviousPrice(now)),
         ),
       )

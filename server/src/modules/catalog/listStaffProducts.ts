@@ -4,7 +4,7 @@ import type { ServerDependencies } from '../../dependencies.ts';
 import { createPage, isBeforeCursor, PAGE_SIZE } from '../../http/pagination.ts';
 import { productStatusColumn } from './loadStaffProduct.ts';
 import { selectCoverImage } from './loadVariants.ts';
-import { hasOpenSale, selectCurrentPrice } from './prices.ts';
+import { hasOpenSale, isOnSale, selectCurrentPrice } from './prices.ts';
 import { splitSearchTerms } from './search.ts';
 import type { StaffProductListQuery } from './staffSchemas.ts';
 import { LOW_STOCK_THRESHOLD, products, variants } from './tables.ts';
@@ -48,6 +48,7 @@ export async function listStaffProducts(
       variantCount: aggregateVariants(sql`count(*)`),
       hasLowStock,
       hasSale,
+      isSaleRunning: hasVariant(isOnSale(now)),
     })
     .from(products)
     .where(

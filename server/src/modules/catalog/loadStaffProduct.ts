@@ -27,7 +27,7 @@ export async function loadStaffProduct(executor: QueryExecutor, productId: strin
         salePriceKurus: sql<number | null>`case when ${hasOpenSale(now)} then ${variants.salePriceKurus} end`,
         lowestRecentPriceKurus: sql<number>`coalesce(
           case when ${hasOpenSale(now)} then ${variants.preSalePriceKurus} else ${selectLowestPriceBefore(now)} end,
-          ${variants.regularPriceKurus})`,
+          ${selectCurrentPrice(now)})`,
       },
       sale: { startsAt: variants.saleStartsAt, endsAt: variants.saleEndsAt },
       dimensions: dimensionColumns,
@@ -39,7 +39,12 @@ export async function loadStaffProduct(executor: QueryExecutor, productId: strin
   if (!rows[0]) throw createNotFoundError('product', productId);
 
   const { product, status, images, undersideImage } = rows[0];
-  const { startsAt, endsAt } = rows.find((row) => row.variant.salePriceKurus !== null)?.sale ?? {};
+  // A variant that joined a running sale has a later start than the sale.
+  const [firstSale] = rows
+    .filter((row) => row.variant.salePriceKurus !== null)
+    .map((row) => row.sale)
+    .toSorted((first, second) => Number(first.startsAt) - Number(second.startsAt));
+  const { startsAt, endsAt } = firstSale ?? {};
   const notify = product.saleNotificationDueAt !== null;
   return {
     ...product,

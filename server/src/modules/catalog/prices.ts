@@ -7,7 +7,7 @@ export type Instant = Date | SQLWrapper;
 /** Turkish price-label rules define a discount's previous price as the lowest of the 10 days before it. */
 const PREVIOUS_PRICE_WINDOW = sql`interval '240 hours'`;
 
-const isOnSale = (instant: Instant) =>
+export const isOnSale = (instant: Instant) =>
   sql`${variants.saleStartsAt} <= ${instant} and ${instant} < ${variants.saleEndsAt}`;
 
 /** The sale of the `variants` row is running or scheduled. */

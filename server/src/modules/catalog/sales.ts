@@ -8,13 +8,12 @@ import { refreshListings } from './refreshListings.ts';
 import type { SaleInput, StaffProduct } from './staffSchemas.ts';
 import { products, variants, type Variant } from './tables.ts';
 
-type SalePrices = SaleInput['prices'];
-type Sale = { startsAt: Date; endsAt: Date; prices: SalePrices };
+type Sale = SaleInput & { startsAt: Date };
+type VariantSale = Pick<Variant, 'id' | 'salePriceKurus' | 'saleStartsAt' | 'saleEndsAt'>;
 
-const findSalePrice = (prices: SalePrices, variant: Variant) =>
-  prices.find((price) => price.variantId === variant.id)?.salePriceKurus ?? null;
+const NO_SALE = { salePriceKurus: null, saleStartsAt: null, saleEndsAt: null };
 
-function findProblems(currentVariants: Variant[], { startsAt, endsAt, prices }: Sale, now: Date): FieldProblem[] {
+function findProblems(currentVariants: Variant[], { startsAt, endsAt, prices }: Sale): FieldProblem[] {
   const problems = prices.flatMap(({ variantId, salePriceKurus }, index): FieldProblem[] => {
     const variant = currentVariants.find(({ id }) => id === variantId);
     if (!variant) {
@@ -26,7 +25,7 @@ function findProblems(currentVariants: Variant[], { startsAt, endsAt, prices }: 
     const message = `must be less than priceKurus ${variant.regularPriceKurus}`;
     return [{ path: `prices.${index}.salePriceKurus`, reason: 'sale_price_not_lower', message }];
   });
-  if (endsAt <= startsAt || endsAt <= now) {
+  if (endsAt <= startsAt) {
     problems.push({
       path: 'endsAt',
       reason: 'end_not_after_start',
@@ -36,51 +35,64 @@ function findProblems(currentVariants: Variant[], { startsAt, endsAt, prices }: 
   return problems;
 }
 
-/**
- * A running sale keeps its start while its prices stay the same. Other prices make a new sale that starts now, so that
- * its previous price takes the running sale into account.
- */
-function resolveStart({ currentVariants, now }: ProductEdit, { startsAt, prices }: SaleInput): Date {
-  if (startsAt && startsAt > now) return startsAt;
-  const runningSale = currentVariants.find(
-    ({ saleStartsAt, saleEndsAt }) => saleStartsAt && saleEndsAt && saleStartsAt <= now && now < saleEndsAt,
-  );
-  const hasSamePrices = currentVariants.every((variant) => variant.salePriceKurus === findSalePrice(prices, variant));
-  return runningSale?.saleStartsAt && hasSamePrices ? runningSale.saleStartsAt : now;
+const isOnSale = ({ saleStartsAt, saleEndsAt }: Variant, now: Date) =>
+  saleStartsAt !== null && saleEndsAt !== null && saleStartsAt <= now && now < saleEndsAt;
+
+/** True when `sale` carries on the variant's running sale at the same price. */
+function isContinuation(variant: Variant, sale: Sale, now: Date): boolean {
+  const price = sale.prices.find(({ variantId }) => variantId === variant.id);
+  return sale.startsAt <= now && isOnSale(variant, now) && price?.salePriceKurus === variant.salePriceKurus;
 }
 
-async function writeSale(edit: ProductEdit, sale: Sale | null, saleNotificationDueAt: Date | null): Promise<void> {
-  const { transaction, product, currentVariants, now } = edit;
-  const changedIds = [];
-  for (const variant of currentVariants) {
-    const salePriceKurus = sale && findSalePrice(sale.prices, variant);
-    if (salePriceKurus === null && variant.salePriceKurus === null) continue;
-    const period = salePriceKurus === null ? null : sale;
-    await transaction
-      .update(variants)
-      .set({ salePriceKurus, saleStartsAt: period?.startsAt ?? null, saleEndsAt: period?.endsAt ?? null })
-      .where(eq(variants.id, variant.id));
-    changedIds.push(variant.id);
+/**
+ * A continued sale keeps its start, and with it its previous price. Any other price starts a new sale for that variant,
+ * whose previous price takes the running sale into account.
+ */
+function planVariantSale(variant: Variant, sale: Sale, now: Date): VariantSale {
+  const price = sale.prices.find(({ variantId }) => variantId === variant.id);
+  if (!price) return { id: variant.id, ...NO_SALE };
+  return {
+    id: variant.id,
+    salePriceKurus: price.salePriceKurus,
+    saleStartsAt: isContinuation(variant, sale, now) ? variant.saleStartsAt : sale.startsAt,
+    saleEndsAt: sale.endsAt,
+  };
+}
+
+/** A sale that is only extended, or saved twice, is not announced again. */
+function getNotificationTime({ product, currentVariants, now }: ProductEdit, sale: Sale): Date | null {
+  if (!sale.notify) return null;
+  const continuedCount = currentVariants.filter((variant) => isContinuation(variant, sale, now)).length;
+  return continuedCount === sale.prices.length ? product.saleNotificationDueAt : sale.startsAt;
+}
+
+async function writeSales(edit: ProductEdit, variantSales: VariantSale[], saleNotificationDueAt: Date | null) {
+  const { transaction, product, now } = edit;
+  for (const { id, ...columns } of variantSales) {
+    await transaction.update(variants).set(columns).where(eq(variants.id, id));
   }
   await transaction.update(products).set({ saleNotificationDueAt }).where(eq(products.id, product.id));
-  await recordPrices(transaction, changedIds, now);
+  const variantIds = variantSales.map(({ id }) => id);
+  await recordPrices(transaction, variantIds, now);
   await refreshListings(transaction, [product.id]);
 }
 
 export function saveSale(dependencies: ServerDependencies, productId: string, input: SaleInput): Promise<StaffProduct> {
   return editProduct(dependencies, productId, async (edit) => {
-    const { transaction, product, currentVariants, now } = edit;
-    const sale = { ...input, startsAt: resolveStart(edit, input) };
-    const problems = findProblems(currentVariants, sale, now);
+    const { transaction, currentVariants, now } = edit;
+    const sale = { ...input, startsAt: input.startsAt && input.startsAt > now ? input.startsAt : now };
+    const problems = findProblems(currentVariants, sale);
     if (problems.length > 0) throw createValidationError(problems);
 
-    // A sale that is only extended, or saved twice, is not announced again.
-    const isAlreadyAnnounced = sale.startsAt < now && product.saleNotificationDueAt === null;
-    await writeSale(edit, sale, input.notify && !isAlreadyAnnounced ? sale.startsAt : null);
+    const variantSales = currentVariants.map((variant) => planVariantSale(variant, sale, now));
+    await writeSales(edit, variantSales, getNotificationTime(edit, sale));
     await announceDueSales(transaction, now);
   });
 }
 
 export function endSale(dependencies: ServerDependencies, productId: string): Promise<StaffProduct> {
-  return editProduct(dependencies, productId, (edit) => writeSale(edit, null, null));
+  return editProduct(dependencies, productId, (edit) => {
+    const variantSales = edit.currentVariants.map(({ id }) => ({ id, ...NO_SALE }));
+    return writeSales(edit, variantSales, null);
+  });
 }

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { getFirstRow } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/ApiError.ts';
 import type { User } from '../users/tables.ts';
 import { announceNewProduct } from './announcements.ts';
-import { editProduct, type ProductEdit } from './editProduct.ts';
+import { editProduct, lockProduct, type ProductEdit } from './editProduct.ts';
 import { loadStaffProduct } from './loadStaffProduct.ts';
 import { replaceAttachedImages, saveProductImages } from './productImages.ts';
 import { refreshListings } from './refreshListings.ts';
@@ -29,25 +30,44 @@ async function applyChanges(edit: ProductEdit, staff: User, changes: ProductChan
   if (isFirstPublication && notify) await announceNewProduct(transaction, product.id, now);
 }
 
+/** A request that repeats an `id` updates that product, so a retry after a lost response creates no second one. */
 export function createProduct(
   { database, clock }: ServerDependencies,
   staff: User,
-  { title, category, brand, description = '', active = true, ...changes }: NewProduct,
+  { id = randomUUID(), description = '', active = true, ...fields }: NewProduct,
 ): Promise<StaffProduct> {
   return database.transaction(async (transaction) => {
-    const now = clock.now();
-    const draft = { title, category, brand, description, active: false, createdAt: now };
-    const product = getFirstRow(await transaction.insert(products).values(draft).returning());
-    await applyChanges({ transaction, product, currentVariants: [], now }, staff, { ...changes, active });
-    return loadStaffProduct(transaction, product.id, now);
+    const { title, category, brand } = fields;
+    const draft = { id, title, category, brand, description, active: false, createdAt: clock.now() };
+    await transaction.insert(products).values(draft).onConflictDoNothing();
+    const edit = await lockProduct(transaction, clock, id);
+
+    // The variants of an earlier attempt keep their stock, because they may have been ordered since.
+    const variants = fields.variants.map((input) => ({
+      id: edit.currentVariants.find(({ label }) => label === input.label)?.id,
+      ...input,
+    }));
+    await applyChanges(edit, staff, { ...fields, description, active, variants });
+    return loadStaffProduct(transaction, id, edit.now);
   });
+}
+
+/** A variant that the editor never loaded is absent from its list, and saving that list would remove it unseen. */
+function assertVariantsLoaded({ currentVariants }: ProductEdit, loadedVariantIds: string[]): void {
+  const addedVariant = currentVariants.find(({ id }) => !loadedVariantIds.includes(id));
+  if (addedVariant) {
+    throw new ApiError(409, 'variant_added', `Variant ${addedVariant.id} is not in loadedVariantIds`);
+  }
 }
 
 export function updateProduct(
   dependencies: ServerDependencies,
   staff: User,
   productId: string,
-  changes: ProductChanges,
+  { loadedVariantIds, ...changes }: ProductChanges,
 ): Promise<StaffProduct> {
-  return editProduct(dependencies, productId, (edit) => applyChanges(edit, staff, changes));
+  return editProduct(dependencies, productId, (edit) => {
+    if (loadedVariantIds) assertVariantsLoaded(edit, loadedVariantIds);
+    return applyChanges(edit, staff, changes);
+  });
 }

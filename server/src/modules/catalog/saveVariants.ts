@@ -6,7 +6,7 @@ import { changeStock } from './changeStock.ts';
 import type { ProductEdit } from './editProduct.ts';
 import { recordPrices } from './recordPrices.ts';
 import type { VariantInput } from './staffSchemas.ts';
-import { variants } from './tables.ts';
+import { variantPrices, variants } from './tables.ts';
 
 function findProblems({ currentVariants, now }: ProductEdit, input: VariantInput, index: number): FieldProblem[] {
   if (!input.id) return [];
@@ -58,5 +58,9 @@ export async function saveVariants(edit: ProductEdit, staff: User, inputs: Varia
   const repricedIds = entries
     .filter(({ current, row }) => current?.regularPriceKurus !== row.regularPriceKurus)
     .map(({ row }) => row.id);
-  if (repricedIds.length > 0) await recordPrices(transaction, repricedIds, now);
+  // A draft's earlier prices were never offered, so a corrected typo must not count as the lowest recent price.
+  if (product.publishedAt === null) {
+    await transaction.delete(variantPrices).where(inArray(variantPrices.variantId, repricedIds));
+  }
+  await recordPrices(transaction, repricedIds, now);
 }

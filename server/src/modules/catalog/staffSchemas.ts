@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextField, idField, timestampField, timestampInputField } from '../../http/fields.ts';
+import { clientIdField, createTextField, idField, timestampField, timestampInputField } from '../../http/fields.ts';
 import { pageQuery } from '../../http/pagination.ts';
 import { imageSchema } from '../media/schemas.ts';
 import { dimensionsSchema } from './dimensions.ts';
@@ -44,14 +44,17 @@ const productFieldsSchema = z.object({
   notify: z.boolean().meta({ description: 'Notifies the `products` topic when the product is first published' }),
 });
 
-export const newProductSchema = productFieldsSchema.partial({
-  description: true,
-  imageIds: true,
-  undersideImageId: true,
-  active: true,
-  notify: true,
+export const newProductSchema = productFieldsSchema
+  .partial({ description: true, imageIds: true, undersideImageId: true, active: true, notify: true })
+  .extend({ id: clientIdField });
+
+export const productChangesSchema = productFieldsSchema.partial().extend({
+  loadedVariantIds: z
+    .array(idField)
+    .max(MAX_VARIANT_COUNT)
+    .optional()
+    .meta({ description: 'The variants that the editor loaded; 409 `variant_added` when the product has another' }),
 });
-export const productChangesSchema = productFieldsSchema.partial();
 
 export const saleInputSchema = z.object({
   startsAt: timestampInputField.optional().meta({ description: 'An absent or past time starts the sale now' }),
@@ -95,6 +98,7 @@ export const staffProductSummarySchema = z
     variantCount: z.int(),
     hasLowStock: z.boolean(),
     hasSale: z.boolean().meta({ description: 'A sale is running or scheduled' }),
+    isSaleRunning: z.boolean(),
   })
   .meta({ id: 'StaffProductSummary' });
 

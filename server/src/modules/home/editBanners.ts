@@ -6,7 +6,7 @@ import { replaceAttachedImages } from '../catalog/productImages.ts';
 import { products } from '../catalog/tables.ts';
 import type { User } from '../users/tables.ts';
 import { listBanners } from './listBanners.ts';
-import { MAX_BANNER_COUNT, type BannerInput, type StaffBanner } from './schemas.ts';
+import { MAX_BANNER_COUNT, type BannerInput, type NewBanner, type StaffBanner } from './schemas.ts';
 import { banners } from './tables.ts';
 
 type ApplyEdit = (transaction: Transaction, currentBanners: StaffBanner[], now: Date) => Promise<void>;
@@ -42,8 +42,28 @@ async function validateBanner(
   }
 }
 
-export function createBanner(dependencies: ServerDependencies, staff: User, input: BannerInput) {
+async function replaceBanner(
+  transaction: Transaction,
+  staff: User,
+  banner: StaffBanner,
+  input: BannerInput,
+  now: Date,
+) {
+  const startsAt = input.startsAt ?? now;
+  await validateBanner(transaction, input, startsAt);
+  await replaceAttachedImages(transaction, staff, [banner.image.id], [input.imageId], now);
+  await transaction
+    .update(banners)
+    .set({ ...input, startsAt })
+    .where(eq(banners.id, banner.id));
+}
+
+/** A request that repeats an `id` replaces that banner, so a retry after a lost response creates no second one. */
+export function createBanner(dependencies: ServerDependencies, staff: User, { id, ...input }: NewBanner) {
   return editBanners(dependencies, async (transaction, currentBanners, now) => {
+    const existingBanner = currentBanners.find((banner) => banner.id === id);
+    if (existingBanner) return replaceBanner(transaction, staff, existingBanner, input, now);
+
     if (currentBanners.length >= MAX_BANNER_COUNT) {
       throw new ApiError(409, 'too_many_banners', `At most ${MAX_BANNER_COUNT} banners can exist`);
     }
@@ -51,21 +71,14 @@ export function createBanner(dependencies: ServerDependencies, staff: User, inpu
     await validateBanner(transaction, input, startsAt);
     await replaceAttachedImages(transaction, staff, [], [input.imageId], now);
     const position = sql`(select coalesce(max(position) + 1, 0) from banners)`;
-    await transaction.insert(banners).values({ ...input, startsAt, position });
+    await transaction.insert(banners).values({ ...input, id, startsAt, position });
   });
 }
 
 export function updateBanner(dependencies: ServerDependencies, staff: User, bannerId: string, input: BannerInput) {
-  return editBanners(dependencies, async (transaction, currentBanners, now) => {
-    const banner = getBanner(currentBanners, bannerId);
-    const startsAt = input.startsAt ?? now;
-    await validateBanner(transaction, input, startsAt);
-    await replaceAttachedImages(transaction, staff, [banner.image.id], [input.imageId], now);
-    await transaction
-      .update(banners)
-      .set({ ...input, startsAt })
-      .where(eq(banners.id, bannerId));
-  });
+  return editBanners(dependencies, (transaction, currentBanners, now) =>
+    replaceBanner(transaction, staff, getBanner(currentBanners, bannerId), input, now),
+  );
 }
 
 export function deleteBanner(dependencies: ServerDependencies, staff: User, bannerId: string) {

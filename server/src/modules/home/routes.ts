@@ -3,7 +3,7 @@ import { idParams } from '../../http/fields.ts';
 import { createBanner, deleteBanner, reorderBanners, updateBanner } from './editBanners.ts';
 import { listBanners } from './listBanners.ts';
 import { loadHome } from './loadHome.ts';
-import { bannerInputSchema, bannerOrderSchema, homeSchema, staffBannerListSchema } from './schemas.ts';
+import { bannerInputSchema, bannerOrderSchema, homeSchema, newBannerSchema, staffBannerListSchema } from './schemas.ts';
 
 export const homeRoutes = [
   defineRoute({
@@ -31,7 +31,7 @@ export const homeRoutes = [
     summary: 'Add a banner at the end of the list',
     access: 'staff',
     status: 201,
-    body: bannerInputSchema,
+    body: newBannerSchema,
     response: staffBannerListSchema,
     handle: ({ user, body }, dependencies) => createBanner(dependencies, user, body),
   }),

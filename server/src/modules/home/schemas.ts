@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextField, idField, timestampField, timestampInputField } from '../../http/fields.ts';
+import { clientIdField, createTextField, idField, timestampField, timestampInputField } from '../../http/fields.ts';
 import { productSummarySchema } from '../catalog/schemas.ts';
 import { imageSchema } from '../media/schemas.ts';
 import { videoSummarySchema } from '../videos/schemas.ts';
@@ -57,7 +57,10 @@ export const bannerInputSchema = z.object({
   endsAt: timestampInputField.nullable().default(null),
 });
 
+export const newBannerSchema = bannerInputSchema.extend({ id: clientIdField });
+
 export const bannerOrderSchema = z.object({ ids: z.array(idField).min(1).max(MAX_BANNER_COUNT) });
 
 export type StaffBanner = z.output<typeof staffBannerSchema>;
+export type NewBanner = z.output<typeof newBannerSchema>;
 export type BannerInput = z.output<typeof bannerInputSchema>;

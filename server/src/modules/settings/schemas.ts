@@ -1,7 +1,7 @@
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
-import { createTextField, emailField } from '../../http/fields.ts';
+import { clientIdField, createTextField, emailField } from '../../http/fields.ts';
 import { PAYMENT_METHODS } from '../orders/tables.ts';
 
 /** Accepts a Turkish IBAN with any spacing or case, and yields its 26 characters. */
@@ -83,12 +83,19 @@ const carrierSchema = z
 
 export const carrierInputSchema = z.object({
   name: createTextField(2, 40),
-  trackingUrlTemplate: createTextField(1, 300).refine(
-    (template) => /^https:\/\/[^\s/?#{}]+([/?]\S*)?$/i.test(template) && URL.canParse(template),
-    { error: 'must be an https:// URL with {n} only in its path or query', params: { reason: 'tracking_url_invalid' } },
-  ),
+  trackingUrlTemplate: createTextField(1, 300)
+    .refine((template) => /^https:\/\/[^\s/?#{}]+([/?]\S*)?$/i.test(template) && URL.canParse(template), {
+      error: 'must be an https:// URL with {n} only in its path or query',
+      params: { reason: 'tracking_url_invalid' },
+    })
+    .refine((template) => !/[{}]|%7B|%7D/i.test(template.replaceAll('{n}', '')), {
+      error: 'must have no placeholder other than {n}',
+      params: { reason: 'tracking_placeholder_invalid' },
+    }),
   isActive: z.boolean().default(true),
 });
+
+export const newCarrierSchema = carrierInputSchema.extend({ id: clientIdField });
 
 export const shopSettingsSchema = z
   .object({
@@ -112,6 +119,7 @@ export type Seller = z.output<typeof sellerSchema>;
 export type SellerInput = z.output<typeof sellerInputSchema>;
 export type BankAccount = z.output<typeof bankAccountSchema>;
 export type Carrier = z.output<typeof carrierSchema>;
+export type NewCarrier = z.output<typeof newCarrierSchema>;
 export type CarrierInput = z.output<typeof carrierInputSchema>;
 export type ShopSettings = z.output<typeof shopSettingsSchema>;
 export type ShopConfig = z.output<typeof shopConfigSchema>;

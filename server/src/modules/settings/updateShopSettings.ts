@@ -5,7 +5,7 @@ import type { Database } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import { loadShopSettings } from './loadShopSettings.ts';
-import type { BankAccount, Carrier, CarrierInput, SellerInput, ShopSettings } from './schemas.ts';
+import type { BankAccount, Carrier, CarrierInput, NewCarrier, SellerInput, ShopSettings } from './schemas.ts';
 import { shopSettings } from './tables.ts';
 
 async function applyChanges(database: Database, changes: PgUpdateSetSource<typeof shopSettings>) {
@@ -42,8 +42,11 @@ export function updateBankAccount(
   return applyChanges(database, { bankAccount });
 }
 
-export function createCarrier({ database }: ServerDependencies, input: CarrierInput): Promise<ShopSettings> {
-  return saveCarrier(database, { id: randomUUID(), ...input });
+export function createCarrier(
+  { database }: ServerDependencies,
+  { id = randomUUID(), ...input }: NewCarrier,
+): Promise<ShopSettings> {
+  return saveCarrier(database, { id, ...input });
 }
 
 export async function updateCarrier(
