@@ -1,19 +1,20 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
 import { promisify } from 'node:util';
+import type { Express } from 'express';
 import { StartupError } from './config.ts';
 import type { ServerDependencies } from './dependencies.ts';
+import { createHttpServer } from './http/createHttpServer.ts';
 import { superviseWorker } from './jobs/superviseWorker.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 const IDLE_CONNECTION_CLOSE_INTERVAL_MS = 100;
 
 /** Serves HTTP and runs the job worker until SIGINT or SIGTERM, then finishes the requests and jobs in flight. */
-export async function serveUntilSignal(listener: RequestListener, dependencies: ServerDependencies): Promise<void> {
+export async function serveUntilSignal(app: Express, dependencies: ServerDependencies): Promise<void> {
   const { config, database, logger } = dependencies;
   const shutdown = new AbortController();
   const workerStopped = superviseWorker(dependencies, shutdown.signal);
-  const server = createServer(listener).listen(config.port);
+  const server = createHttpServer(app).listen(config.port);
   await once(server, 'listening').catch((error: Error) => {
     throw new StartupError(`Cannot listen on PORT ${config.port}: ${error.message}`);
   });

@@ -1,5 +1,5 @@
 import type { Request, Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { ServerDependencies } from '../dependencies.ts';
 import type { Language } from '../lib/language.ts';
 import type { User } from '../modules/users/tables.ts';
@@ -79,12 +79,13 @@ export function defineRoute<
   },
 ): Route {
   const status = definition.status ?? (definition.response ? 200 : 204);
+  const responseSchema = definition.response && z.compile(definition.response);
   return {
     ...definition,
     status,
     async respond(request, response, user, dependencies) {
       const result = await definition.handle(readRouteInput(definition, request, response, user), dependencies);
-      if (definition.response) response.status(status).json(definition.response.parse(result));
+      if (responseSchema) response.status(status).json(responseSchema.parse(result));
       else response.status(status).end();
     },
   };

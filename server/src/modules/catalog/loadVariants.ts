@@ -30,12 +30,15 @@ export const getVariantColumns = (instant: Instant) => ({
   ...dimensionColumns,
 });
 
+// The subquery hides the array's length from the planner, which would otherwise plan each execution anew.
+const isRequestedVariant = sql`${variants.id} = any(array(select unnest(${sql.placeholder('variantIds')}::uuid[])))`;
+
 const selectVariants = (database: NodePgDatabase) =>
   database
     .select(getVariantColumns(sql.placeholder('now')))
     .from(variants)
     .innerJoin(products, eq(products.id, variants.productId))
-    .where(sql`${variants.id} = any(${sql.placeholder('variantIds')})`)
+    .where(isRequestedVariant)
     .orderBy(variants.id);
 
 const getLoadStatement = definePreparedStatement((database) => selectVariants(database).prepare('load_variants'));
