@@ -9,6 +9,7 @@ import { ordersTasks } from '../modules/orders/jobs.ts';
 import { paymentsTasks } from '../modules/payments/jobs.ts';
 import { videosTasks } from '../modules/videos/jobs.ts';
 import type { BackgroundTasks } from './defineJob.ts';
+import { unlockAbandonedJobs } from './unlockAbandonedJobs.ts';
 
 // Sweeps run in this order: payments are reconciled before any order expires, and orders before any account is purged.
 const moduleTasks: BackgroundTasks[] = [
@@ -21,7 +22,7 @@ const moduleTasks: BackgroundTasks[] = [
   videosTasks,
   notificationsTasks,
   accountTasks,
-  { sweeps: [deleteExpiredRateLimits] },
+  { sweeps: [deleteExpiredRateLimits, unlockAbandonedJobs] },
 ];
 
 export const jobs = moduleTasks.flatMap((tasks) => tasks.jobs ?? []);

@@ -64,7 +64,7 @@ export const sendBroadcastBatchJob: Job<{ broadcastId: string }> = defineJob({
     database.transaction((transaction) => sendBroadcastBatch(transaction, broadcastId, clock.now())),
 });
 
-/** The queue keeps a killed worker's job locked for 4 hours; enqueuing under the same key adds a runnable one. */
+/** The queue keeps a killed worker's job locked for 10 minutes; enqueuing under the same key adds a runnable one. */
 export const resumeBroadcasts: Sweep = async ({ database }) => {
   const rows = await database.select({ id: broadcasts.id }).from(broadcasts).where(isNull(broadcasts.completedAt));
   for (const { id } of rows) await enqueueBatch(database, id);

@@ -15,7 +15,7 @@ export function enqueueVideoProcessing(executor: QueryExecutor): Promise<void> {
   return enqueueJob(executor, processVideosJob, {}, { jobKey: processVideosJob.name });
 }
 
-/** The queue keeps a dead worker's job locked for 4 hours, so a new job resumes the work once the lease expires. */
+/** The queue keeps a dead worker's job locked for 10 minutes, so a new job resumes the work once the lease expires. */
 const resumeVideoProcessing: Sweep = async ({ database }) => {
   if ((await database.$count(videos, eq(videos.status, 'processing'))) > 0) await enqueueVideoProcessing(database);
 };
