@@ -10,7 +10,12 @@ export const CARD_NUMBER = '5528790000000008';
 export const CVC = '739';
 export const BANK_PAGE_LABEL = "Your bank's verification page";
 
-const CHALLENGE = { attemptId: 'attempt-1', html: `<input value="${CARD_NUMBER}">`, resultPath: '/payments/result' };
+const CHALLENGE = {
+  attemptId: 'attempt-1',
+  html: `<input value="${CARD_NUMBER}">`,
+  callbackPath: '/payments/callback',
+  resultPath: '/payments/result',
+};
 
 export function stubOrder(order) {
   api.onGet(`/orders/${order.id}`).reply(200, order);

@@ -6,6 +6,7 @@ import { ApiError } from './http/ApiError.ts';
 import { createErrorHandler } from './http/errorHandler.ts';
 import { registerRoute } from './http/registerRoute.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
+import { CALLBACK_PATH, sendCallbackErrorPage } from './modules/payments/paymentPages.ts';
 import { routes } from './routes.ts';
 
 export function createApp(dependencies: ServerDependencies): Express {
@@ -18,6 +19,7 @@ export function createApp(dependencies: ServerDependencies): Express {
   app.use((request) => {
     throw new ApiError(404, 'not_found', `No ${request.method} route matches this path`);
   });
+  app.use(CALLBACK_PATH, createErrorHandler(dependencies.logger, sendCallbackErrorPage));
   app.use(createErrorHandler(dependencies.logger));
   return app;
 }

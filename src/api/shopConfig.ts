@@ -10,3 +10,20 @@ export function useShopConfigQuery() {
     meta: { isPersisted: true },
   });
 }
+
+/** A copy of the server's values, for a first start without a connection. A test compares it with openapi.json. */
+export const BUNDLED_SHOP_RULES: Schemas['ShopRules'] = {
+  transferPaymentHours: 72,
+  maxDeliveryDays: 30,
+  returnWindowDays: 14,
+  returnShippingDays: 14,
+  previousPriceDays: 10,
+  codeLifetimeMinutes: 10,
+  maxDeletionDays: 30,
+  duplicateSpotMeters: 25,
+};
+
+/** The server's periods and distances, as the values of a text: `t(key, { replace: rules })`. */
+export function useShopRules() {
+  return useShopConfigQuery().data?.rules ?? BUNDLED_SHOP_RULES;
+}

@@ -8,6 +8,8 @@ export interface BankPageProps {
   label: string;
   onNavigate: (url: string) => void;
   onLoadError: () => void;
+  /** The main frame's `url` answered with a status of 400 or above. */
+  onHttpError: (url: string) => void;
   /** The page linked to a bank app that could not be opened. */
   onAppLinkError: () => void;
 }

@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { isTransientFailure } from '../db/errors.ts';
 import { ApiError } from './ApiError.ts';
@@ -14,14 +14,21 @@ function toApiError(error: unknown): ApiError {
   return new ApiError(500, 'internal_error', 'Internal server error');
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+type ErrorSender = (response: Response, error: ApiError) => void;
+
+const sendJsonError: ErrorSender = (response, { code, message, details }) =>
+  void response.type('json').json({ code, message, details });
+
+/** `sendError` writes the body, after the status is set. */
+export function createErrorHandler(logger: Logger, sendError = sendJsonError): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
-    const { status, code, message, details } = toApiError(error);
+    const apiError = toApiError(error);
+    const { status } = apiError;
     if (status >= 500) logger.error({ err: error, requestId: response.getHeader('X-Request-Id') }, 'request failed');
     if (response.headersSent) {
       response.destroy();
       return;
     }
-    response.status(status).type('json').set('Cache-Control', 'no-store').json({ code, message, details });
+    sendError(response.status(status).set('Cache-Control', 'no-store'), apiError);
   };
 }

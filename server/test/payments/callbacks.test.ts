@@ -76,6 +76,30 @@ describe('the 3D Secure callback', () => {
     });
   });
 
+  it.each([
+    ['tr', 'Ödemeni doğrulayamadık'],
+    ['en', 'confirm your payment'],
+  ])('that is refused shows a page in the language %s of the shopper', async (language, expectedText) => {
+    const { variant } = await createTestShop(server);
+    const shopper = await createTestShopper(server, { language });
+    const order = await placeTestOrder(shopper, [toLine(variant)], { paymentMethod: 'card' });
+    const { path } = await answerChallenge(server, shopper, order);
+
+    const response = await postCallback(server, { path, fields: {} }).expect(400).expect('Content-Type', /html/);
+
+    expect(response.text).toContain(expectedText);
+  });
+
+  it('that fails on the server shows a page', async () => {
+    const { shopper, order, provider } = await createCardOrder();
+    vi.spyOn(provider, 'authorize').mockRejectedValueOnce(new Error('simulated crash'));
+    silenceErrorLog();
+
+    await postCallback(server, await answerChallenge(server, shopper, order))
+      .expect(500)
+      .expect('Content-Type', /html/);
+  });
+
   it('charges once when it arrives five times at once', async () => {
     const { shopper, order } = await createCardOrder();
     const callback = await answerChallenge(server, shopper, order);

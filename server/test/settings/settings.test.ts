@@ -23,6 +23,7 @@ describe('GET /config', () => {
       returnCarrierName: null,
       signInMethods: ['email', 'phone'],
       paymentMethods: ['card', 'cod'],
+      rules: expect.objectContaining({ transferPaymentHours: 72, returnWindowDays: 14 }),
     });
   });
 

@@ -72,10 +72,11 @@ export class FakePaymentProvider implements PaymentProvider {
       const { attemptId, orderReference, card } = request;
       if (card.cardNumber === TEST_CARDS.initializeFails) return createDeclinedResult(GENERAL_ERROR_CODE);
       const paymentId = String(randomInt(1e11, 1e12));
+      const { pathname, search } = new URL(request.callbackUrl);
       this.payments.set(paymentId, {
         attemptId,
         orderReference,
-        callbackPath: new URL(request.callbackUrl).pathname,
+        callbackPath: pathname + search,
         cardNumber: card.cardNumber,
         isAuthenticated: false,
         isDeclined: false,

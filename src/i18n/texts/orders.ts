@@ -145,12 +145,12 @@ const en = {
     submit: 'Send request',
     sent: 'Return requested',
     instructionsTitle: 'Send it back free of charge',
-    instructions: 'Put {{reference}} on the parcel and send it within 14 days to: {{address}}',
+    instructions: 'Put {{reference}} on the parcel and send it within {{returnShippingDays}} days to: {{address}}',
     instructionsWithCarrier:
-      'Put {{reference}} on the parcel and hand it to {{carrier}} within 14 days, addressed to: {{address}}',
+      'Put {{reference}} on the parcel and hand it to {{carrier}} within {{returnShippingDays}} days, addressed to: {{address}}',
     refusalReason: 'Why it was refused',
     closedTitle: 'Nothing to return',
-    closedBody: 'Items can be returned for 14 days after delivery.',
+    closedBody: 'Items can be returned for {{returnWindowDays}} days after delivery.',
   },
   errors: {
     order_state_changed: 'This order has changed in the meantime. Here is its current state.',
@@ -307,12 +307,13 @@ const tr: typeof en = {
     submit: 'Talebi gönder',
     sent: 'İade talebin alındı',
     instructionsTitle: 'Ücretsiz geri gönder',
-    instructions: 'Paketin üzerine {{reference}} yaz ve 14 gün içinde şu adrese gönder: {{address}}',
+    instructions:
+      'Paketin üzerine {{reference}} yaz ve {{returnShippingDays}} gün içinde şu adrese gönder: {{address}}',
     instructionsWithCarrier:
-      'Paketin üzerine {{reference}} yaz ve 14 gün içinde {{carrier}} ile şu adrese gönder: {{address}}',
+      'Paketin üzerine {{reference}} yaz ve {{returnShippingDays}} gün içinde {{carrier}} ile şu adrese gönder: {{address}}',
     refusalReason: 'Ret nedeni',
     closedTitle: 'İade edilecek ürün yok',
-    closedBody: 'Ürünleri teslimattan sonraki 14 gün içinde iade edebilirsin.',
+    closedBody: 'Ürünleri teslimattan sonraki {{returnWindowDays}} gün içinde iade edebilirsin.',
   },
   errors: {
     order_state_changed: 'Bu sipariş az önce değişti. Güncel hâli gösteriliyor.',

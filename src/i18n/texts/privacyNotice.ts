@@ -19,7 +19,7 @@ const en = {
     },
     {
       heading: 'How long we keep it',
-      body: 'Until you delete your account, which removes your personal data within 30 days. Orders are kept for the period that the law requires, without your name, phone or street address.',
+      body: 'Until you delete your account, which removes your personal data within {{maxDeletionDays}} days. Orders are kept for the period that the law requires, without your name, phone or street address.',
     },
     {
       heading: 'Your rights',
@@ -49,7 +49,7 @@ const tr: typeof en = {
     },
     {
       heading: 'Ne kadar saklıyoruz',
-      body: 'Hesabını silene kadar. Sildiğinde kişisel verilerin en geç 30 gün içinde kaldırılır. Siparişler, adın, telefonun ve açık adresin olmadan, kanunun öngördüğü süre boyunca saklanır.',
+      body: 'Hesabını silene kadar. Sildiğinde kişisel verilerin en geç {{maxDeletionDays}} gün içinde kaldırılır. Siparişler, adın, telefonun ve açık adresin olmadan, kanunun öngördüğü süre boyunca saklanır.',
     },
     {
       heading: 'Hakların',

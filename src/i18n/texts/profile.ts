@@ -49,7 +49,7 @@ const en = {
     title: 'Delete account',
     warningTitle: "This can't be undone.",
     warningBody:
-      "You're signed out everywhere at once. If an order or refund is still open, we delete your data when it's complete, within 30 days.",
+      "You're signed out everywhere at once. If an order or refund is still open, we delete your data when it's complete, within {{maxDeletionDays}} days.",
     deletedSection: 'What is deleted',
     keptSection: 'What is kept',
     identity: { title: 'Personal details', body: 'Your name, email, phone, addresses and notifications' },
@@ -141,7 +141,7 @@ const tr: typeof en = {
     title: 'Hesabı sil',
     warningTitle: 'Bu işlem geri alınamaz.',
     warningBody:
-      'Tüm cihazlarda oturumun hemen kapanır. Süren bir siparişin ya da iaden varsa verilerin o tamamlanınca, en geç 30 gün içinde silinir.',
+      'Tüm cihazlarda oturumun hemen kapanır. Süren bir siparişin ya da iaden varsa verilerin o tamamlanınca, en geç {{maxDeletionDays}} gün içinde silinir.',
     deletedSection: 'Neler silinir',
     keptSection: 'Neler saklanır',
     identity: { title: 'Kişisel bilgilerin', body: 'Adın, e-postan, telefonun, adreslerin ve bildirimlerin' },

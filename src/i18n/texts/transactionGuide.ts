@@ -11,15 +11,15 @@ const en = {
     },
     {
       heading: 'Payment',
-      body: 'Prices include VAT. Checkout lists the methods on offer. Cards are verified with 3D Secure through iyzico. A bank transfer must arrive within 72 hours, with the order reference. Cash on delivery has a fee, which is shown beside it.',
+      body: 'Prices include VAT. Checkout lists the methods on offer. Cards are verified with 3D Secure through iyzico. A bank transfer must arrive within {{transferPaymentHours}} hours, with the order reference. Cash on delivery has a fee, which is shown beside it.',
     },
     {
       heading: 'Delivery',
-      body: 'We deliver within Türkiye, in 30 days at the latest. Once your order ships, you can track it under Orders.',
+      body: 'We deliver within Türkiye, in {{maxDeliveryDays}} days at the latest. Once your order ships, you can track it under Orders.',
     },
     {
       heading: 'Returns',
-      body: 'You can withdraw within 14 days of delivery without giving a reason. Request the return from the order. Card payments are refunded to the card, and other payments to your IBAN.',
+      body: 'You can withdraw within {{returnWindowDays}} days of delivery without giving a reason. Request the return from the order. Card payments are refunded to the card, and other payments to your IBAN.',
     },
     {
       heading: 'Your contract',
@@ -45,15 +45,15 @@ const tr: typeof en = {
     },
     {
       heading: 'Ödeme',
-      body: 'Fiyatlara KDV dahildir. Sunulan yöntemler ödeme adımında listelenir. Kartlar iyzico üzerinden 3D Secure ile doğrulanır. Havale ya da EFT, sipariş numarasıyla birlikte 72 saat içinde ulaşmalıdır. Kapıda ödemenin ücreti seçeneğin yanında yazar.',
+      body: 'Fiyatlara KDV dahildir. Sunulan yöntemler ödeme adımında listelenir. Kartlar iyzico üzerinden 3D Secure ile doğrulanır. Havale ya da EFT, sipariş numarasıyla birlikte {{transferPaymentHours}} saat içinde ulaşmalıdır. Kapıda ödemenin ücreti seçeneğin yanında yazar.',
     },
     {
       heading: 'Teslimat',
-      body: 'Türkiye içine, en geç 30 günde teslim ediyoruz. Siparişin kargoya verilince Siparişlerim’den takip edebilirsin.',
+      body: 'Türkiye içine, en geç {{maxDeliveryDays}} günde teslim ediyoruz. Siparişin kargoya verilince Siparişlerim’den takip edebilirsin.',
     },
     {
       heading: 'İade',
-      body: 'Teslimattan sonraki 14 gün içinde gerekçe göstermeden cayabilirsin. İade talebini siparişin içinden oluştur. Kartla yapılan ödemeler karta, diğerleri IBAN’ına iade edilir.',
+      body: 'Teslimattan sonraki {{returnWindowDays}} gün içinde gerekçe göstermeden cayabilirsin. İade talebini siparişin içinden oluştur. Kartla yapılan ödemeler karta, diğerleri IBAN’ına iade edilir.',
     },
     {
       heading: 'Sözleşmen',

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRequestCodeMutation, type CodeRequestPath, type SentCode, type Verification } from '../../api/account';
+import { useShopRules } from '../../api/shopConfig';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldFrame';
@@ -30,6 +31,7 @@ interface CodeStepProps {
 
 export function CodeStep({ sentCode, requestPath, submitLabel, onVerify, onChangeRecipient }: CodeStepProps) {
   const { t } = useTranslation();
+  const rules = useShopRules();
   const { kind, recipient } = sentCode;
   const [code, setCode] = useState('');
   const [resendAt, setResendAt] = useState(sentCode.resendAt);
@@ -64,7 +66,7 @@ export function CodeStep({ sentCode, requestPath, submitLabel, onVerify, onChang
       <StepHeading title={t('auth.codeTitle')}>
         {t('auth.codeSentPrefix')}
         <AppText variant="label">{formatPhone(recipient)}</AppText>
-        {t(`auth.${kind}.codeSentSuffix`)}
+        {t(`auth.${kind}.codeSentSuffix`, { replace: rules })}
       </StepHeading>
       <View style={styles.code}>
         <CodeInput code={code} hasError={verify.isError} onChange={changeCode} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ProductDetail } from '../../api/products';
+import { useShopRules } from '../../api/shopConfig';
 import { AppText } from '../../components/AppText';
 import { cardStyle, RowGroup } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
@@ -23,6 +24,7 @@ const MAX_INLINE_DESCRIPTION_LENGTH = 180;
 
 export function ProductSections({ product, selection }: { product: ProductDetail; selection: VariantSelection }) {
   const { t } = useTranslation();
+  const rules = useShopRules();
   const navigation = useNavigation();
   const { selectedVariant, pricedVariant } = selection;
   const { sale } = product;
@@ -49,7 +51,7 @@ export function ProductSections({ product, selection }: { product: ProductDetail
             icon="flame"
             accent="accentCoral"
             title={t('catalog.product.saleDates', { start: formatDate(sale.startsAt), end: formatDate(sale.endsAt) })}
-            subtitle={t('catalog.product.previousPriceHint')}
+            subtitle={t('catalog.product.previousPriceHint', { replace: rules })}
           />
         </RowGroup>
       ) : null}

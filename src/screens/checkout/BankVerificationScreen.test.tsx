@@ -220,6 +220,42 @@ describe("the bank's page", () => {
   });
 });
 
+describe('an error status in the web view', () => {
+  const CALLBACK_URL = 'https://api.example.com/payments/callback?language=en';
+
+  async function reportHttpError(url) {
+    fireEvent(screen.getByLabelText(BANK_PAGE_LABEL), 'httpError', url);
+    await advanceTimers();
+    await advanceTimers();
+  }
+
+  it('from the callback offers the way back to Checkout', async () => {
+    const { actor } = await openBankPage();
+    await reportHttpError(CALLBACK_URL);
+
+    await pressByRole(actor, 'Try again');
+
+    expect(screen.getByRole('heading', { name: 'Checkout' })).toBeOnTheScreen();
+  });
+
+  it('from the callback keeps waiting when the charge was requested', async () => {
+    await openBankPage();
+    stubOrder(AUTHORIZING_ORDER);
+
+    await reportHttpError(CALLBACK_URL);
+
+    expect(screen.getByRole('heading', { name: 'Confirming your payment' })).toBeOnTheScreen();
+  });
+
+  it("from the bank leaves the bank's page usable", async () => {
+    await openBankPage();
+
+    await reportHttpError('https://bank.example.com/3ds');
+
+    expect(screen.getByLabelText(BANK_PAGE_LABEL)).toBeOnTheScreen();
+  });
+});
+
 describe('after a restart', () => {
   beforeEach(() => {
     useCartStore.setState({ lines: [buildCartLine()] });

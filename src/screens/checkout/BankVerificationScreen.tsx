@@ -20,6 +20,8 @@ import { confirmAction, showErrorToast } from '../../stores/overlays';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { useOrderConfirmation } from './useOrderConfirmation';
 
+const hasPath = (url: string, path: string) => url.split('?')[0]?.endsWith(path);
+
 /** Shows the bank's 3D Secure page. The result always comes from the order on the server, never from the page. */
 export function BankVerificationScreen({ route }: ScreenProps<'BankVerification'>) {
   const { t } = useTranslation();
@@ -29,7 +31,7 @@ export function BankVerificationScreen({ route }: ScreenProps<'BankVerification'
   const paddingBottom = useSafeAreaInsets().bottom;
   const challenge = useChallengeStore((state) => state.challenge);
   const { data: order, refetch } = useOrderQuery(route.params.orderId, { isPolling: true });
-  const [pageState, setPageState] = useState<'open' | 'finished' | 'failed'>('open');
+  const [pageState, setPageState] = useState<'open' | 'finished' | 'loadFailed' | 'callbackFailed'>('open');
 
   const attempt = order?.lastPayment?.id === challenge?.attemptId ? order?.lastPayment : undefined;
   const isCancelled = order?.status === 'cancelled';
@@ -60,12 +62,20 @@ export function BankVerificationScreen({ route }: ScreenProps<'BankVerification'
   });
 
   function handleNavigate(url: string) {
-    if (!challenge || !url.split('?')[0]?.endsWith(challenge.resultPath)) return;
+    if (!challenge || !hasPath(url, challenge.resultPath)) return;
     setPageState('finished');
     void refetch();
   }
 
-  const isPageCovered = isConfirming || pageState === 'failed';
+  async function handleHttpError(url: string) {
+    if (!challenge || !hasPath(url, challenge.callbackPath)) return;
+    // A callback can fail after the charge, so the order is read before a retry is offered.
+    setPageState('finished');
+    await refetch();
+    setPageState('callbackFailed');
+  }
+
+  const isPageCovered = isConfirming || pageState !== 'open';
   return (
     <Screen>
       <Header title={t('checkout.bank.title')}>
@@ -81,12 +91,17 @@ export function BankVerificationScreen({ route }: ScreenProps<'BankVerification'
               baseUrl={apiUrl}
               label={t('checkout.bank.pageTitle')}
               onNavigate={handleNavigate}
-              onLoadError={() => setPageState((state) => (state === 'open' ? 'failed' : state))}
+              onLoadError={() => setPageState((state) => (state === 'open' ? 'loadFailed' : state))}
+              onHttpError={(url) => void handleHttpError(url)}
               onAppLinkError={() => showErrorToast(t('checkout.bank.appMissing'))}
             />
           )}
         </View>
-        {isPageCovered && <View style={styles.cover}>{isConfirming ? <ConfirmingState /> : <LoadFailedState />}</View>}
+        {isPageCovered && (
+          <View style={styles.cover}>
+            {isConfirming ? <ConfirmingState /> : <FailureState isCallbackFailure={pageState === 'callbackFailed'} />}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </Screen>
   );
@@ -107,14 +122,15 @@ function ConfirmingState() {
   );
 }
 
-function LoadFailedState() {
+function FailureState({ isCallbackFailure }: { isCallbackFailure: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const failure = isCallbackFailure ? 'callbackFailed' : 'loadFailed';
   return (
     <EmptyState
       illustration="offline"
-      title={t('checkout.bank.loadFailedTitle')}
-      message={t('checkout.bank.loadFailedBody')}
+      title={t(`checkout.bank.${failure}Title`)}
+      message={t(`checkout.bank.${failure}Body`)}
     >
       <Button label={t('common.retry')} onPress={() => navigation.goBack()} />
     </EmptyState>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PaymentMethod } from '../../api/cart';
+import { useShopRules } from '../../api/shopConfig';
 import { OptionRow } from '../../components/OptionRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { PAYMENT_METHOD_STYLES } from '../../constants/orderStyles';
@@ -18,6 +19,7 @@ interface PaymentMethodSectionProps {
 
 export function PaymentMethodSection({ methods, selectedMethod, codFeeKurus, onSelect }: PaymentMethodSectionProps) {
   const { t } = useTranslation();
+  const rules = useShopRules();
 
   return (
     <View>
@@ -28,7 +30,7 @@ export function PaymentMethodSection({ methods, selectedMethod, codFeeKurus, onS
             key={method}
             {...PAYMENT_METHOD_STYLES[method]}
             title={t(`orders.paymentMethod.${method}`)}
-            subtitle={t(`checkout.methodHint.${method}`, { fee: formatKurus(codFeeKurus) })}
+            subtitle={t(`checkout.methodHint.${method}`, { ...rules, fee: formatKurus(codFeeKurus) })}
             isSelected={method === selectedMethod}
             onPress={() => onSelect(method)}
           />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DocumentsRequest } from '../../api/orders';
+import { useShopRules } from '../../api/shopConfig';
 import { AppText } from '../../components/AppText';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { FieldError } from '../../components/FieldFrame';
@@ -16,9 +17,10 @@ interface TermsSectionProps {
 
 export function TermsSection({ request, isAccepted, hasError, onChange }: TermsSectionProps) {
   const { t } = useTranslation();
+  const rules = useShopRules();
   return (
     <View style={styles.section}>
-      <AppText color="textSecondary">{t('checkout.withdrawalNotice')}</AppText>
+      <AppText color="textSecondary">{t('checkout.withdrawalNotice', { replace: rules })}</AppText>
       <OrderDocumentRows source={request} />
       <View style={styles.acceptance}>
         <FieldError message={hasError ? t('checkout.termsRequired') : undefined} />

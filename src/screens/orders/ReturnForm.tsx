@@ -2,6 +2,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRequestReturnMutation, useReturnQuoteQuery, type Order, type ReturnRequest } from '../../api/orders';
+import { useShopRules } from '../../api/shopConfig';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -53,6 +54,7 @@ function ReturnEstimate({ orderId, lines }: { orderId: string; lines: ReturnRequ
 
 export function ReturnForm({ order }: { order: Order }) {
   const { t } = useTranslation();
+  const rules = useShopRules();
   const form = useForm({ defaultValues: EMPTY_VALUES });
   const { control } = form;
   const mutation = useRequestReturnMutation(order.id);
@@ -81,7 +83,7 @@ export function ReturnForm({ order }: { order: Order }) {
       <EmptyState
         illustration="emptyOrders"
         title={t('orders.returns.closedTitle')}
-        message={t('orders.returns.closedBody')}
+        message={t('orders.returns.closedBody', { replace: rules })}
       />
     );
   }

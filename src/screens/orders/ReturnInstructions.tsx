@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useShopConfigQuery } from '../../api/shopConfig';
+import { useShopConfigQuery, useShopRules } from '../../api/shopConfig';
 import { Notice } from '../../components/Notice';
 
 export function ReturnInstructions({ reference }: { reference: string }) {
   const { t } = useTranslation();
+  const rules = useShopRules();
   const config = useShopConfigQuery().data;
   if (!config?.seller) return null;
 
@@ -15,7 +16,7 @@ export function ReturnInstructions({ reference }: { reference: string }) {
       tone="info"
       icon="cube-outline"
       title={t('orders.returns.instructionsTitle')}
-      message={t(messageKey, { reference, carrier, address })}
+      message={t(messageKey, { ...rules, reference, carrier, address })}
     />
   );
 }

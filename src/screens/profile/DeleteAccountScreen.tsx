@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteAccountMutation, useExportDataMutation } from '../../api/account';
 import { endSession } from '../../api/session';
+import { useShopRules } from '../../api/shopConfig';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -21,6 +22,7 @@ const DELETED_DATA_ICONS = [
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
+  const rules = useShopRules();
   const navigation = useStackNavigation();
   const { tokenStorage } = useServices();
   const exportData = useExportDataMutation();
@@ -44,7 +46,11 @@ export function DeleteAccountScreen() {
     <Screen>
       <Header title={t('profile.deletion.title')} />
       <ScrollBody>
-        <Notice tone="warning" title={t('profile.deletion.warningTitle')} message={t('profile.deletion.warningBody')} />
+        <Notice
+          tone="warning"
+          title={t('profile.deletion.warningTitle')}
+          message={t('profile.deletion.warningBody', { replace: rules })}
+        />
         <ProfileSection title={t('profile.deletion.deletedSection')}>
           {DELETED_DATA_ICONS.map(([name, icon]) => (
             <ListRow

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useShopConfigQuery } from '../../api/shopConfig';
+import { useShopConfigQuery, useShopRules } from '../../api/shopConfig';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { Header } from '../../components/Header';
@@ -9,11 +9,12 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { spacing } from '../../constants/theme';
 import { ProfileLinkRow } from './ProfileLinkRow';
 
-/** The text is part of the app, so it is readable offline; only the seller's name comes from the server. */
+/** The text is part of the app, so it is readable offline; the seller's name and the periods come from the server. */
 function DocumentScreen({ name }: { name: 'privacy' | 'guide' }) {
   const { t } = useTranslation();
+  const rules = useShopRules();
   const tradeName = useShopConfigQuery().data?.seller?.tradeName ?? 'Rampa';
-  const sections = t(`profile.${name}.sections`, { returnObjects: true, tradeName });
+  const sections = t(`profile.${name}.sections`, { ...rules, returnObjects: true, tradeName });
   return (
     <Screen>
       <Header title={t(`profile.${name}.title`)} />

@@ -1,6 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useShopRules } from '../../api/shopConfig';
 import type { StaffVariant } from '../../api/staffProducts';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -20,6 +21,7 @@ interface SalePriceFieldsProps {
 
 export function SalePriceFields({ form: { control, setValue }, variants }: SalePriceFieldsProps) {
   const { t } = useTranslation();
+  const rules = useShopRules();
 
   function discountAll(percent: number) {
     for (const { id, priceKurus } of variants) {
@@ -49,6 +51,7 @@ export function SalePriceFields({ form: { control, setValue }, variants }: SaleP
           name={`prices.${id}`}
           label={t('staffProducts.sale.price', { label })}
           hint={t('staffProducts.sale.priceHint', {
+            ...rules,
             regular: formatKurus(priceKurus),
             lowest: formatKurus(lowestRecentPriceKurus),
           })}
@@ -58,7 +61,7 @@ export function SalePriceFields({ form: { control, setValue }, variants }: SaleP
         />
       ))}
       <AppText variant="caption" color="textSecondary">
-        {t('staffProducts.sale.previousPriceRule')}
+        {t('staffProducts.sale.previousPriceRule', { replace: rules })}
       </AppText>
     </Card>
   );

@@ -14,7 +14,7 @@ const { shouldStartLoadWithLockIdentifier } = jest.requireMock(
 const LOCK_IDENTIFIER = 1;
 
 function renderBankPage() {
-  const handlers = { onNavigate: jest.fn(), onLoadError: jest.fn(), onAppLinkError: jest.fn() };
+  const handlers = { onNavigate: jest.fn(), onLoadError: jest.fn(), onHttpError: jest.fn(), onAppLinkError: jest.fn() };
   render(<NativeBankPage html="<p>Bank</p>" baseUrl="https://api.example.com" label="Bank" {...handlers} />);
   return handlers;
 }
@@ -90,6 +90,14 @@ it('reports the URL of a loaded page', () => {
   fireNativeEvent('loadingFinish', { url: 'https://api.example.com/payments/result' });
 
   expect(onNavigate).toHaveBeenCalledWith('https://api.example.com/payments/result');
+});
+
+it('reports the URL of a page with an error status', () => {
+  const { onHttpError } = renderBankPage();
+
+  fireNativeEvent('httpError', { url: 'https://api.example.com/payments/callback', statusCode: 400 });
+
+  expect(onHttpError).toHaveBeenCalledWith('https://api.example.com/payments/callback');
 });
 
 it('reports a page that fails to load', () => {

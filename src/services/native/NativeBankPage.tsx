@@ -12,7 +12,9 @@ const toAppUrl = (url: string) => {
   return match ? `${match[2]}:${match[1]}` : url;
 };
 
-export function NativeBankPage({ html, baseUrl, label, onNavigate, onLoadError, onAppLinkError }: BankPageProps) {
+export function NativeBankPage(props: BankPageProps) {
+  const { html, baseUrl, label, onNavigate, onLoadError, onHttpError, onAppLinkError } = props;
+
   function openInSystem(url: string) {
     const appUrl = toAppUrl(url);
     if (!LOCAL_URL_PATTERN.test(appUrl)) Linking.openURL(appUrl).catch(onAppLinkError);
@@ -34,6 +36,7 @@ export function NativeBankPage({ html, baseUrl, label, onNavigate, onLoadError, 
       onOpenWindow={({ nativeEvent }) => openInSystem(nativeEvent.targetUrl)}
       onNavigationStateChange={({ url }) => onNavigate(url)}
       onError={onLoadError}
+      onHttpError={({ nativeEvent }) => onHttpError(nativeEvent.url)}
       onContentProcessDidTerminate={onLoadError}
       onRenderProcessGone={onLoadError}
       incognito

@@ -1,3 +1,5 @@
+import { SHOP_RULES } from '../../lib/shopRules.ts';
+
 const en = {
   title: 'Delete your Rampa account',
   introduction: 'You can also do this in the app, under Profile. Deletion cannot be undone.',
@@ -5,12 +7,11 @@ const en = {
   deletedData:
     'Your name, email, phone and addresses; your points and coupons; your spots and their photos; your likes, favourites and notifications. Every device is signed out at once.',
   keptHeading: 'What is kept',
-  keptData:
-    'Your orders, as the law requires, without your name, phone or street address. If an order or refund is still open, deletion waits for it, for 30 days at most.',
+  keptData: `Your orders, as the law requires, without your name, phone or street address. If an order or refund is still open, deletion waits for it, for ${SHOP_RULES.maxDeletionDays} days at most.`,
   recipientLabel: 'Email or mobile number of the account',
   sendCode: 'Send code',
   codeTitle: 'Enter the code',
-  codeSentTo: 'We sent a 6-digit code, valid for 10 minutes, to',
+  codeSentTo: `We sent a 6-digit code, valid for ${SHOP_RULES.codeLifetimeMinutes} minutes, to`,
   codeLabel: 'Code',
   confirm: 'Delete my account for good',
   startAgain: 'Start again',
@@ -18,7 +19,7 @@ const en = {
     deleted: { title: 'Your account is deleted', body: 'Thanks for skating with us.' },
     pending: {
       title: 'Your account will be deleted',
-      body: 'Every device is signed out. We delete your data once your open order or refund is complete, within 30 days, and let you know.',
+      body: `Every device is signed out. We delete your data once your open order or refund is complete, within ${SHOP_RULES.maxDeletionDays} days, and let you know.`,
     },
     not_found: { title: 'No account found', body: 'No Rampa account uses this email or number.' },
   },
@@ -44,12 +45,11 @@ const tr: typeof en = {
   deletedData:
     'Adın, e-postan, telefonun ve adreslerin; puanların ve kuponların; spotların ve fotoğrafları; beğenilerin, favorilerin ve bildirimlerin. Tüm cihazlarda oturumun hemen kapanır.',
   keptHeading: 'Neler saklanır',
-  keptData:
-    'Siparişlerin, yasa gereği; adın, telefonun ve açık adresin olmadan. Süren bir siparişin ya da iaden varsa silme işlemi en fazla 30 gün onu bekler.',
+  keptData: `Siparişlerin, yasa gereği; adın, telefonun ve açık adresin olmadan. Süren bir siparişin ya da iaden varsa silme işlemi en fazla ${SHOP_RULES.maxDeletionDays} gün onu bekler.`,
   recipientLabel: 'Hesabın e-postası ya da cep telefonu',
   sendCode: 'Kod gönder',
   codeTitle: 'Kodu gir',
-  codeSentTo: '10 dakika geçerli, 6 haneli bir kod gönderdik:',
+  codeSentTo: `${SHOP_RULES.codeLifetimeMinutes} dakika geçerli, 6 haneli bir kod gönderdik:`,
   codeLabel: 'Kod',
   confirm: 'Hesabımı kalıcı olarak sil',
   startAgain: 'Baştan başla',
@@ -57,7 +57,7 @@ const tr: typeof en = {
     deleted: { title: 'Hesabın silindi', body: 'Bizimle kaydığın için teşekkürler.' },
     pending: {
       title: 'Hesabın silinecek',
-      body: 'Tüm cihazlarda oturumun kapandı. Süren siparişin ya da iaden tamamlanınca, en geç 30 gün içinde verilerini silip sana haber vereceğiz.',
+      body: `Tüm cihazlarda oturumun kapandı. Süren siparişin ya da iaden tamamlanınca, en geç ${SHOP_RULES.maxDeletionDays} gün içinde verilerini silip sana haber vereceğiz.`,
     },
     not_found: { title: 'Hesap bulunamadı', body: 'Bu e-postayı ya da numarayı kullanan bir Rampa hesabı yok.' },
   },

@@ -4,6 +4,7 @@ import type { Transaction } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { Sweep } from '../../jobs/defineJob.ts';
 import { processRows } from '../../lib/processRows.ts';
+import { SHOP_RULES } from '../../lib/shopRules.ts';
 import { anonymizeOrders, hasOpenOrders } from '../orders/orderUserData.ts';
 import { deleteUserSpots } from '../spots/spotUserData.ts';
 import { lockUserRow } from '../users/lockUser.ts';
@@ -11,8 +12,8 @@ import { users } from '../users/tables.ts';
 import { deleteUserLikes } from '../videos/userLikes.ts';
 import { sendDeletionConfirmation } from './sendDeletionConfirmation.ts';
 
-// One hour short of the promised 30 days, so that a delayed sweep still meets them.
-const MAX_PENDING_HOURS = 30 * 24 - 1;
+// One hour short of the promised period, so that a delayed sweep still meets it.
+const MAX_PENDING_HOURS = SHOP_RULES.maxDeletionDays * 24 - 1;
 
 /** Requires the user's row lock. Foreign keys cascade to the tables that are not named here. */
 export async function purgeAccount(transaction: Transaction, userId: string): Promise<void> {

@@ -7,6 +7,7 @@ import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { consumeRateLimit } from '../../http/rateLimit.ts';
 import type { Language } from '../../lib/language.ts';
+import { SHOP_RULES } from '../../lib/shopRules.ts';
 import { findUserByIdentifier, type Identifier } from '../users/identifier.ts';
 import { sendMessage } from '../users/sendMessage.ts';
 import { hashCode, hashRecipient, type CodePurpose } from './codeHashes.ts';
@@ -14,7 +15,6 @@ import { createCodeMessage } from './codeMessages.ts';
 import type { CodeDelivery } from './schemas.ts';
 import { verificationCodes } from './tables.ts';
 
-const CODE_LIFETIME_MINUTES = 10;
 const RESEND_INTERVAL_SECONDS = 60;
 
 interface CodeRequest {
@@ -59,7 +59,7 @@ async function storeCodeHash(
     codeHash,
     attemptCount: 0,
     resendAt: addSeconds(now, RESEND_INTERVAL_SECONDS),
-    expiresAt: addMinutes(now, CODE_LIFETIME_MINUTES),
+    expiresAt: addMinutes(now, SHOP_RULES.codeLifetimeMinutes),
   };
   const { rowCount } = await database
     .insert(verificationCodes)
@@ -87,7 +87,7 @@ export async function requestCode(dependencies: ServerDependencies, request: Cod
   const codeHash = hashCode(config, identifier, purpose, code);
   await storeCodeHash(dependencies, identifier, codeHash);
   try {
-    const message = createCodeMessage(purpose, language, code, CODE_LIFETIME_MINUTES);
+    const message = createCodeMessage(purpose, language, code, SHOP_RULES.codeLifetimeMinutes);
     await sendMessage(dependencies, { [identifier.kind]: identifier.value }, message);
   } catch (error) {
     logger.warn({ err: error, channel: identifier.kind }, 'code delivery failed');

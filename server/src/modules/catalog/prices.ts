@@ -1,11 +1,11 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { SHOP_RULES } from '../../lib/shopRules.ts';
 import { variantPrices, variants } from './tables.ts';
 
 /** A Date, or SQL that yields a timestamp, such as a placeholder. */
 export type Instant = Date | SQLWrapper;
 
-/** Turkish price-label rules define a discount's previous price as the lowest of the 10 days before it. */
-const PREVIOUS_PRICE_WINDOW = sql`interval '240 hours'`;
+const PREVIOUS_PRICE_WINDOW = sql.raw(`interval '${SHOP_RULES.previousPriceDays * 24} hours'`);
 
 export const isOnSale = (instant: Instant) =>
   sql`${variants.saleStartsAt} <= ${instant} and ${instant} < ${variants.saleEndsAt}`;

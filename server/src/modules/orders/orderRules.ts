@@ -3,12 +3,12 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { endOfDay } from 'date-fns/endOfDay';
 import { SHOP_TIME_ZONE } from '../../lib/clock.ts';
+import { SHOP_RULES } from '../../lib/shopRules.ts';
 import type { StaffOrderSummary } from './staffSchemas.ts';
 import type { Order, OrderStatus } from './tables.ts';
 
 export const CARD_RESERVATION_MINUTES = 30;
-export const PAYMENT_WINDOW_HOURS = { card: 24, transfer: 72 };
-export const RETURN_WINDOW_DAYS = 14;
+export const PAYMENT_WINDOW_HOURS = { card: 24, transfer: SHOP_RULES.transferPaymentHours };
 
 const NEXT_STATUSES: Record<OrderStatus, OrderStatus[]> = {
   pending_payment: ['preparing', 'cancelled'],
@@ -31,7 +31,7 @@ export function getPaymentDeadline({ status, paymentMethod, createdAt }: Order):
 /** The legal period counts whole days, so it ends at midnight in the shop's time zone. */
 export function getReturnDeadline({ status, deliveredAt }: Order): Date | null {
   if (status !== 'delivered' || !deliveredAt) return null;
-  return new Date(endOfDay(addDays(new TZDate(deliveredAt, SHOP_TIME_ZONE), RETURN_WINDOW_DAYS)));
+  return new Date(endOfDay(addDays(new TZDate(deliveredAt, SHOP_TIME_ZONE), SHOP_RULES.returnWindowDays)));
 }
 
 export function isWithinReturnWindow(order: Order, now: Date): boolean {

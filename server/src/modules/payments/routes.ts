@@ -4,10 +4,10 @@ import { loadOwnOrder, loadStaffOrder } from '../orders/loadOrders.ts';
 import { orderSchema } from '../orders/schemas.ts';
 import { staffOrderSchema } from '../orders/staffSchemas.ts';
 import { handleCallback } from './handleCallback.ts';
+import { CALLBACK_PATH, RESULT_PATH, sendResultPage } from './paymentPages.ts';
 import { completeRefund, provideRefundIban, retryRefund } from './resolveRefund.ts';
 import { cardPaymentSchema, paymentCallbackSchema, paymentChallengeSchema, refundAccountSchema } from './schemas.ts';
-import { sendResultPage } from './sendResultPage.ts';
-import { CALLBACK_PATH, RESULT_PATH, startPayment } from './startPayment.ts';
+import { startPayment } from './startPayment.ts';
 
 const refundParams = idParams.extend({ refundId: idField });
 
@@ -27,7 +27,8 @@ export const paymentsRoutes = [
   defineRawRoute({
     method: 'post',
     path: CALLBACK_PATH,
-    summary: "Receive the signed result of 3D Secure from the shopper's web view, and charge the card",
+    summary:
+      "Receive the signed result of 3D Secure from the shopper's web view, and charge the card; an error is an HTML page",
     access: 'public',
     body: paymentCallbackSchema,
     bodyEncoding: 'form',

@@ -39,6 +39,7 @@ export const paymentChallengeSchema = z
   .object({
     attemptId: z.string(),
     html: z.string().meta({ description: "The bank's 3D Secure page" }),
+    callbackPath: z.string().meta({ description: "The URL path that the bank's page posts its result to" }),
     resultPath: z.string().meta({ description: "The URL path that the web view reaches after the bank's page" }),
   })
   .meta({ id: 'PaymentChallenge' });

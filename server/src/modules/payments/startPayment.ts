@@ -10,12 +10,10 @@ import { findUnreservableLines, listOrderLines } from '../orders/orderStock.ts';
 import type { Order, OrderLine } from '../orders/tables.ts';
 import type { User } from '../users/tables.ts';
 import { assertNoPaymentInProgress, getPaymentProvider, updateAttempt, withLockedAttempt } from './paymentAttempts.ts';
+import { buildCallbackUrl, CALLBACK_PATH, RESULT_PATH } from './paymentPages.ts';
 import { recordFailure } from './recordPaymentResult.ts';
 import type { CardPayment, PaymentChallenge } from './schemas.ts';
 import { paymentAttempts } from './tables.ts';
-
-export const CALLBACK_PATH = '/payments/callback';
-export const RESULT_PATH = '/payments/result';
 
 /** Keeps one account from using the shop to test stolen cards. */
 const MAX_ATTEMPTS_PER_HOUR = 20;
@@ -74,7 +72,7 @@ export async function startPayment(
     items: listBasketItems(order, lines),
     buyer: { id: user.id, fullName, email, phone, ip, city, address: `${line}, ${district}` },
     card,
-    callbackUrl: dependencies.config.publicUrl + CALLBACK_PATH,
+    callbackUrl: buildCallbackUrl(dependencies.config.publicUrl, user.language),
   });
 
   if (result.outcome !== 'succeeded') {
@@ -83,5 +81,5 @@ export async function startPayment(
     throw new ApiError(402, 'payment_failed', `3D Secure did not start: ${failure.reason}`, { reason: failure.reason });
   }
   await updateAttempt(dependencies.database, attempt.id, { providerPaymentId: result.paymentId });
-  return { attemptId: attempt.id, html: result.html, resultPath: RESULT_PATH };
+  return { attemptId: attempt.id, html: result.html, callbackPath: CALLBACK_PATH, resultPath: RESULT_PATH };
 }

@@ -2,10 +2,11 @@ import { getFirstRow } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { enqueueJob } from '../../jobs/defineJob.ts';
+import { SHOP_RULES } from '../../lib/shopRules.ts';
 import { loadOrderRecord, readOrderRecord, type OrderRecord } from '../orders/loadOrderRecord.ts';
 import { withLockedOrder } from '../orders/lockOrder.ts';
 import { notifyStaffOfOrder } from '../orders/orderNotifications.ts';
-import { isWithinReturnWindow, RETURN_WINDOW_DAYS } from '../orders/orderRules.ts';
+import { isWithinReturnWindow } from '../orders/orderRules.ts';
 import { recordOrderEvent } from '../orders/recordOrderEvent.ts';
 import { calculateReturn, getReturnableQty } from './calculateReturn.ts';
 import type { ReturnLine, ReturnQuote, ReturnRequest } from './schemas.ts';
@@ -14,7 +15,7 @@ import { returnLines, returns } from './tables.ts';
 
 function assertReturnable(record: OrderRecord, requestedLines: ReturnLine[], now: Date): void {
   if (!isWithinReturnWindow(record.order, now)) {
-    const message = `Order ${record.order.id} was not delivered within the last ${RETURN_WINDOW_DAYS} days`;
+    const message = `Order ${record.order.id} was not delivered within the last ${SHOP_RULES.returnWindowDays} days`;
     throw new ApiError(409, 'return_not_allowed', message);
   }
   for (const { orderLineId, qty } of requestedLines) {

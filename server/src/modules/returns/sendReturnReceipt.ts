@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineJob } from '../../jobs/defineJob.ts';
 import type { LocalizedText } from '../../lib/language.ts';
+import { SHOP_RULES } from '../../lib/shopRules.ts';
 import { orders } from '../orders/tables.ts';
 import { loadShopSettings } from '../settings/loadShopSettings.ts';
 import { sendMessage } from '../users/sendMessage.ts';
@@ -27,8 +28,8 @@ export const sendReturnReceiptJob = defineJob({
       en: `We received your return request for ${reference}`,
     };
     const instructions: LocalizedText = {
-      tr: `Ürünleri 14 gün içinde ${returnCarrier?.name ?? 'dilediğin kargo firması'} ile ücretsiz gönder: ${recipient}`,
-      en: `Send the goods within 14 days by ${returnCarrier?.name ?? 'any carrier'}, free of charge, to ${recipient}`,
+      tr: `Ürünleri ${SHOP_RULES.returnShippingDays} gün içinde ${returnCarrier?.name ?? 'dilediğin kargo firması'} ile ücretsiz gönder: ${recipient}`,
+      en: `Send the goods within ${SHOP_RULES.returnShippingDays} days by ${returnCarrier?.name ?? 'any carrier'}, free of charge, to ${recipient}`,
     };
     await sendMessage(dependencies, user, {
       subject: subject[user.language],

@@ -1,4 +1,5 @@
 import type { ServerDependencies } from '../../dependencies.ts';
+import { SHOP_RULES } from '../../lib/shopRules.ts';
 import { loadShopSettings } from './loadShopSettings.ts';
 import type { ShopConfig, ShopSettings } from './schemas.ts';
 
@@ -17,5 +18,6 @@ export async function loadShopConfig(dependencies: ServerDependencies): Promise<
     returnCarrierName: settings.returnCarrier?.name ?? null,
     signInMethods: dependencies.smsSender ? ['email', 'phone'] : ['email'],
     paymentMethods: listPaymentMethods(dependencies, settings),
+    rules: SHOP_RULES,
   };
 }

@@ -2,6 +2,7 @@ import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { clientIdField, createTextField, emailField } from '../../http/fields.ts';
+import { SHOP_RULES } from '../../lib/shopRules.ts';
 import { PAYMENT_METHODS } from '../orders/tables.ts';
 
 /** Accepts a Turkish IBAN with any spacing or case, and yields its 26 characters. */
@@ -106,12 +107,26 @@ export const shopSettingsSchema = z
   })
   .meta({ id: 'ShopSettings' });
 
+const shopRulesSchema = z
+  .object({
+    transferPaymentHours: z.int(),
+    maxDeliveryDays: z.int(),
+    returnWindowDays: z.int(),
+    returnShippingDays: z.int(),
+    previousPriceDays: z.int(),
+    codeLifetimeMinutes: z.int(),
+    maxDeletionDays: z.int(),
+    duplicateSpotMeters: z.int(),
+  })
+  .meta({ id: 'ShopRules', examples: [SHOP_RULES] });
+
 export const shopConfigSchema = z
   .object({
     seller: z.union([sellerSchema, z.null()]),
     returnCarrierName: z.string().nullable(),
     signInMethods: z.array(z.enum(['email', 'phone'])),
     paymentMethods: z.array(z.enum(PAYMENT_METHODS)),
+    rules: shopRulesSchema,
   })
   .meta({ id: 'ShopConfig' });
 

@@ -1,16 +1,15 @@
 import { and, between, eq, or } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database.ts';
+import { SHOP_RULES } from '../../lib/shopRules.ts';
 import { calculateBoundingBox, calculateDistanceMeters, resolveProvince, type Position } from './geography.ts';
 import type { DuplicateSpot, PinCheckInput, SpotSummary } from './schemas.ts';
 import { isSpotVisibleTo, spotSummaryColumns } from './spotSummaries.ts';
 import { spots, type SpotType } from './tables.ts';
 
-const DUPLICATE_RADIUS_METERS = 25;
-
 type Pin = Position & { id?: string; type: SpotType };
 
 function isNearPin(pin: Pin) {
-  const { south, north, west, east } = calculateBoundingBox(pin, DUPLICATE_RADIUS_METERS);
+  const { south, north, west, east } = calculateBoundingBox(pin, SHOP_RULES.duplicateSpotMeters);
   return and(eq(spots.type, pin.type), between(spots.lat, south, north), between(spots.lng, west, east));
 }
 
@@ -18,7 +17,7 @@ function selectDuplicates(pin: Pin, candidates: SpotSummary[]): DuplicateSpot[] 
   return candidates
     .filter((spot) => spot.type === pin.type && spot.id !== pin.id)
     .map((spot) => ({ spot, distanceMeters: calculateDistanceMeters(pin, spot) }))
-    .filter(({ distanceMeters }) => distanceMeters <= DUPLICATE_RADIUS_METERS)
+    .filter(({ distanceMeters }) => distanceMeters <= SHOP_RULES.duplicateSpotMeters)
     .sort((first, second) => first.distanceMeters - second.distanceMeters)
     .map(({ spot, distanceMeters }) => ({ spot, distanceMeters: Math.round(distanceMeters) }));
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useShopRules } from '../../../api/shopConfig';
 import { usePinCheckQuery } from '../../../api/spots';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
@@ -20,6 +21,7 @@ import { PositionPicker } from './PositionPicker';
 
 export function PositionField({ control, spotId }: { control: Control<SpotFormValues>; spotId?: string }) {
   const { t } = useTranslation();
+  const rules = useShopRules();
   const { MapView } = useServices();
   const location = useUserPosition();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -91,7 +93,10 @@ export function PositionField({ control, spotId }: { control: Control<SpotFormVa
           notFoundMessage={t('spots.location.notFoundInForm')}
         />
       )}
-      <DuplicateWarning duplicates={pinCheck.data?.duplicates ?? []} message={t('spots.form.duplicateBody')} />
+      <DuplicateWarning
+        duplicates={pinCheck.data?.duplicates ?? []}
+        message={t('spots.form.duplicateBody', { replace: rules })}
+      />
       {isPickerOpen && MapView && (
         <PositionPicker
           MapView={MapView}

@@ -1,4 +1,5 @@
-import { PAYMENT_WINDOW_HOURS, RETURN_WINDOW_DAYS } from '../orderRules.ts';
+import { SHOP_RULES } from '../../../lib/shopRules.ts';
+import { PAYMENT_WINDOW_HOURS } from '../orderRules.ts';
 import type { DocumentTexts } from './documentTexts.ts';
 
 export const englishTexts: DocumentTexts = {
@@ -23,13 +24,13 @@ export const englishTexts: DocumentTexts = {
   },
   delivery: {
     heading: 'Delivery',
-    text: "The Seller delivers within Türkiye only. The goods reach the Buyer's address above by courier within 30 days of the order. The Seller is liable for loss and damage until delivery. If delivery becomes impossible, the Seller says so within 3 days and refunds everything collected within 14 days.",
+    text: `The Seller delivers within Türkiye only. The goods reach the Buyer's address above by courier within ${SHOP_RULES.maxDeliveryDays} days of the order. The Seller is liable for loss and damage until delivery. If delivery becomes impossible, the Seller says so within 3 days and refunds everything collected within 14 days.`,
   },
   describeWithdrawal: (sellerEmail, returnCarrierName) => ({
     heading: 'Right of withdrawal',
     text: [
-      `The Buyer may withdraw from the contract before delivery, or within ${RETURN_WINDOW_DAYS} days of receiving the goods, without a reason or a penalty.`,
-      `Notice is given on the order's page in the app, by email to ${sellerEmail}, or in writing to the Seller's address. The Buyer sends the goods back within 14 days of the notice.`,
+      `The Buyer may withdraw from the contract before delivery, or within ${SHOP_RULES.returnWindowDays} days of receiving the goods, without a reason or a penalty.`,
+      `Notice is given on the order's page in the app, by email to ${sellerEmail}, or in writing to the Seller's address. The Buyer sends the goods back within ${SHOP_RULES.returnShippingDays} days of the notice.`,
       returnCarrierName
         ? `Return carrier: ${returnCarrierName}. Returns by this carrier are free.`
         : "The goods may be returned by any carrier, at the Seller's cost.",

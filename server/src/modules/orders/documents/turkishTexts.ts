@@ -1,4 +1,5 @@
-import { PAYMENT_WINDOW_HOURS, RETURN_WINDOW_DAYS } from '../orderRules.ts';
+import { SHOP_RULES } from '../../../lib/shopRules.ts';
+import { PAYMENT_WINDOW_HOURS } from '../orderRules.ts';
 import type { DocumentTexts } from './documentTexts.ts';
 
 export const turkishTexts: DocumentTexts = {
@@ -23,13 +24,13 @@ export const turkishTexts: DocumentTexts = {
   },
   delivery: {
     heading: 'Teslimat',
-    text: "Teslimat yalnızca Türkiye içine yapılır. Ürünler, siparişten itibaren en geç 30 gün içinde Alıcı'nın yukarıdaki adresine kargoyla teslim edilir. Teslime kadar oluşan kayıp ve hasardan Satıcı sorumludur. Teslimat imkânsızlaşırsa Satıcı bunu 3 gün içinde bildirir ve tahsil ettiği tüm bedeli 14 gün içinde iade eder.",
+    text: `Teslimat yalnızca Türkiye içine yapılır. Ürünler, siparişten itibaren en geç ${SHOP_RULES.maxDeliveryDays} gün içinde Alıcı'nın yukarıdaki adresine kargoyla teslim edilir. Teslime kadar oluşan kayıp ve hasardan Satıcı sorumludur. Teslimat imkânsızlaşırsa Satıcı bunu 3 gün içinde bildirir ve tahsil ettiği tüm bedeli 14 gün içinde iade eder.`,
   },
   describeWithdrawal: (sellerEmail, returnCarrierName) => ({
     heading: 'Cayma hakkı',
     text: [
-      `Alıcı, teslimattan önce veya ürünü teslim aldığı günden itibaren ${RETURN_WINDOW_DAYS} gün içinde, gerekçe göstermeden ve cezai şart ödemeden sözleşmeden cayabilir.`,
-      `Cayma bildirimi, uygulamadaki sipariş sayfasından, ${sellerEmail} adresine e-postayla veya Satıcı'nın adresine yazıyla yapılır. Alıcı, ürünü bildirimden itibaren 14 gün içinde geri gönderir.`,
+      `Alıcı, teslimattan önce veya ürünü teslim aldığı günden itibaren ${SHOP_RULES.returnWindowDays} gün içinde, gerekçe göstermeden ve cezai şart ödemeden sözleşmeden cayabilir.`,
+      `Cayma bildirimi, uygulamadaki sipariş sayfasından, ${sellerEmail} adresine e-postayla veya Satıcı'nın adresine yazıyla yapılır. Alıcı, ürünü bildirimden itibaren ${SHOP_RULES.returnShippingDays} gün içinde geri gönderir.`,
       returnCarrierName
         ? `İade taşıyıcısı: ${returnCarrierName}. Bu taşıyıcıyla yapılan iadeler ücretsizdir.`
         : "İade herhangi bir taşıyıcıyla gönderilebilir; masrafı Satıcı'ya aittir.",
