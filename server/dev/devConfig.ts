@@ -8,6 +8,7 @@ const DEV_DEFAULTS = {
   TRUSTED_PROXY_COUNT: '0',
   LOG_LEVEL: 'warn',
   MAX_CODES_PER_IP_PER_HOUR: '100000',
+  MAX_CODES_PER_RECIPIENT_PER_HOUR: '100000',
 };
 
 export function loadDevConfig(overrides: Record<string, string> = {}): Config {

@@ -28,7 +28,7 @@ await runEntryPoint(async () => {
     mediaStorage: createDiskMediaStorage(config.mediaDirectory),
     videoTranscoder: ffmpegVideoTranscoder,
     emailSender: createSmtpEmailSender(smtp),
-    smsSender: smpp && createSmppSmsSender(smpp),
+    smsSender: smpp && createSmppSmsSender(smpp, logger),
     paymentProvider: iyzico && createIyzicoPaymentProvider(iyzico),
     pushGateway: createNativePushGateway({ database, clock: systemClock, logger, apns, fcm }),
   };

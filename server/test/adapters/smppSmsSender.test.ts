@@ -1,19 +1,21 @@
 import smpp from 'smpp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createSmppSmsSender } from '../../src/adapters/sms/smppSmsSender.ts';
+import { createCertificate } from './certificate.ts';
 import { FAULTY_SERVERS, listenOnLoopback } from './loopback.ts';
 
 const MESSAGE = { recipient: '+905320000000', text: 'Rampa giriş kodun: 123456' };
 
-function createSender(port, timeoutMs) {
-  const config = { url: `smpp://127.0.0.1:${port}`, systemId: 'shop', password: 'secret', senderId: 'RAMPA' };
-  return createSmppSmsSender(config, timeoutMs);
+function createSenderForUrl(url, options, logger = { warn: vi.fn() }) {
+  return createSmppSmsSender({ url, systemId: 'shop', password: 'secret', senderId: 'RAMPA' }, logger, options);
 }
 
+const createSender = (port, timeoutMs) => createSenderForUrl(`smpp://127.0.0.1:${port}`, { timeoutMs });
+
 /** `statuses` maps a command to its command_status, or to null for no response. */
-async function startGateway(statuses = {}) {
+async function startGateway(statuses = {}, tlsOptions = {}) {
   const pdus = [];
-  const gateway = smpp.createServer((session) => {
+  const gateway = smpp.createServer(tlsOptions, (session) => {
     session.on('error', () => undefined);
     session.on('pdu', (pdu) => {
       pdus.push(pdu);
@@ -54,6 +56,20 @@ describe('createSmppSmsSender', () => {
     ]);
   });
 
+  it('sends a long Turkish text as concatenated parts of at most 67 characters', async () => {
+    const { pdus, listParts, port } = await startGateway();
+    const text =
+      'Çağrı Işık, İğneada’daki ₺1.299,90 tutarındaki siparişin yola çıktı; ölçüsünü değiştirebilirsin. '.repeat(2);
+
+    await createSender(port).send({ ...MESSAGE, text });
+
+    const parts = listParts();
+    const reference = parts[0].udh[0][2];
+    expect(parts.map(({ message }) => message)).toEqual([text.slice(0, 67), text.slice(67, 134), text.slice(134)]);
+    expect(parts.map(({ udh }) => [...udh[0]])).toEqual([1, 2, 3].map((index) => [0, 3, reference, 3, index]));
+    expect(pdus.slice(1, -1)).toMatchObject(Array(3).fill({ data_coding: 8, esm_class: smpp.ESM_CLASS.UDH_INDICATOR }));
+  });
+
   it('keeps one bind open at a time for concurrent messages', async () => {
     const { pdus, port } = await startGateway();
     const sender = createSender(port);
@@ -91,5 +107,65 @@ describe('createSmppSmsSender', () => {
     const port = await listenOnLoopback(createFaultyServer());
 
     await expect(createSender(port, 200).send(MESSAGE)).rejects.toThrow();
+  });
+});
+
+describe('SMPP over TLS', () => {
+  const certificate = createCertificate('IP:127.0.0.1,DNS:localhost');
+
+  it('delivers to a gateway with a trusted certificate', async () => {
+    const { listParts, port } = await startGateway({}, certificate);
+
+    await createSenderForUrl(`ssmpp://127.0.0.1:${port}`, { ca: certificate.cert }).send(MESSAGE);
+
+    expect(listParts()).toEqual([{ message: MESSAGE.text }]);
+  });
+
+  it("sends the URL's hostname as SNI", async () => {
+    const SNICallback = vi.fn((_servername, callback) => callback(null));
+    const { port } = await startGateway({}, { ...certificate, SNICallback });
+
+    await createSenderForUrl(`ssmpp://localhost:${port}`, { ca: certificate.cert }).send(MESSAGE);
+
+    expect(SNICallback.mock.calls[0][0]).toBe('localhost');
+  });
+
+  it('sends no password to a gateway with an untrusted certificate', async () => {
+    const { pdus, port } = await startGateway({}, certificate);
+
+    await expect(createSenderForUrl(`ssmpp://127.0.0.1:${port}`).send(MESSAGE)).rejects.toThrow('self-signed');
+
+    expect(pdus).toEqual([]);
+  });
+
+  it("sends no password to a gateway with another host's certificate", async () => {
+    const otherCertificate = createCertificate('DNS:other.test');
+    const { pdus, port } = await startGateway({}, otherCertificate);
+    const sender = createSenderForUrl(`ssmpp://127.0.0.1:${port}`, { ca: otherCertificate.cert });
+
+    await expect(sender.send(MESSAGE)).rejects.toThrow('does not match');
+
+    expect(pdus).toEqual([]);
+  });
+
+  it('does not fall back to plain text', async () => {
+    const { pdus, port } = await startGateway();
+
+    await expect(createSenderForUrl(`ssmpp://127.0.0.1:${port}`, { timeoutMs: 300 }).send(MESSAGE)).rejects.toThrow();
+
+    expect(pdus).toEqual([]);
+  });
+
+  // Creating a sender opens no connection.
+  it.each([
+    ['smpp://gateway.test', 1],
+    ['ssmpp://gateway.test', 0],
+    ['smpp://127.0.0.1', 0],
+  ])('for %s logs %i plain-text warnings', (url, expectedWarningCount) => {
+    const logger = { warn: vi.fn() };
+
+    createSenderForUrl(url, {}, logger);
+
+    expect(logger.warn).toHaveBeenCalledTimes(expectedWarningCount);
   });
 });

@@ -1,18 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { readLatestCode, signInWithCode } from '../builders/auth.ts';
+import { requestNewIdentifierCode, signInWithCode } from '../builders/auth.ts';
 import { createTestUser } from '../builders/users.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
 const phone = '+905320000000';
 
-async function requestVerificationCode(user, identifier) {
-  await user.api.post('/me/identifiers/request-code').send(identifier).expect(200);
-  return readLatestCode(server);
-}
-
 async function addIdentifier(user, identifier) {
-  const code = await requestVerificationCode(user, identifier);
+  const code = await requestNewIdentifierCode(server, user, identifier);
   return user.api.post('/me/identifiers').send({ ...identifier, code });
 }
 
@@ -31,6 +26,35 @@ describe('POST /me/identifiers', () => {
     const response = await addIdentifier(user, { email: 'Deniz@Example.com' });
 
     expect(response.body).toMatchObject({ email: 'deniz@example.com', phone });
+  });
+
+  it.each([
+    [{ email: 'deniz@example.com' }, { phone }, 'deniz@example.com'],
+    [{ email: null, phone }, { email: 'deniz@example.com' }, phone],
+  ])('notifies the existing identifier of %j', async (identifiers, addedIdentifier, recipient) => {
+    await addIdentifier(await createTestUser(server, identifiers), addedIdentifier);
+
+    await server.runJobs();
+
+    expect(server.outbox[0]).toMatchObject({ recipient, text: expect.stringContaining('eklendi. Sen eklemediysen') });
+  });
+
+  it('returns the user for a retry after a lost response', async () => {
+    const user = await createTestUser(server);
+    const body = { phone, code: await requestNewIdentifierCode(server, user, { phone }) };
+    await user.api.post('/me/identifiers').send(body).expect(200);
+
+    const response = await user.api.post('/me/identifiers').send(body).expect(200);
+
+    expect(response.body.phone).toBe(phone);
+  });
+
+  it("sends no code to the user's current identifier", async () => {
+    const user = await createTestUser(server);
+
+    const response = await user.api.post('/me/identifiers/request-code').send({ email: user.email });
+
+    expect([response.status, response.body.code]).toEqual([409, 'identifier_unchanged']);
   });
 
   it('returns 409 when another account has the identifier', async () => {
@@ -54,7 +78,7 @@ describe('POST /me/identifiers', () => {
   });
 
   it('sends a code that is not valid for sign-in', async () => {
-    const code = await requestVerificationCode(await createTestUser(server), { phone });
+    const code = await requestNewIdentifierCode(server, await createTestUser(server), { phone });
 
     await server.guest.post('/auth/verify').send({ phone, code }).expect(400);
   });

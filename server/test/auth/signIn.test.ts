@@ -197,6 +197,7 @@ describe('limits', () => {
   });
 
   it('returns 429 for the seventh code to one recipient within an hour', async () => {
+    server.dependencies.config.limits.codesPerRecipientPerHour = 6;
     for (let index = 0; index < 6; index++) {
       await requestCode().expect(200);
       server.dependencies.clock.advanceMinutes(1);

@@ -28,6 +28,10 @@ describe('production configuration', () => {
     expect(loadAllConfig(ENVIRONMENT)).toMatchObject({ smpp: null, iyzico: null, apns: null, fcm: null });
   });
 
+  it('allows 6 codes per recipient and hour by default', () => {
+    expect(loadConfig(ENVIRONMENT).limits.codesPerRecipientPerHour).toBe(6);
+  });
+
   it('names the missing variables of a partly configured provider', () => {
     expect(() => loadAllConfig({ ...ENVIRONMENT, SMPP_URL: 'smpp://127.0.0.1:1' })).toThrow(
       'SMPP_SYSTEM_ID is required; SMPP_PASSWORD is required; SMPP_SENDER_ID is required',

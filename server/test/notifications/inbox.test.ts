@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { PAGE_SIZE } from '../../src/http/pagination.ts';
 import { exportNotificationData } from '../../src/modules/notifications/notificationUserData.ts';
+import { notifications } from '../../src/modules/notifications/tables.ts';
 import { createTestNotification, readInbox, registerTestDevice } from '../builders/notifications.ts';
 import { createTestUser } from '../builders/users.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -69,6 +70,17 @@ describe('the inbox', () => {
 
     expect(await readUnreadCount(user)).toBe(0);
     expect(await readUnreadCount(otherUser)).toBe(2);
+  });
+
+  it.each([
+    [364, 1],
+    [365, 0],
+  ])('after %i days holds %i of 1 entry', async (dayCount, expectedEntryCount) => {
+    await createUserWithEntries(1);
+
+    await server.advanceMinutes(dayCount * 24 * 60);
+
+    expect(await server.database.$count(notifications)).toBe(expectedEntryCount);
   });
 
   it('is exported with the devices, without their tokens', async () => {

@@ -1,5 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readLatestCode, requestTestCode } from '../builders/auth.ts';
+import {
+  createReauthenticationToken,
+  readLatestCode,
+  requestNewIdentifierCode,
+  requestReauthenticationCode,
+  requestTestCode,
+} from '../builders/auth.ts';
 import { createTestNotification, readInbox } from '../builders/notifications.ts';
 import { placeTestOrder, toLine } from '../builders/orders.ts';
 import { TEST_BANK_ACCOUNT, TEST_SELLER } from '../builders/settings.ts';
@@ -52,8 +58,21 @@ export const accountExamples = {
   async 'POST /me/identifiers'({ server }) {
     const user = await createTestUser(server, { email: null, phone: `+90532${String(Date.now()).slice(-7)}` });
     const email = createEmail();
-    await user.api.post('/me/identifiers/request-code').send({ email }).expect(200);
-    return { user, body: { email, code: readLatestCode(server) } };
+    return { user, body: { email, code: await requestNewIdentifierCode(server, user, { email }) } };
+  },
+  'POST /me/identifiers/{kind}/reauthentication/request-code': ({ shopper }) => ({
+    params: { kind: 'email' },
+    body: { email: shopper.email },
+  }),
+  async 'POST /me/identifiers/{kind}/reauthentication'({ server, shopper }) {
+    const { email } = shopper;
+    const code = await requestReauthenticationCode(server, shopper, 'email', { email });
+    return { params: { kind: 'email' }, body: { email, code } };
+  },
+  async 'PUT /me/identifiers'({ server, shopper }) {
+    const email = createEmail();
+    const reauthenticationToken = await createReauthenticationToken(server, shopper, 'email');
+    return { body: { email, reauthenticationToken, code: await requestNewIdentifierCode(server, shopper, { email }) } };
   },
 
   'GET /me': withoutInput,

@@ -1,20 +1,37 @@
 import { createTransport } from 'nodemailer';
 import type { SmtpConfig } from '../../config.ts';
+import { isLoopbackUrl } from '../isLoopbackUrl.ts';
 import type { EmailSender } from './EmailSender.ts';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+const CONNECTION_ERROR_CODES = ['ESOCKET', 'ETLS'];
 
-/** The mail server's reply can quote the recipient, so only the codes of `error` are kept for the log. */
-function throwRedactedError(error: { code?: string; responseCode?: number }): never {
-  throw new Error(`SMTP delivery failed with code ${error.code}, responseCode ${error.responseCode ?? 'none'}`);
+interface SmtpOptions {
+  /** Applies to each step of the SMTP dialogue. */
+  timeoutMs?: number;
+  /** Replaces Node's trusted certificate authorities. */
+  ca?: string;
 }
 
-/** Requires TLS unless the mail server is on this host. `timeoutMs` applies to each step of the SMTP dialogue. */
-export function createSmtpEmailSender({ url, from }: SmtpConfig, timeoutMs = DEFAULT_TIMEOUT_MS): EmailSender {
+/** The mail server's reply can quote the recipient, so `error.message` is kept for a connection error only. */
+function throwRedactedError({
+  code = '',
+  responseCode,
+  message,
+}: Error & { code?: string; responseCode?: number }): never {
+  const reason = CONNECTION_ERROR_CODES.includes(code) ? `: ${message}` : '';
+  throw new Error(`SMTP delivery failed with code ${code}, responseCode ${responseCode ?? 'none'}${reason}`);
+}
+
+/** Requires TLS with a valid certificate; only a mail server on this host may lack STARTTLS. */
+export function createSmtpEmailSender(
+  { url, from }: SmtpConfig,
+  { timeoutMs = DEFAULT_TIMEOUT_MS, ca }: SmtpOptions = {},
+): EmailSender {
   const transport = createTransport({
     url,
-    requireTLS: !LOOPBACK_HOSTNAMES.includes(new URL(url).hostname),
+    requireTLS: !isLoopbackUrl(url),
+    tls: { ca },
     dnsTimeout: timeoutMs,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,

@@ -11,5 +11,5 @@ declare module 'smpp' {
     destroy(): void;
   }
 
-  export function connect(options: { url: string }): Session;
+  export function connect(options: { url: string; servername?: string; ca?: string }): Session;
 }

@@ -1,8 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
+import { isIP } from 'node:net';
 import pLimit from 'p-limit';
+import type { Logger } from 'pino';
 import smpp, { type Session } from 'smpp';
 import type { SmppConfig } from '../../config.ts';
+import { isLoopbackUrl } from '../isLoopbackUrl.ts';
 import type { SmsMessage, SmsSender } from './SmsSender.ts';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
@@ -15,6 +18,13 @@ const NPI_E164 = 1;
 const SINGLE_PART_LENGTH = 70;
 // A concatenated part holds 67 UTF-16 code units; it must not end inside a surrogate pair.
 const CONCATENATED_PART = /[^]{1,67}(?<![\ud800-\udbff])/g;
+
+interface SmppOptions {
+  /** Includes the wait for earlier messages. */
+  timeoutMs?: number;
+  /** Replaces Node's trusted certificate authorities. */
+  ca?: string;
+}
 
 function splitIntoParts(text: string): { message: string; udh?: Buffer }[] {
   if (text.length <= SINGLE_PART_LENGTH) return [{ message: text }];
@@ -51,9 +61,21 @@ async function submitMessage(session: Session, config: SmppConfig, { recipient, 
   }
 }
 
-async function sendInNewSession(config: SmppConfig, message: SmsMessage, timeoutSignal: AbortSignal): Promise<void> {
+/** Node sends no SNI unless `servername` is set, and a gateway that shares its address picks its certificate by SNI. */
+function openSession(url: string, ca: string | undefined): Session {
+  const { hostname } = new URL(url);
+  const isAddress = isIP(hostname) !== 0 || hostname.startsWith('[');
+  return smpp.connect({ url, ca, servername: isAddress ? undefined : hostname });
+}
+
+async function sendInNewSession(
+  config: SmppConfig,
+  ca: string | undefined,
+  message: SmsMessage,
+  timeoutSignal: AbortSignal,
+): Promise<void> {
   timeoutSignal.throwIfAborted();
-  const session = smpp.connect({ url: config.url });
+  const session = openSession(config.url, ca);
   const sessionFailure = new Promise<never>((_resolve, reject) => {
     session.on('error', reject).on('close', () => reject(new Error('The SMPP gateway closed the connection')));
     void once(timeoutSignal, 'abort').then(() => reject(new Error('The SMPP gateway timed out')));
@@ -67,8 +89,15 @@ async function sendInNewSession(config: SmppConfig, message: SmsMessage, timeout
   }
 }
 
-/** Binds once per message, one message at a time, because gateways limit concurrent binds. `timeoutMs` includes the wait. */
-export function createSmppSmsSender(config: SmppConfig, timeoutMs = DEFAULT_TIMEOUT_MS): SmsSender {
+/** Binds once per message, one message at a time, because gateways limit concurrent binds. */
+export function createSmppSmsSender(
+  config: SmppConfig,
+  logger: Logger,
+  { timeoutMs = DEFAULT_TIMEOUT_MS, ca }: SmppOptions = {},
+): SmsSender {
+  if (new URL(config.url).protocol === 'smpp:' && !isLoopbackUrl(config.url)) {
+    logger.warn('SMPP_URL is smpp://, which sends SMPP_PASSWORD and codes in plain text; use ssmpp:// or a VPN');
+  }
   const runExclusively = pLimit(1);
-  return { send: (message) => runExclusively(sendInNewSession, config, message, AbortSignal.timeout(timeoutMs)) };
+  return { send: (message) => runExclusively(sendInNewSession, config, ca, message, AbortSignal.timeout(timeoutMs)) };
 }

@@ -18,9 +18,10 @@ export async function exportAccountData(dependencies: ServerDependencies, user: 
   return {
     exportedAt: clock.now(),
     user,
+    identifierAdditions: { email: user.emailAddedAt, phone: user.phoneAddedAt },
     addresses: await listAddresses(database, user.id),
     sessions: await database
-      .select({ createdAt: sessions.createdAt })
+      .select({ createdAt: sessions.createdAt, lastUsedAt: sessions.lastUsedAt })
       .from(sessions)
       .where(eq(sessions.userId, user.id)),
     consentChanges: await database

@@ -2,10 +2,10 @@ import { createHmac } from 'node:crypto';
 import type { Config } from '../../config.ts';
 import type { Identifier } from '../users/identifier.ts';
 
-export type CodePurpose = 'signIn' | 'addIdentifier' | 'deleteAccount';
+export type CodePurpose = 'signIn' | 'addIdentifier' | 'reauthenticate' | 'deleteAccount';
 
 // The hash is keyed because 6-digit codes and phone numbers are few enough to enumerate.
-const hashWithSecret = (config: Config, parts: string[]) =>
+export const hashWithSecret = (config: Config, parts: string[]) =>
   createHmac('sha256', config.codeHashSecret).update(parts.join('\n')).digest('base64url');
 
 export const hashRecipient = (config: Config, identifier: Identifier) => hashWithSecret(config, [identifier.value]);

@@ -5,6 +5,10 @@ import type { CodePurpose } from './codeHashes.ts';
 const HEADLINES: Record<CodePurpose, LocalizedText> = {
   signIn: { tr: 'Rampa giriş kodun', en: 'Your Rampa sign-in code' },
   addIdentifier: { tr: 'Rampa doğrulama kodun', en: 'Your Rampa verification code' },
+  reauthenticate: {
+    tr: 'Rampa giriş bilgilerini değiştirme kodun',
+    en: 'Your code to change your Rampa sign-in details',
+  },
   deleteAccount: { tr: 'Rampa hesabını silme kodun', en: 'Your code to delete your Rampa account' },
 };
 

@@ -1,8 +1,7 @@
 import { readBearerToken } from '../../http/authenticateRequest.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { identifierSchema } from '../users/identifier.ts';
-import { userSchema } from '../users/schemas.ts';
-import { addIdentifier } from './addIdentifier.ts';
+import { identifierRoutes } from './identifierRoutes.ts';
 import { requestCode } from './requestCode.ts';
 import { codeDeliverySchema, sessionSchema, verificationSchema } from './schemas.ts';
 import { revokeSession } from './sessions.ts';
@@ -35,28 +34,5 @@ export const authRoutes = [
     access: 'user',
     handle: ({ request }, dependencies) => revokeSession(dependencies, readBearerToken(request) ?? ''),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/me/identifiers/request-code',
-    summary: 'Send a code to the email address or mobile number that the user is adding',
-    access: 'user',
-    body: identifierSchema,
-    response: codeDeliverySchema,
-    handle: ({ body, user, request }, dependencies) =>
-      requestCode(dependencies, {
-        identifier: body,
-        purpose: 'addIdentifier',
-        language: user.language,
-        ipAddress: request.ip,
-      }),
-  }),
-  defineRoute({
-    method: 'post',
-    path: '/me/identifiers',
-    summary: 'Add the verified email address or mobile number to the user',
-    access: 'user',
-    body: verificationSchema,
-    response: userSchema,
-    handle: ({ body, user }, dependencies) => addIdentifier(dependencies, user.id, body),
-  }),
+  ...identifierRoutes,
 ];

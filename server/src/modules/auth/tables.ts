@@ -11,8 +11,10 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     createdAt: createTimestampColumn().notNull(),
+    /** The default gives the sessions that predate this column a full idle period. */
+    lastUsedAt: createTimestampColumn().notNull().defaultNow(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.lastUsedAt)],
 );
 
 /** One row per recipient, so only the newest code is valid. */

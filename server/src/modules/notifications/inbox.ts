@@ -1,14 +1,17 @@
-import { and, count, desc, eq, getTableColumns, not } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, inArray, lte, not } from 'drizzle-orm';
 import { getFirstRow } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../http/pagination.ts';
+import type { Sweep } from '../../jobs/defineJob.ts';
 import { localizedColumns } from './localizedColumns.ts';
 import type { Notification } from './schemas.ts';
 import { notifications } from './tables.ts';
 
 /** The badge shows "99+" from here on, so counting further is wasted work. */
 const MAX_UNREAD_COUNT = 100;
+/** The entries of a broadcast expire together; later sweeps delete the rest. */
+const EXPIRY_BATCH_SIZE = 10_000;
 
 const isUnreadBy = (userId: string) => and(eq(notifications.userId, userId), not(notifications.read));
 
@@ -47,3 +50,13 @@ export async function markNotificationRead({ database }: ServerDependencies, use
 export async function markAllNotificationsRead({ database }: ServerDependencies, userId: string) {
   await database.update(notifications).set({ read: true }).where(isUnreadBy(userId));
 }
+
+export const deleteExpiredNotifications: Sweep = async ({ database, clock }) => {
+  const expiredIds = database
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(lte(notifications.expiresAt, clock.now()))
+    .limit(EXPIRY_BATCH_SIZE)
+    .for('update', { skipLocked: true });
+  await database.delete(notifications).where(inArray(notifications.id, expiredIds));
+};

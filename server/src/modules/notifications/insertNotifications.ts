@@ -4,6 +4,7 @@ import { defineRawStatement } from '../../db/preparedStatements.ts';
 import type { LocalizedText } from '../../lib/language.ts';
 import { users } from '../users/tables.ts';
 import { deliverPushesJob } from './deliverPushes.ts';
+import { INBOX_RETENTION } from './tables.ts';
 import { isSubscribedTo, type Topic } from './topics.ts';
 
 export interface NotificationContent {
@@ -23,20 +24,21 @@ const toValue = (name: string, type: string) => sql`${sql.placeholder(name)}::${
 /** `for key share` skips a recipient who is being deleted, whose foreign key would fail the whole transaction. */
 function defineInsertStatement(name: string, recipientCondition: SQL) {
   const isBroadcast = sql`${toValue('broadcastId', 'uuid')} is not null`;
+  const now = toValue('now', 'timestamptz');
   return defineRawStatement<{ entryCount: number }>(
     name,
     sql`
     with entries as (
-      insert into notifications (user_id, broadcast_id, topic, title, body, deep_link, sent_at)
+      insert into notifications (user_id, broadcast_id, topic, title, body, deep_link, sent_at, expires_at)
       select id, ${toValue('broadcastId', 'uuid')}, ${toValue('topic', 'text')}, ${toValue('title', 'jsonb')},
-        ${toValue('body', 'jsonb')}, ${toValue('deepLink', 'text')}, ${toValue('now', 'timestamptz')}
+        ${toValue('body', 'jsonb')}, ${toValue('deepLink', 'text')}, ${now}, ${now} + ${INBOX_RETENTION}
       from ${users}
       where ${recipientCondition} and ${isSubscribedTo(sql.placeholder('topic'))}
       for key share
       returning id, user_id
     ), pushes as (
       insert into pending_pushes (notification_id, is_broadcast, due_at)
-      select id, ${isBroadcast}, ${toValue('now', 'timestamptz')} from entries
+      select id, ${isBroadcast}, ${now} from entries
       where exists (select from devices where devices.user_id = entries.user_id)
       returning 1
     )

@@ -8,6 +8,8 @@ import { MARKETING_TOPICS, TOPICS } from './topics.ts';
 
 export const PLATFORMS = ['ios', 'android'] as const;
 
+export const INBOX_RETENTION = sql`interval '365 days'`;
+
 /** A session has at most one device, which is deleted with the session. */
 export const devices = pgTable(
   'devices',
@@ -69,10 +71,15 @@ export const notifications = pgTable(
     deepLink: text(),
     sentAt: createTimestampColumn().notNull(),
     read: boolean().notNull().default(false),
+    /** The default gives the entries that predate this column a full retention period. */
+    expiresAt: createTimestampColumn()
+      .notNull()
+      .default(sql`now() + ${INBOX_RETENTION}`),
   },
   (table) => [
     check('notifications_topic_check', isOneOf(table.topic, TOPICS)),
     index().on(table.userId, table.sentAt, table.id),
+    index().on(table.expiresAt),
     index('notifications_unread_index')
       .on(table.userId)
       .where(sql`not ${table.read}`),

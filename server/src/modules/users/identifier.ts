@@ -4,9 +4,12 @@ import type { QueryExecutor } from '../../db/database.ts';
 import { emailField, mobilePhoneField } from '../../http/fields.ts';
 import { users, type User } from './tables.ts';
 
+export const IDENTIFIER_KINDS = ['email', 'phone'] as const;
+export type IdentifierKind = (typeof IDENTIFIER_KINDS)[number];
+
 /** A normalized email address or E.164 number. `kind` is also the name of its column in `users`. */
 export interface Identifier {
-  kind: 'email' | 'phone';
+  kind: IdentifierKind;
   value: string;
 }
 

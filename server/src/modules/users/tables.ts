@@ -14,6 +14,9 @@ export const users = pgTable(
     displayName: text().notNull().default(''),
     email: text().unique(),
     phone: text().unique(),
+    // Null for the identifier that created the account. A replacement keeps the value.
+    emailAddedAt: createTimestampColumn(),
+    phoneAddedAt: createTimestampColumn(),
     language: text({ enum: LANGUAGES }).notNull().default('tr'),
     isStaff: boolean().notNull().default(false),
     pointsBalance: integer().notNull().default(0),
