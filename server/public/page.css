@@ -173,8 +173,11 @@ img.hero {
 .illustration {
   width: 252px;
   height: 232px;
-  margin: 32px 0 8px;
+  margin: 16px auto 8px;
   border-radius: 24px;
+}
+.illustration ~ * {
+  text-align: center;
 }
 
 .card,
@@ -185,6 +188,12 @@ img.hero {
 }
 .card {
   padding: 16px;
+}
+.card h2 {
+  margin: 0 0 -12px;
+}
+form > label {
+  margin-bottom: -10px;
 }
 .row {
   display: flex;

@@ -5,6 +5,7 @@ export function buildVideo(overrides = {}) {
     tags: ['ollie', 'stairs'],
     poster: { id: 'poster-1', url: '/media/images/poster-1', placeholder: '' },
     videoUrl: '/media/videos/media-1',
+    shareUrl: 'https://rampa.example.com/share/videos/video-1',
     durationMs: 42_000,
     width: 1280,
     height: 720,

@@ -7,30 +7,17 @@ import { buildOrderRequest, createTestShop, postOrder, toLine } from '../builder
 import { createTestSpot } from '../builders/spots.ts';
 import { createTestUser } from '../builders/users.ts';
 import { createTestVideo } from '../builders/videos.ts';
+import { startBlockedRequest } from '../support/blockedRequests.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
-
-async function countBlockedQueries() {
-  const { rowCount } = await server.database.$client.query(
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
-  return rowCount;
-}
-
-/** Sends `request` and waits until `expectedCount` queries are blocked. `response` settles once the lock is released. */
-async function startBlockedRequest(request, expectedCount = 1) {
-  const response = Promise.resolve(request);
-  await expect.poll(countBlockedQueries, { timeout: 30_000 }).toBe(expectedCount);
-  return { response };
-}
 
 /** Sends `request` after the purge of `user` and before its commit. */
 async function sendDuringPurge(user, request) {
   const { response } = await server.database.transaction(async (transaction) => {
     await lockUser(transaction, user.id);
     await purgeAccount(transaction, user.id);
-    return startBlockedRequest(request);
+    return startBlockedRequest(server, request);
   });
   return response;
 }
@@ -57,8 +44,8 @@ describe('during the deletion of an account', () => {
     const requests = await server.database.transaction(async (transaction) => {
       // The purge reads `spots` after it has deleted the likes and before it deletes the user.
       await transaction.execute(sql`lock table spots`);
-      const deletion = await startBlockedRequest(user.api.delete('/me'));
-      return [deletion, await startBlockedRequest(user.api.put(`/videos/${video.id}/like`), 2)];
+      const deletion = await startBlockedRequest(server, user.api.delete('/me'));
+      return [deletion, await startBlockedRequest(server, user.api.put(`/videos/${video.id}/like`), 2)];
     });
     await Promise.all(requests.map(({ response }) => response));
 
@@ -71,8 +58,8 @@ describe('during the deletion of an account', () => {
     const requests = await server.database.transaction(async (transaction) => {
       // The block has locked the submitter's spot when it reaches this table.
       await transaction.execute(sql`lock table user_blocks`);
-      const block = await startBlockedRequest(blocker.api.put(`/me/blocks/${submitter.id}`));
-      return [block, await startBlockedRequest(submitter.api.delete('/me'), 2)];
+      const block = await startBlockedRequest(server, blocker.api.put(`/me/blocks/${submitter.id}`));
+      return [block, await startBlockedRequest(server, submitter.api.delete('/me'), 2)];
     });
     const responses = await Promise.all(requests.map(({ response }) => response));
 

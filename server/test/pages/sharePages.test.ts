@@ -74,6 +74,11 @@ describe('product page', () => {
   });
 });
 
+it('the spot page shows the position to a visitor without the app', async () => {
+  const spot = await createTestSpot(server);
+  expect((await getPage(`/share/spots/${spot.id}`)).text).toContain('40.98100, 29.02200');
+});
+
 it('the spot page omits the name of the submitter', async () => {
   const spot = await createTestSpot(server);
   const { text } = await getPage(`/share/spots/${spot.id}`);

@@ -89,6 +89,15 @@ describe('GET /spot-pins', () => {
     expect(response.body.pins).toEqual([[spot.id, 'rail', 40.98123, 29.022, spot.name, 'İstanbul', 1]]);
   });
 
+  it('lists the newest spot first', async () => {
+    const older = await createTestSpot(server, { createdAt: new Date('2026-05-01') });
+    const newer = await createTestSpot(server, { createdAt: new Date('2026-05-02') });
+
+    const response = await server.guest.get('/spot-pins');
+
+    expect(response.body.pins.map(([id]) => id)).toEqual([newer.id, older.id]);
+  });
+
   it('returns 304 while no approved spot has changed', async () => {
     await createTestSpot(server);
 

@@ -40,6 +40,8 @@ describe('the border', () => {
     ['Bostanlı', 'İzmir', 38.462, 27.083],
     ['Kaş', 'Antalya', 36.2, 29.638],
     ['Nusaybin', 'Mardin', 37.075, 41.215],
+    ['Derinkuyu', 'Nevşehir', 38.373, 34.735],
+    ['Altınova', 'Yalova', 40.697, 29.508],
     ['Kırıkkale', 'Kırıkkale', 39.845, 33.506],
   ])('accepts a spot at %s, in province %s', async (_name, expectedProvince, lat, lng) => {
     const user = await createTestUser(server);

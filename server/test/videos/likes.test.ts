@@ -44,6 +44,12 @@ it('isLiked is true only for the user and the video of the like', async () => {
   expect(await listLikedIds(server.guest)).toEqual([]);
 });
 
+it("GET /home marks the caller's like", async () => {
+  const user = await createTestUser(server);
+  await setLike(user, await createTestVideo(server), true);
+  expect((await user.api.get('/home')).body.latestVideos).toMatchObject([{ isLiked: true }]);
+});
+
 it('returns 401 for a guest', async () => {
   const video = await createTestVideo(server);
   await server.guest.put(`/videos/${video.id}/like`).expect(401);

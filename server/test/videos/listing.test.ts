@@ -43,6 +43,12 @@ describe('GET /videos', () => {
     expect(await listVideoIds({ tag })).toEqual([video.id]);
   });
 
+  it('gives each video the address of its public page', async () => {
+    const video = await createTestVideo(server);
+    const response = await server.guest.get('/videos');
+    expect(response.body.items).toMatchObject([{ shareUrl: `${server.url}/share/videos/${video.id}` }]);
+  });
+
   it('filters by spotId', async () => {
     const spot = await createTestSpot(server);
     const video = await createTestVideo(server, { spotId: spot.id });

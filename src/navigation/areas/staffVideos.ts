@@ -1,16 +1,16 @@
-import { EditVideoScreen } from '../../screens/staffVideos/EditVideoScreen';
-import { NewVideoScreen } from '../../screens/staffVideos/NewVideoScreen';
+import { StaffEditVideoScreen } from '../../screens/staffVideos/StaffEditVideoScreen';
+import { StaffNewVideoScreen } from '../../screens/staffVideos/StaffNewVideoScreen';
 import { StaffVideosScreen } from '../../screens/staffVideos/StaffVideosScreen';
 import type { ScreenDefinitions } from '../screenDefinitions';
 
 export type StaffVideosParamList = {
   StaffVideos: undefined;
-  NewVideo: undefined;
-  EditVideo: { videoId: string };
+  StaffNewVideo: undefined;
+  StaffEditVideo: { videoId: string };
 };
 
 export const staffVideosScreens: ScreenDefinitions<StaffVideosParamList> = {
   StaffVideos: { component: StaffVideosScreen, path: 'staff/videos', access: 'staff' },
-  NewVideo: { component: NewVideoScreen, path: 'staff/videos/new', access: 'staff' },
-  EditVideo: { component: EditVideoScreen, path: 'staff/videos/:videoId', access: 'staff' },
+  StaffNewVideo: { component: StaffNewVideoScreen, path: 'staff/videos/new', access: 'staff' },
+  StaffEditVideo: { component: StaffEditVideoScreen, path: 'staff/videos/:videoId', access: 'staff' },
 };

@@ -36,7 +36,7 @@ export function StaffVideoRow({ video }: { video: StaffVideo }) {
 
   return (
     <AnimatedPressable
-      onPress={() => navigation.navigate('EditVideo', { videoId: video.id })}
+      onPress={() => navigation.navigate('StaffEditVideo', { videoId: video.id })}
       style={[cardStyle, styles.row]}
     >
       {isProcessing(video) ? (

@@ -16,7 +16,7 @@ export function StaffVideosScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useStaffVideosQuery();
-  const openNewVideo = () => navigation.navigate('NewVideo');
+  const openNewVideo = () => navigation.navigate('StaffNewVideo');
 
   // The public lists gain a video when its processing ends.
   const processingCount = query.data?.pages.flatMap((page) => page.items).filter(isProcessing).length ?? 0;

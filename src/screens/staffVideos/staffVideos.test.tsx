@@ -37,7 +37,7 @@ describe('a new video', () => {
   async function chooseVideo(assetOverrides = {}, services = {}) {
     const asset = { uri: 'file:///clip.mov', fileName: 'clip.mov', fileSize: 1000, duration: 5000, ...assetOverrides };
     launchImageLibraryAsync.mockResolvedValue({ assets: [asset] });
-    const rendered = await renderScreen('NewVideo', { user, services, parentScreen: 'StaffVideos' });
+    const rendered = await renderScreen('StaffNewVideo', { user, services, parentScreen: 'StaffVideos' });
     await pressByRole(rendered.actor, /^Choose a video/);
     return rendered;
   }
@@ -153,7 +153,7 @@ describe('editing', () => {
   function renderEditor(overrides = {}) {
     stubPage('/staff/videos', []);
     api.onGet('/staff/videos/video-1').reply(200, buildStaffVideo(overrides));
-    return renderScreen('EditVideo', { user, params: { videoId: 'video-1' }, parentScreen: 'StaffVideos' });
+    return renderScreen('StaffEditVideo', { user, params: { videoId: 'video-1' }, parentScreen: 'StaffVideos' });
   }
 
   it('removes the spot and keeps the other fields', async () => {

@@ -12,7 +12,6 @@ import { Row } from '../../components/Row';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import { triggerHaptic } from '../../lib/haptics';
 import { formatInteger } from '../../lib/money';
-import { useServices } from '../../services/ServicesContext';
 import { showErrorToast } from '../../stores/overlays';
 import { useRequireSignIn } from '../shared/useRequireSignIn';
 import { useShareText } from '../shared/useShareText';
@@ -62,9 +61,8 @@ function LikeButton({ video, variant }: VideoActionsProps) {
 /** Like and Share. */
 export function VideoActions({ video, variant }: VideoActionsProps) {
   const { t } = useTranslation();
-  const { apiUrl } = useServices();
   const shareText = useShareText();
-  const shareVideo = () => shareText(`${video.title}\n${apiUrl}/share/videos/${video.id}`);
+  const shareVideo = () => shareText(`${video.title}\n${video.shareUrl}`);
 
   return (
     <Row gap={variant === 'surface' ? spacing.sm : 0}>

@@ -106,7 +106,7 @@ describe('the list', () => {
 
     await actor.press(screen.getByRole('button', { name: 'Share Galata ollie' }));
 
-    expect(services.shareText).toHaveBeenCalledWith('Galata ollie\nhttps://api.example.com/share/videos/video-1');
+    expect(services.shareText).toHaveBeenCalledWith(`Galata ollie\n${galataVideo.shareUrl}`);
   });
 });
 

@@ -4,6 +4,7 @@ import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { FREE_SHIPPING_THRESHOLD_KURUS } from '../cart/calculateTotals.ts';
 import { calculateEarnedPoints } from '../points/pointsRules.ts';
+import { getShareUrl } from '../pages/shareUrl.ts';
 import { dimensionColumns } from './dimensions.ts';
 import { selectCurrentPrice, selectPreviousPrice } from './prices.ts';
 import { selectProductImages } from './productImages.ts';
@@ -49,7 +50,7 @@ export async function loadProduct(
   const { startsAt, endsAt } = rows.find((row) => row.variant.previousPriceKurus !== null)?.sale ?? {};
   return {
     ...rows[0].product,
-    shareUrl: `${config.publicUrl}/share/products/${productId}`,
+    shareUrl: getShareUrl(config, 'products', productId),
     sale: startsAt && endsAt ? { startsAt, endsAt } : null,
     variants: rows.map(({ variant, dimensions }) => ({
       ...variant,

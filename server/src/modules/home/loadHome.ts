@@ -20,12 +20,12 @@ function localizeBanner(banner: StaffBanner, language: Language): StaffBanner {
   };
 }
 
-export async function loadHome(dependencies: ServerDependencies, language: Language) {
+export async function loadHome(dependencies: ServerDependencies, userId: string | null, language: Language) {
   const { database, clock } = dependencies;
   const [banners, productPage, latestVideos] = await Promise.all([
     listBanners(database, clock.now()),
     listProducts(dependencies, { sort: 'newest' }),
-    listLatestVideos(database, null, LATEST_VIDEO_COUNT),
+    listLatestVideos(dependencies, userId, LATEST_VIDEO_COUNT),
   ]);
   return {
     banners: banners.filter((banner) => banner.status === 'live').map((banner) => localizeBanner(banner, language)),

@@ -10,11 +10,11 @@ export const homeRoutes = [
     method: 'get',
     path: '/home',
     summary: 'Read the live banners, the new products and the latest videos',
-    access: 'public',
+    access: 'optional',
     response: homeSchema,
-    handle: ({ language, response }, dependencies) => {
+    handle: ({ user, language, response }, dependencies) => {
       response.vary('Accept-Language');
-      return loadHome(dependencies, language);
+      return loadHome(dependencies, user?.id ?? null, language);
     },
   }),
   defineRoute({

@@ -2,6 +2,7 @@ import { formatKurus } from '../../lib/money.ts';
 import type { ProductSummary } from '../catalog/schemas.ts';
 import type { Image } from '../media/schemas.ts';
 import { html, type SafeHtml } from './html.ts';
+import { getSharePath } from './shareUrl.ts';
 
 interface LinkRow {
   path: string;
@@ -23,7 +24,7 @@ export function renderLinkRow({ path, image, title, subtitle, value }: LinkRow):
 
 export function renderProductRow({ id, image, title, brand, priceKurus }: ProductSummary): SafeHtml {
   return renderLinkRow({
-    path: `/share/products/${id}`,
+    path: getSharePath('products', id),
     image,
     title,
     subtitle: brand,

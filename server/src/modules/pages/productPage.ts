@@ -20,7 +20,7 @@ export async function createProductPage(
   const { database, clock, config } = dependencies;
   const [product] = await loadProductSummaries(database, [productId], clock.now());
   if (!product) return null;
-  const { description, variants } = await loadProduct(dependencies, productId);
+  const { description, variants, shareUrl } = await loadProduct(dependencies, productId);
 
   const texts = TEXTS[language];
   const lowestPrice = formatKurus(product.priceKurus);
@@ -44,7 +44,7 @@ export async function createProductPage(
     <p class="description">${description}</p>
   `;
   const preview = {
-    url: `${config.publicUrl}/share/products/${productId}`,
+    url: shareUrl,
     description: `${product.brand} · ${price}`,
     imageUrl: product.image ? config.publicUrl + product.image.url : undefined,
   };

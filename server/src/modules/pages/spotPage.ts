@@ -6,10 +6,19 @@ import { spots } from '../spots/tables.ts';
 import { html } from './html.ts';
 import { renderHeroImage } from './pageParts.ts';
 import { renderOpenInAppLink, type PageContent } from './sendPage.ts';
+import { getShareUrl } from './shareUrl.ts';
 
 const TEXTS = {
-  tr: { surfaceNotes: 'Zemin notu', types: { park: 'Park', stair: 'Merdiven', rail: 'Rail', street: 'Sokak' } },
-  en: { surfaceNotes: 'Surface', types: { park: 'Park', stair: 'Stair', rail: 'Rail', street: 'Street' } },
+  tr: {
+    surfaceNotes: 'Zemin notu',
+    position: 'Konum',
+    types: { park: 'Park', stair: 'Merdiven', rail: 'Ray', street: 'Sokak' },
+  },
+  en: {
+    surfaceNotes: 'Surface notes',
+    position: 'Position',
+    types: { park: 'Park', stair: 'Stair', rail: 'Rail', street: 'Street' },
+  },
 };
 
 /** The page leaves out the submitter's name, because search engines can index it. */
@@ -26,11 +35,7 @@ export async function createSpotPage(
 
   const texts = TEXTS[language];
   const subtitle = `${texts.types[spot.type]} · ${spot.province}`;
-  const surfaceCard = html`
-    <div class="card">
-      <p><strong>${texts.surfaceNotes}</strong><br />${spot.surfaceNotes}</p>
-    </div>
-  `;
+  const renderFact = (label: string, value: string) => html`<p><strong>${label}</strong><br />${value}</p>`;
 
   const body = html`
     ${renderHeroImage(spot.coverImage, spot.name)}
@@ -39,10 +44,14 @@ export async function createSpotPage(
       <h1>${spot.name}</h1>
     </hgroup>
     ${renderOpenInAppLink(language, `spots/${spotId}`)}
-    ${spot.description && html`<p class="description">${spot.description}</p>`} ${spot.surfaceNotes && surfaceCard}
+    ${spot.description && html`<p class="description">${spot.description}</p>`}
+    <div class="card">
+      ${spot.surfaceNotes && renderFact(texts.surfaceNotes, spot.surfaceNotes)}
+      ${renderFact(texts.position, `${spot.lat.toFixed(5)}, ${spot.lng.toFixed(5)}`)}
+    </div>
   `;
   const preview = {
-    url: `${config.publicUrl}/share/spots/${spotId}`,
+    url: getShareUrl(config, 'spots', spotId),
     description: spot.description ? `${subtitle} · ${spot.description}` : subtitle,
     imageUrl: spot.coverImage ? config.publicUrl + spot.coverImage.url : undefined,
   };

@@ -4,6 +4,7 @@ import { findVideo } from '../videos/findVideo.ts';
 import { html } from './html.ts';
 import { renderLinkRow, renderProductRow, renderRowSection } from './pageParts.ts';
 import { renderOpenInAppLink, type PageContent } from './sendPage.ts';
+import { getSharePath } from './shareUrl.ts';
 
 const TEXTS = {
   tr: {
@@ -35,7 +36,7 @@ export async function createVideoPage(
   const spotRow =
     spot &&
     renderLinkRow({
-      path: `/share/spots/${spot.id}`,
+      path: getSharePath('spots', spot.id),
       image: spot.coverImage,
       title: spot.name,
       subtitle: spot.province,
@@ -61,7 +62,7 @@ export async function createVideoPage(
     ${renderRowSection(texts.gear, video.products.map(renderProductRow))}
   `;
   const preview = {
-    url: `${publicUrl}/share/videos/${videoId}`,
+    url: video.shareUrl,
     description: `${texts.description} ${hashtags}`.trim(),
     imageUrl: poster ? publicUrl + poster.url : undefined,
     videoUrl: publicUrl + video.videoUrl,

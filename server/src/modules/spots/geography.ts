@@ -2,6 +2,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { FeatureCollection, MultiPolygon } from 'geojson';
 import { ApiError } from '../../http/ApiError.ts';
 import borderJson from './border.geo.json' with { type: 'json' };
+import provinceLineTowns from './provinceLineTowns.json' with { type: 'json' };
 import provincesJson from './provinces.geo.json' with { type: 'json' };
 
 export interface Position {
@@ -11,6 +12,7 @@ export interface Position {
 
 const BOUNDING_BOX = { south: 35.8, north: 42.2, west: 25.6, east: 44.9 };
 const METERS_PER_LATITUDE_DEGREE = 111_195;
+const TOWN_RADIUS_METERS = 3000;
 
 // The border includes coastal water, because a simplified coastline cuts off seafronts.
 const border = borderJson as MultiPolygon;
@@ -53,6 +55,11 @@ export function resolveProvince(position: Position): string {
   if (!isInsideTurkiye(position)) {
     throw new ApiError(400, 'outside_turkiye', `The position must be inside Türkiye; received lat ${lat}, lng ${lng}`);
   }
+  // The simplified province lines pass on the wrong side of these towns.
+  const town = provinceLineTowns.find(
+    (candidate) => calculateDistanceMeters(position, candidate) <= TOWN_RADIUS_METERS,
+  );
+  if (town) return town.province;
   const province = provinces.find((feature) => booleanPointInPolygon([lng, lat], feature));
   return province?.properties.name ?? findNearestProvince(position);
 }

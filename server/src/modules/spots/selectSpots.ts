@@ -3,6 +3,7 @@ import type { Config } from '../../config.ts';
 import type { QueryExecutor } from '../../db/database.ts';
 import { selectImage } from '../media/images.ts';
 import type { Image } from '../media/schemas.ts';
+import { getShareUrl } from '../pages/shareUrl.ts';
 import { users } from '../users/tables.ts';
 import type { Spot } from './schemas.ts';
 import { spots } from './tables.ts';
@@ -29,5 +30,5 @@ type SelectedSpot = Awaited<ReturnType<typeof selectSpots>>[number];
 export const toSpot = (row: SelectedSpot, config: Config): Spot => ({
   ...row,
   photoIds: row.photos.map((photo) => photo.id),
-  shareUrl: `${config.publicUrl}/share/spots/${row.id}`,
+  shareUrl: getShareUrl(config, 'spots', row.id),
 });

@@ -3,6 +3,7 @@ import type { Transaction } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { expireMedia } from '../media/deleteMedia.ts';
 import { media } from '../media/tables.ts';
+import { lockVideoLinks } from '../videos/lockVideoLinks.ts';
 import { selectSpots } from './selectSpots.ts';
 import { spotPhotos, spotReports, spots, userBlocks } from './tables.ts';
 
@@ -11,6 +12,7 @@ import { spotPhotos, spotReports, spots, userBlocks } from './tables.ts';
  * cascade would deadlock with a request that has locked one of these spots and then refers to its submitter.
  */
 export async function deleteUserSpots(transaction: Transaction, userId: string): Promise<void> {
+  await lockVideoLinks(transaction);
   // Staff lock a spot before its photos, so the same order here prevents a deadlock with their edit.
   await transaction.select({ id: spots.id }).from(spots).where(eq(spots.submitterId, userId)).for('no key update');
   const photoIds = transaction

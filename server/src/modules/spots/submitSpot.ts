@@ -6,6 +6,7 @@ import { consumeRateLimit } from '../../http/rateLimit.ts';
 import { detachMedia } from '../media/attachMedia.ts';
 import { lockUser } from '../users/lockUser.ts';
 import type { User } from '../users/tables.ts';
+import { lockVideoLinks } from '../videos/lockVideoLinks.ts';
 import { loadSpot } from './loadSpot.ts';
 import { lockSpot, lockSpotByIdempotencyKey } from './lockSpot.ts';
 import type { NewSpot, Spot, SpotEdit } from './schemas.ts';
@@ -78,6 +79,7 @@ export async function editOwnSpot(
 export async function deleteOwnSpot({ database, clock }: ServerDependencies, user: User, spotId: string) {
   await database.transaction(async (transaction) => {
     await lockUser(transaction, user.id);
+    await lockVideoLinks(transaction);
     await lockSpot(transaction, spotId, user.id);
     await detachMedia(transaction, await removeSpotPhotos(transaction, spotId), clock.now());
     await transaction.delete(spots).where(eq(spots.id, spotId));

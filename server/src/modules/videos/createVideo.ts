@@ -4,6 +4,7 @@ import { attachMedia } from '../media/attachMedia.ts';
 import type { User } from '../users/tables.ts';
 import { enqueueVideoProcessing } from './jobs.ts';
 import { loadStaffVideo } from './listStaffVideos.ts';
+import { lockVideoLinks } from './lockVideoLinks.ts';
 import type { NewVideo, StaffVideo } from './schemas.ts';
 import { videos } from './tables.ts';
 import { replaceVideoLinks } from './videoLinks.ts';
@@ -16,6 +17,7 @@ export async function createVideo(
 ): Promise<StaffVideo> {
   const { database, clock } = dependencies;
   const videoId = await database.transaction(async (transaction) => {
+    await lockVideoLinks(transaction);
     await attachMedia(transaction, staff, 'video', [mediaId]);
     const { id } = getFirstRow(
       await transaction

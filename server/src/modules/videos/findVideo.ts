@@ -8,12 +8,12 @@ import { isVideoPublic, selectVideoSummary } from './videoSelection.ts';
 
 /** Returns a published video with those of its spot and products that `userId` may see. */
 export async function findVideo(
-  { database, clock }: ServerDependencies,
+  { database, clock, config }: ServerDependencies,
   userId: string | null,
   videoId: string,
 ): Promise<Video | null> {
   const [video] = await database
-    .select({ ...selectVideoSummary(userId), spotId: videos.spotId })
+    .select({ ...selectVideoSummary(config, userId), spotId: videos.spotId })
     .from(videos)
     .where(and(eq(videos.id, videoId), isVideoPublic));
   if (!video) return null;

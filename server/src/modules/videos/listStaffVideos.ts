@@ -1,5 +1,4 @@
 import { desc, eq, sql } from 'drizzle-orm';
-import type { Database } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../http/pagination.ts';
@@ -10,7 +9,7 @@ import { videoProducts, videos } from './tables.ts';
 import { selectVideoSummary } from './videoSelection.ts';
 
 /** Includes links to unpublished spots and products, so that saving the form keeps them. */
-function selectStaffVideos(database: Database) {
+function selectStaffVideos({ database, config }: ServerDependencies) {
   const linkedProducts = sql<StaffVideo['products']>`(
     select coalesce(json_agg(json_build_object('id', ${products.id}, 'title', ${products.title}) order by ${videoProducts.position}), '[]')
     from ${videoProducts} join ${products} on ${products.id} = ${videoProducts.productId}
@@ -18,7 +17,7 @@ function selectStaffVideos(database: Database) {
   )`;
   return database
     .select({
-      ...selectVideoSummary(null),
+      ...selectVideoSummary(config, null),
       status: videos.status,
       published: videos.published,
       spot: { id: spots.id, name: spots.name },
@@ -28,16 +27,16 @@ function selectStaffVideos(database: Database) {
     .leftJoin(spots, eq(spots.id, videos.spotId));
 }
 
-export async function listStaffVideos({ database }: ServerDependencies, cursor?: string): Promise<Page<StaffVideo>> {
-  const rows = await selectStaffVideos(database)
+export async function listStaffVideos(dependencies: ServerDependencies, cursor?: string): Promise<Page<StaffVideo>> {
+  const rows = await selectStaffVideos(dependencies)
     .where(isBeforeCursor(videos.createdAt, videos.id, cursor))
     .orderBy(desc(videos.createdAt), desc(videos.id))
     .limit(PAGE_SIZE + 1);
   return createPage(rows, (video) => [video.createdAt, video.id]);
 }
 
-export async function loadStaffVideo({ database }: ServerDependencies, videoId: string): Promise<StaffVideo> {
-  const [video] = await selectStaffVideos(database).where(eq(videos.id, videoId));
+export async function loadStaffVideo(dependencies: ServerDependencies, videoId: string): Promise<StaffVideo> {
+  const [video] = await selectStaffVideos(dependencies).where(eq(videos.id, videoId));
   if (!video) throw createNotFoundError('video', videoId);
   return video;
 }

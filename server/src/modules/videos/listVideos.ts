@@ -9,13 +9,13 @@ import { videoProducts, videos } from './tables.ts';
 import { isVideoPublic, selectVideoSummary } from './videoSelection.ts';
 
 export function listLatestVideos(
-  database: Database,
+  { database, config }: ServerDependencies,
   userId: string | null,
   limit: number,
   filter?: SQL,
 ): Promise<VideoSummary[]> {
   return database
-    .select(selectVideoSummary(userId))
+    .select(selectVideoSummary(config, userId))
     .from(videos)
     .where(and(isVideoPublic, filter))
     .orderBy(desc(videos.createdAt), desc(videos.id))
@@ -40,16 +40,17 @@ function isLinkedToProduct(database: Database, productId: string): SQL {
 }
 
 export async function listVideos(
-  { database }: ServerDependencies,
+  dependencies: ServerDependencies,
   userId: string | null,
   { cursor, tag, spotId, productId }: VideoListQuery,
 ): Promise<Page<VideoSummary>> {
+  const { database } = dependencies;
   const filter = and(
     isBeforeCursor(videos.createdAt, videos.id, cursor),
     tag ? arrayContains(videos.tags, [tag]) : undefined,
     spotId ? isFilmedAtSpot(database, spotId) : undefined,
     productId ? isLinkedToProduct(database, productId) : undefined,
   );
-  const rows = await listLatestVideos(database, userId, PAGE_SIZE + 1, filter);
+  const rows = await listLatestVideos(dependencies, userId, PAGE_SIZE + 1, filter);
   return createPage(rows, (video) => [video.createdAt, video.id]);
 }

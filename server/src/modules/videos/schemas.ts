@@ -50,6 +50,7 @@ export const videoSummarySchema = z
     tags: z.array(z.string()),
     poster: z.union([imageSchema, z.null()]),
     videoUrl: z.string().meta({ description: 'An MP4 with byte ranges, relative to the API address' }),
+    shareUrl: z.string(),
     durationMs: z.int(),
     width: z.int(),
     height: z.int(),

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { loadStaffVideo } from './listStaffVideos.ts';
+import { lockVideoLinks } from './lockVideoLinks.ts';
 import type { StaffVideo, VideoChanges } from './schemas.ts';
 import { videos } from './tables.ts';
 import { replaceVideoLinks } from './videoLinks.ts';
@@ -12,6 +13,7 @@ export async function updateVideo(
   changes: VideoChanges,
 ): Promise<StaffVideo> {
   await dependencies.database.transaction(async (transaction) => {
+    await lockVideoLinks(transaction);
     const [video] = await transaction.select().from(videos).where(eq(videos.id, videoId)).for('no key update');
     if (!video) throw createNotFoundError('video', videoId);
 

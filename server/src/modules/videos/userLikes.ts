@@ -1,18 +1,12 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
+import { lockVideoLinks } from './lockVideoLinks.ts';
 import { videoLikes, videos } from './tables.ts';
 
 /** Call it under the user's lock, before deleting the user: the cascade would leave `likeCount` too high. */
 export async function deleteUserLikes(transaction: Transaction, userId: string): Promise<void> {
-  const isOwnLike = eq(videoLikes.userId, userId);
-  // Lock the videos in id order to prevent deadlocks between concurrent deletions.
-  await transaction
-    .select({ id: videos.id })
-    .from(videos)
-    .where(inArray(videos.id, transaction.select({ id: videoLikes.videoId }).from(videoLikes).where(isOwnLike)))
-    .orderBy(videos.id)
-    .for('no key update');
-  const deletedLikes = await transaction.delete(videoLikes).where(isOwnLike).returning();
+  await lockVideoLinks(transaction);
+  const deletedLikes = await transaction.delete(videoLikes).where(eq(videoLikes.userId, userId)).returning();
   const videoIds = deletedLikes.map((like) => like.videoId);
   await transaction
     .update(videos)

@@ -7,7 +7,7 @@ import { videoProducts, videos } from './tables.ts';
 
 async function replaceSpotLink(transaction: Transaction, videoId: string, spotId: string | null): Promise<void> {
   if (spotId) {
-    const [spot] = await transaction.select({ id: spots.id }).from(spots).where(eq(spots.id, spotId)).for('key share');
+    const [spot] = await transaction.select({ id: spots.id }).from(spots).where(eq(spots.id, spotId));
     if (!spot) {
       throw createValidationError([
         { path: 'spotId', reason: 'linked_spot_not_found', message: `no spot has id ${spotId}` },
@@ -31,7 +31,7 @@ async function replaceProductLinks(transaction: Transaction, videoId: string, pr
     .values(productIds.map((productId, position) => ({ videoId, productId, position })));
 }
 
-/** Replaces each link that is defined. The caller holds the video's row lock. */
+/** Replaces each link that is defined. The caller holds `lockVideoLinks`, so the spot cannot be deleted meanwhile. */
 export async function replaceVideoLinks(
   transaction: Transaction,
   videoId: string,

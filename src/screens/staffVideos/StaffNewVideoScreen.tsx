@@ -13,7 +13,7 @@ import { VideoFields } from './VideoFields';
 import { EMPTY_VIDEO_VALUES, toVideoBody, type VideoFormValues } from './videoFormValues';
 import { VideoUploadField } from './VideoUploadField';
 
-export function NewVideoScreen() {
+export function StaffNewVideoScreen() {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: EMPTY_VIDEO_VALUES });
   const isPublished = useWatch({ control: form.control, name: 'published' });

@@ -52,7 +52,7 @@ function EditVideoForm({ video }: { video: StaffVideo }) {
   );
 }
 
-export function EditVideoScreen({ route }: ScreenProps<'EditVideo'>) {
+export function StaffEditVideoScreen({ route }: ScreenProps<'StaffEditVideo'>) {
   const { t } = useTranslation();
   const query = useStaffVideoQuery(route.params.videoId);
 
