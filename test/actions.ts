@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { confirmAction } from '../src/stores/overlays';
 import { advanceTimers } from './renderScreen';
 
 /** Presses the element and lets the requests that it starts finish. */
@@ -13,4 +14,11 @@ export async function pressByRole(actor, name, role = 'button') {
 export async function fillFields(actor, textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) await actor.paste(screen.getByLabelText(label), text);
   await advanceTimers();
+}
+
+/** Opens a dialog titled "Delete it?", and returns the promise of its answer. */
+export function openConfirmation() {
+  let answer;
+  act(() => void (answer = confirmAction({ title: 'Delete it?', confirmLabel: 'Delete' })));
+  return answer;
 }

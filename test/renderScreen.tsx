@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NavigationContainer } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import AxiosMockAdapter from 'axios-mock-adapter';
@@ -30,6 +31,14 @@ export async function advanceTimers(durationMs = 100) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+async function renderWithProviders(element, services) {
+  render(<AppProviders services={services}>{element}</AppProviders>);
+  await advanceTimers(0);
+  await advanceTimers();
+  await advanceTimers();
+  return { services, actor: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }) };
+}
+
 function createNavigationState(name, params) {
   if (name in stackScreens) return { routes: [{ name, params }] };
   return { routes: [{ name: 'Tabs', state: { routes: [{ name, params }] } }] };
@@ -48,15 +57,12 @@ export async function renderScreen(name, { params, user, services: serviceOverri
   const parentRoutes = parentScreen ? createNavigationState(parentScreen).routes : [];
   const initialState = { routes: [...parentRoutes, ...createNavigationState(name, params).routes] };
 
-  render(
-    <AppProviders services={services}>
-      <RootNavigator initialState={initialState} />
-    </AppProviders>,
-  );
-  await advanceTimers(0);
-  await advanceTimers();
-  await advanceTimers();
-  return { services, actor: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }) };
+  return renderWithProviders(<RootNavigator initialState={initialState} />, services);
+}
+
+/** Renders one shared component, for a guest. Returns the same as `renderScreen`. */
+export function renderComponent(element) {
+  return renderWithProviders(<NavigationContainer>{element}</NavigationContainer>, createFakeServices(null));
 }
 
 /** Unmounts the app and empties the query cache in memory. What the app has stored on the phone stays. */

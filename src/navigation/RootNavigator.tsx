@@ -36,22 +36,23 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         initialState={initialState}
         documentTitle={{ enabled: false }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          {Object.entries(stackScreens).map(([name, { component, access }]) => (
-            <Stack.Screen
-              key={name}
-              name={name as keyof StackParamList}
-              component={component as ComponentType}
-              layout={({ children }) => <AccessGate access={access}>{children}</AccessGate>}
-            />
-          ))}
-        </Stack.Navigator>
+        <OverlayHost>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {Object.entries(stackScreens).map(([name, { component, access }]) => (
+              <Stack.Screen
+                key={name}
+                name={name as keyof StackParamList}
+                component={component as ComponentType}
+                layout={({ children }) => <AccessGate access={access}>{children}</AccessGate>}
+              />
+            ))}
+          </Stack.Navigator>
+        </OverlayHost>
         <SessionRejectionHandler />
         <SessionEffects />
         <CheckoutEffects />
         <NotificationEffects />
-        <OverlayHost />
       </NavigationContainer>
     </ErrorBoundary>
   );

@@ -21,8 +21,8 @@ export interface Confirmation {
 interface OverlayState {
   toast: ToastContent | null;
   confirmation: (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null;
-  /** The mounted OverlayHosts. Only the last renders, because an open sheet covers the hosts below it. */
-  hostIds: string[];
+  /** The mounted OverlayHosts. Only the newest renders, because an open sheet covers the hosts below it. */
+  hostIds: number[];
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({ toast: null, confirmation: null, hostIds: [] }));

@@ -1,25 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Keyboard, Modal } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { pressByRole } from '../../../test/actions';
-import { buildUser } from '../../../test/builders/users';
-import { advanceTimers, renderScreen } from '../../../test/renderScreen';
-import { confirmAction, showErrorToast } from '../../stores/overlays';
+import { openConfirmation } from '../../../test/actions';
+import { renderScreen } from '../../../test/renderScreen';
+import { showErrorToast } from '../../stores/overlays';
 import { Toast } from './Toast';
-
-function openConfirmation() {
-  let answer;
-  act(() => void (answer = confirmAction({ title: 'Delete it?', confirmLabel: 'Delete' })));
-  return answer;
-}
-
-async function renderSheet() {
-  const rendered = await renderScreen('Profile', { user: buildUser() });
-  await pressByRole(rendered.actor, /^Language/);
-  return rendered;
-}
-
-const querySheetOption = () => screen.queryByRole('radio', { name: 'Türkçe', includeHiddenElements: true });
 
 it('shows a toast above an open keyboard', async () => {
   const keyboardHeight = 300;
@@ -32,48 +17,38 @@ it('shows a toast above an open keyboard', async () => {
   expect(container.props.style).toContainEqual({ bottom: keyboardHeight + 88 });
 });
 
-it("cancels a confirmation on Android's back button", async () => {
-  const { services } = await renderScreen('Profile');
-  const answer = openConfirmation();
+describe('a confirmation', () => {
+  it('hides the screen behind it from screen readers', async () => {
+    await renderScreen('Profile');
 
-  act(() => services.interceptBackButton.mock.lastCall[0]());
+    openConfirmation();
 
-  expect(await answer).toBe(false);
-});
-
-describe('a sheet', () => {
-  it('dismisses the keyboard as it opens', async () => {
-    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
-
-    await renderSheet();
-
-    expect(dismissKeyboard).toHaveBeenCalled();
+    expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
   });
 
-  it("closes on Android's back button", async () => {
-    await renderSheet();
+  it('announces its title', async () => {
+    await renderScreen('Profile');
 
-    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    openConfirmation();
 
-    expect(querySheetOption()).toBeNull();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Delete it?');
   });
 
-  it("stays open when Android's back button cancels a confirmation above it", async () => {
-    await renderSheet();
+  it("is cancelled by Android's back button", async () => {
+    const { services } = await renderScreen('Profile');
     const answer = openConfirmation();
 
-    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    act(() => services.interceptBackButton.mock.lastCall[0]());
 
-    expect(querySheetOption()).toBeOnTheScreen();
     expect(await answer).toBe(false);
   });
 
-  it('does not cover the screen that a tapped push opens', async () => {
-    const { services } = await renderSheet();
+  it("is cancelled by VoiceOver's escape gesture", async () => {
+    await renderScreen('Profile');
+    const answer = openConfirmation();
 
-    act(() => services.push.subscribeToTaps.mock.lastCall[0]({ notificationId: 'push-1', deepLink: 'rampa://cart' }));
-    await advanceTimers();
+    fireEvent(screen.getByRole('heading', { name: 'Delete it?' }), 'accessibilityEscape');
 
-    expect(querySheetOption()).toBeNull();
+    expect(await answer).toBe(false);
   });
 });

@@ -1,21 +1,29 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../../components/AppText';
 import { Entrance } from '../../components/Entrance';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { colors, radii, spacing } from '../../constants/theme';
-import { answerConfirmation, useOverlayStore } from '../../stores/overlays';
-import { OverlayHost } from './OverlayHost';
+import { AppModal } from './AppModal';
+import { confirmDiscard } from './confirmDiscard';
+import { SheetBody } from './SheetBody';
+
+const MIN_DRAG_DISTANCE = 8;
+const CLOSE_DRAG_DISTANCE = 80;
 
 interface SheetProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
+  /** Asks before the user closes the sheet. */
+  hasUnsavedChanges?: boolean;
   /** Scrolls. It is mounted only while the sheet is open. */
   children: ReactNode;
   /** Stays above the scrolling content. */
@@ -24,60 +32,86 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-/** A modal bottom sheet. The backdrop, the close button and Android's back button close it. */
-export function Sheet({ isOpen, title, onClose, children, header, footer }: SheetProps) {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  // A Modal covers every screen, so it must give way when a link or a 401 opens another one.
-  const isVisible = useIsFocused() && isOpen;
+/** A modal bottom sheet. The backdrop, the close button, a drag of its title and Android's back button close it. */
+export function Sheet({ isOpen, hasUnsavedChanges, onClose, ...panelProps }: SheetProps) {
+  if (!isOpen) return null;
 
-  useEffect(() => {
-    if (isVisible) Keyboard.dismiss();
-  }, [isVisible]);
-
-  if (!isVisible) return null;
-
-  // Android sends its back button to the Modal, not to the dialog inside it.
-  function handleBackButton() {
-    if (useOverlayStore.getState().confirmation) answerConfirmation(false);
+  function requestClose() {
+    if (hasUnsavedChanges) void confirmDiscard().then((isConfirmed) => isConfirmed && onClose());
     else onClose();
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={handleBackButton}
+    <AppModal isTransparent label={panelProps.title} animationType="none" onClose={requestClose}>
+      <SheetPanel {...panelProps} onClose={requestClose} />
+    </AppModal>
+  );
+}
+
+function SheetPanel({ title, onClose, children, header, footer }: Omit<SheetProps, 'isOpen' | 'hasUnsavedChanges'>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  const dragDistance = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
+
+  const drag = Gesture.Pan()
+    .withTestId('sheet-drag')
+    .activeOffsetY(MIN_DRAG_DISTANCE)
+    .onUpdate(({ translationY }) => dragDistance.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }, isSuccessful) => {
+      dragDistance.set(withTiming(0));
+      if (isSuccessful && translationY > CLOSE_DRAG_DISTANCE) scheduleOnRN(onClose);
+    });
+
+  function handleBackdropPress() {
+    if (KeyboardController.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so that part of the padding goes behind it.
+      keyboardVerticalOffset={spacing.lg - paddingBottom}
+      style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Entrance riseDistance={64} style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-          <Row style={styles.section}>
-            <AppText role="heading" variant="title2" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </Row>
+      <Pressable
+        testID="sheet-backdrop"
+        accessible={false}
+        importantForAccessibility="no"
+        tabIndex={-1}
+        onPress={handleBackdropPress}
+        style={StyleSheet.absoluteFill}
+      />
+      <Entrance riseDistance={64} style={styles.frame}>
+        <Animated.View style={[styles.sheet, { paddingBottom }, dragStyle]}>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={styles.section}>
+              <View style={styles.handle} />
+              <Row style={styles.titleRow}>
+                <AppText role="heading" variant="title2" style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </Row>
+            </View>
+          </GestureDetector>
           {header && <View style={styles.section}>{header}</View>}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
-            {children}
-          </ScrollView>
+          <SheetBody>{children}</SheetBody>
           {footer && <View style={styles.section}>{footer}</View>}
-        </Entrance>
-      </KeyboardAvoidingView>
-      <OverlayHost />
-    </Modal>
+        </Animated.View>
+      </Entrance>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.overlay },
+  frame: { flexShrink: 1 },
   sheet: {
     flexShrink: 1,
     gap: spacing.md,
-    paddingTop: spacing.lg,
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
     borderWidth: 1,
@@ -85,6 +119,16 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.barBackground,
   },
+  handle: {
+    position: 'absolute',
+    top: 7,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radii.full,
+    backgroundColor: colors.track,
+  },
   section: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  titleRow: { paddingTop: spacing.lg },
   title: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import { useBottomPadding } from '../../../components/ScrollBody';
 import { colors, radii, spacing } from '../../../constants/theme';
 import type { ViewfinderHandle } from '../../../services/MapServices';
 import { useServices } from '../../../services/ServicesContext';
-import { FullScreenModal } from '../FullScreenModal';
+import { AppModal } from '../AppModal';
 
 /** Open for as long as it is mounted. */
 export function CameraModal({ onCapture, onClose }: { onCapture: (uri: string) => void; onClose: () => void }) {
@@ -29,7 +29,7 @@ export function CameraModal({ onCapture, onClose }: { onCapture: (uri: string) =
   }
 
   return (
-    <FullScreenModal label={t('media.camera')} animationType="slide" onClose={onClose}>
+    <AppModal label={t('media.camera')} animationType="slide" onClose={onClose}>
       <Screen>
         <Header title={t('media.camera')} onBack={onClose} />
         <View style={styles.viewfinder}>
@@ -47,7 +47,7 @@ export function CameraModal({ onCapture, onClose }: { onCapture: (uri: string) =
           </AnimatedPressable>
         </View>
       </Screen>
-    </FullScreenModal>
+    </AppModal>
   );
 }
 

@@ -10,7 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { useBottomPadding } from '../../../components/ScrollBody';
 import { ZoomableImage } from '../../../components/ZoomableImage';
 import { colors, radii, spacing } from '../../../constants/theme';
-import { FullScreenModal } from '../FullScreenModal';
+import { AppModal } from '../AppModal';
 
 interface PhotoViewerProps {
   images: ImageReference[];
@@ -28,7 +28,7 @@ export function PhotoViewer({ images, initialIndex, onClose }: PhotoViewerProps)
   const stepIndex = (step: number) => setIndex((index + step + images.length) % images.length);
 
   return (
-    <FullScreenModal label={label} animationType="fade" onClose={onClose}>
+    <AppModal label={label} animationType="fade" onClose={onClose}>
       <Screen isFullBleed>
         {image && <ZoomableImage key={index} image={image} label={label} onSwipe={stepIndex} />}
         <Header isOverlay onBack={onClose} />
@@ -50,7 +50,7 @@ export function PhotoViewer({ images, initialIndex, onClose }: PhotoViewerProps)
           </Row>
         )}
       </Screen>
-    </FullScreenModal>
+    </AppModal>
   );
 }
 

@@ -14,7 +14,7 @@ import { hasErrorCode } from '../../../lib/ApiError';
 import { createOverviewCamera, STREET_ZOOM, type MapCamera, type Position } from '../../../lib/geography';
 import { triggerHaptic } from '../../../lib/haptics';
 import type { MapPin, MapViewProps } from '../../../services/MapServices';
-import { FullScreenModal } from '../../shared/FullScreenModal';
+import { AppModal } from '../../shared/AppModal';
 import { LocateButton } from '../LocateButton';
 import { useUserPosition } from '../useUserPosition';
 
@@ -76,7 +76,7 @@ export function PositionPicker({ MapView, type, initialPosition, onConfirm, onCl
   }
 
   return (
-    <FullScreenModal label={t('spots.form.pickerTitle')} animationType="slide" onClose={onClose}>
+    <AppModal label={t('spots.form.pickerTitle')} animationType="slide" onClose={onClose}>
       <Screen>
         <Header title={t('spots.form.pickerTitle')} onBack={onClose} />
         <View style={styles.map}>
@@ -105,7 +105,7 @@ export function PositionPicker({ MapView, type, initialPosition, onConfirm, onCl
           />
         </ActionBar>
       </Screen>
-    </FullScreenModal>
+    </AppModal>
   );
 }
 
