@@ -48,15 +48,19 @@ function createNavigationState(name, params) {
  * Renders the app, in English, on the stack screen or tab `name`. `user` signs in; `services` replaces fakes;
  * `parentScreen` lies beneath it, for a screen that goes back. Returns the `services` and a `userEvent` instance.
  */
-export async function renderScreen(name, { params, user, services: serviceOverrides, parentScreen } = {}) {
+export function renderScreen(name, { params, parentScreen, ...launchOptions } = {}) {
+  const parentRoutes = parentScreen ? createNavigationState(parentScreen).routes : [];
+  const initialState = { routes: [...parentRoutes, ...createNavigationState(name, params).routes] };
+  return launchApp({ ...launchOptions, initialState });
+}
+
+/** Renders the app as a cold start does: without `initialState`, on Home or on the screen of the initial link. */
+export function launchApp({ user, services: serviceOverrides, initialState } = {}) {
   const services = { ...createFakeServices(user ? 'test-token' : null), ...serviceOverrides };
   if (user) {
     if (!api.handlers.get.some((handler) => handler.url === '/me')) api.onGet('/me').reply(200, user);
     queryClient.setQueryData(['me'], user);
   }
-  const parentRoutes = parentScreen ? createNavigationState(parentScreen).routes : [];
-  const initialState = { routes: [...parentRoutes, ...createNavigationState(name, params).routes] };
-
   return renderWithProviders(<RootNavigator initialState={initialState} />, services);
 }
 

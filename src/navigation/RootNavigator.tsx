@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer, type InitialState, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring } from '@tanstack/react-query';
-import type { ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { queryClient } from '../api/queryClient';
 import { colors } from '../constants/theme';
@@ -25,14 +25,20 @@ const theme: Theme = {
 };
 
 export function RootNavigator({ initialState }: { initialState?: InitialState }) {
+  const [hasCrashed, setHasCrashed] = useState(false);
   if (useIsRestoring()) return null;
 
+  // A cached response, or the link that started the app, can be the cause of a crash, so the retry uses neither.
+  function resetAfterCrash() {
+    queryClient.removeQueries();
+    setHasCrashed(true);
+  }
+
   return (
-    // A cached response can be the cause of a crash, so the retry starts without any.
-    <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => queryClient.removeQueries()}>
+    <ErrorBoundary FallbackComponent={CrashScreen} onReset={resetAfterCrash}>
       <NavigationContainer
         theme={theme}
-        linking={linking}
+        linking={hasCrashed ? { ...linking, getInitialURL: () => null } : linking}
         initialState={initialState}
         documentTitle={{ enabled: false }}
       >

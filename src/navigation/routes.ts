@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import { NotFoundScreen } from '../screens/shared/NotFoundScreen';
 import { authScreens, type AuthParamList } from './areas/auth';
 import { builderScreens, type BuilderParamList } from './areas/builder';
 import { cartScreens, type CartParamList } from './areas/cart';
@@ -28,7 +29,10 @@ export type TabParamList = {
   Staff: undefined;
 };
 
-export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & AuthParamList &
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  NotFound: undefined;
+} & AuthParamList &
   CatalogParamList &
   CartParamList &
   CheckoutParamList &
@@ -68,4 +72,5 @@ export const stackScreens = {
   ...staffSpotsScreens,
   ...staffVideosScreens,
   ...staffSettingsScreens,
+  NotFound: { component: NotFoundScreen, path: '*', access: 'public' } as const,
 };

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { CardsSkeleton } from '../../components/Skeleton';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { hasErrorCode } from '../../lib/ApiError';
+import { NotFoundState } from './NotFoundState';
 
 interface QueryFallbackProps {
   query: { error: Error | null; refetch: () => Promise<unknown> };
@@ -15,11 +16,9 @@ interface QueryFallbackProps {
 export function QueryFallback({ query: { error, refetch }, skeleton = <CardsSkeleton /> }: QueryFallbackProps) {
   const { t } = useTranslation();
   if (!error) return skeleton;
-  const message = getErrorMessage(error);
-  if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed')) {
-    return <EmptyState illustration="emptySearch" title={t('common.notFoundTitle')} message={t('errors.not_found')} />;
-  }
+  if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed')) return <NotFoundState />;
 
+  const message = getErrorMessage(error);
   const isOffline = hasErrorCode(error, 'offline');
   return (
     <EmptyState

@@ -11,7 +11,7 @@ export function useOpenDeepLink() {
       try {
         linkTo(deepLink.replace(DEEP_LINK_PREFIX, '/'));
       } catch (error) {
-        // A newer server can send a link that this version of the app does not have.
+        // linkTo throws for a link of another scheme. An unknown rampa:// link opens NotFound.
         showErrorToast(error);
       }
     },
