@@ -25,7 +25,7 @@ it.each(SCREEN_NAMES)('%s renders, and stops loading when every request fails', 
   api.onGet('/me').reply(200, user);
   api.onAny().reply(500, buildError('internal_error'));
 
-  await renderScreen(name, { user, params: PARAMS });
+  await renderScreen(name, { user, params: PARAMS, parentScreen: name in stackScreens ? 'PrivacyNotice' : undefined });
   await advanceTimers(RETRY_DELAY_MS);
 
   expect(screen.UNSAFE_queryByType(CrashScreen)).toBeNull();
