@@ -6,6 +6,7 @@ export type Order = Schemas['Order'];
 export type OrderSummary = Schemas['OrderSummary'];
 export type DocumentsRequest = RequestBody<'post', '/orders/documents'>;
 export type ReturnRequest = RequestBody<'post', '/orders/{id}/returns'>;
+type OrderPayments = Pick<Order, 'lastPayment' | 'refunds'>;
 
 export const ORDERS_KEY = ['orders'];
 const getOrderKey = (orderId: string | null) => [...ORDERS_KEY, 'detail', orderId];
@@ -13,7 +14,12 @@ const getOrderKey = (orderId: string | null) => [...ORDERS_KEY, 'detail', orderI
 const PAYMENT_POLL_INTERVAL_MS = 1500;
 
 /** The card is being charged, and the result is not known yet. */
-export const isPaymentAuthorizing = (order?: Order | null) => order?.lastPayment?.status === 'authorizing';
+export const isPaymentAuthorizing = (order?: OrderPayments | null) => order?.lastPayment?.status === 'authorizing';
+
+export const hasLateTransfer = (order: OrderPayments) => order.refunds.some(({ reason }) => reason === 'late_transfer');
+
+/** False where "unpaid" would mislead, because money may have arrived that does not pay the order. */
+export const isPaymentStatusShown = (order: OrderPayments) => !isPaymentAuthorizing(order) && !hasLateTransfer(order);
 
 export function invalidateOrders(): void {
   void queryClient.invalidateQueries({ queryKey: ORDERS_KEY });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { sendRequest, type RequestBody, type Schemas } from './client';
 import { invalidateOrders } from './orders';
@@ -7,6 +8,7 @@ import type { paths } from './schema';
 export type StaffOrder = Schemas['StaffOrder'];
 export type StaffOrderSummary = Schemas['StaffOrderSummary'];
 export type StaffRefund = Schemas['StaffRefund'];
+export type UnknownCharge = Schemas['UnknownCharge'];
 export type OrderReturn = Schemas['Return'];
 export type BoardFilter = NonNullable<NonNullable<paths['/staff/orders']['get']['parameters']['query']>['filter']>;
 export type Shipment = RequestBody<'put', '/staff/orders/{id}/shipment'>;
@@ -15,6 +17,7 @@ export type ReturnDecision = RequestBody<'post', '/staff/orders/{id}/returns/{re
 
 const STAFF_ORDERS_KEY = ['staff', 'orders'];
 const getStaffOrderKey = (id: string) => [...STAFF_ORDERS_KEY, 'detail', id];
+const POLL_INTERVAL_MS = 15_000;
 const REFUND_POLL_INTERVAL_MS = 3000;
 
 export const refreshStaffOrders = () => queryClient.invalidateQueries({ queryKey: STAFF_ORDERS_KEY });
@@ -22,6 +25,9 @@ export const refreshStaffOrders = () => queryClient.invalidateQueries({ queryKey
 /** The server is still sending this refund to the card. */
 export const isRefundInProgress = ({ method, status }: StaffRefund) =>
   method === 'card' && (status === 'pending' || status === 'submitted');
+
+/** Shoppers and colleagues change orders while a screen is open. A covered screen and a background app do not poll. */
+const usePollInterval = () => useIsFocused() && POLL_INTERVAL_MS;
 
 export function useBoardOrdersQuery(filter: BoardFilter, searchText: string) {
   return useInfiniteQuery({
@@ -34,6 +40,8 @@ export function useBoardOrdersQuery(filter: BoardFilter, searchText: string) {
     ...cursorPaging,
     // An earlier list is never shown again, because its cards would offer stale actions.
     gcTime: 0,
+    staleTime: 0,
+    refetchInterval: usePollInterval(),
   });
 }
 
@@ -42,16 +50,19 @@ export function useBoardCountsQuery() {
     queryKey: [...STAFF_ORDERS_KEY, 'counts'],
     queryFn: ({ signal }) => sendRequest('get', '/staff/orders/counts', { signal }),
     staleTime: 0,
+    refetchInterval: usePollInterval(),
   });
 }
 
 export function useStaffOrderQuery(id: string) {
+  const pollInterval = usePollInterval();
   return useQuery({
     queryKey: getStaffOrderKey(id),
     queryFn: ({ signal }) => sendRequest('get', '/staff/orders/{id}', { path: { id }, signal }),
     gcTime: 0,
     staleTime: 0,
-    refetchInterval: ({ state }) => (state.data?.refunds.some(isRefundInProgress) ? REFUND_POLL_INTERVAL_MS : false),
+    refetchInterval: ({ state }) =>
+      state.data?.refunds.some(isRefundInProgress) ? REFUND_POLL_INTERVAL_MS : pollInterval,
   });
 }
 
@@ -115,4 +126,21 @@ export const useCompleteRefundMutation = (id: string, refundId: string, onChange
 export const useRetryRefundMutation = (id: string, refundId: string) =>
   useStaffOrderMutation(() =>
     sendRequest('post', '/staff/orders/{id}/refunds/{refundId}/retry', { path: { id, refundId } }),
+  );
+
+export const useChargeResolutionMutation = (id: string, attemptId: string, onChanged: () => void) =>
+  useStaffOrderMutation(
+    (isCharged: boolean) =>
+      sendRequest('post', '/staff/orders/{id}/payments/{attemptId}/resolution', {
+        path: { id, attemptId },
+        body: { isCharged },
+      }),
+    { onChanged },
+  );
+
+export const useLateTransferMutation = (id: string, onChanged: () => void) =>
+  useStaffOrderMutation(
+    (amountKurus: number) =>
+      sendRequest('post', '/staff/orders/{id}/late-transfer', { path: { id }, body: { amountKurus } }),
+    { onChanged },
   );

@@ -103,6 +103,14 @@ export async function placePaidCardOrder(server, shopper, lines, { couponId, ...
   return payTestOrder(server, shopper, order, payment);
 }
 
+/** Pays `order` while the provider gives no answer, until staff are told. With `lost_reply`, the card is charged. */
+export async function createUnknownCharge(server, shopper, order, fault) {
+  server.dependencies.paymentProvider.faults = { authorize: fault, retrieve: 'lost_request' };
+  const { lastPayment } = await payTestOrder(server, shopper, order);
+  await server.advanceMinutes(2);
+  return lastPayment;
+}
+
 export const getLedger = (server, order) => server.dependencies.paymentProvider.getLedger(order.reference);
 
 export function postReturn(shopper, order, lines, overrides = {}) {

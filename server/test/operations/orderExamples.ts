@@ -4,6 +4,7 @@ import {
   answerChallenge,
   buildOrderRequest,
   createTestCoupon,
+  createUnknownCharge,
   deliverTestOrder,
   placePaidCardOrder,
   placeTestOrder,
@@ -69,6 +70,16 @@ export const orderExamples = {
     return { body: fields };
   },
   'GET /payments/result': () => ({}),
+  async 'POST /staff/orders/{id}/payments/{attemptId}/resolution'(fixture) {
+    const order = await placeOrder(fixture, 'card');
+    const attempt = await createUnknownCharge(fixture.server, fixture.shopper, order, 'lost_reply');
+    return { params: { id: order.id, attemptId: attempt.id }, body: { isCharged: true } };
+  },
+  async 'POST /staff/orders/{id}/late-transfer'(fixture) {
+    const order = await placeOrder(fixture, 'transfer');
+    await postCancellation(fixture.shopper, order).expect(200);
+    return { params: { id: order.id }, body: { amountKurus: order.totalKurus } };
+  },
   'PUT /orders/{id}/refund-account': (fixture) => withTransferRefund(fixture),
   'POST /staff/orders/{id}/refunds/{refundId}/complete': (fixture) => withTransferRefund(fixture, TEST_IBAN),
   async 'POST /staff/orders/{id}/refunds/{refundId}/retry'({ server, shopper, variant }) {

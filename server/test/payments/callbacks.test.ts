@@ -31,7 +31,7 @@ async function createCardOrder() {
 }
 
 /** Leaves the order with a charge request whose result the server does not know. */
-async function createUnknownCharge(fault) {
+async function createUnansweredCharge(fault) {
   const shop = await createCardOrder();
   shop.provider.faults = { authorize: fault, retrieve: 'lost_request' };
   await payTestOrder(server, shop.shopper, shop.order);
@@ -40,7 +40,7 @@ async function createUnknownCharge(fault) {
 
 /** Leaves the order with an attempt that the server has given up on, and returns a function that charges it after all. */
 async function createLateCharge() {
-  const shop = await createUnknownCharge('lost_request');
+  const shop = await createUnansweredCharge('lost_request');
   shop.provider.faults = {};
   await server.advanceMinutes(2);
   const [paymentId] = shop.provider.payments.keys();
@@ -166,7 +166,7 @@ describe('a charge with an unknown result', () => {
   });
 
   it('blocks cancelling, paying again and a new order', async () => {
-    const { shopper, variant, order } = await createUnknownCharge('lost_reply');
+    const { shopper, variant, order } = await createUnansweredCharge('lost_reply');
 
     const responses = [
       await postCancellation(shopper, order),
@@ -178,7 +178,7 @@ describe('a charge with an unknown result', () => {
   });
 
   it('is neither released nor cancelled while the provider stays down', async () => {
-    const { shopper, variant, order } = await createUnknownCharge('lost_reply');
+    const { shopper, variant, order } = await createUnansweredCharge('lost_reply');
 
     await server.advanceMinutes(25 * 60);
 
@@ -187,7 +187,7 @@ describe('a charge with an unknown result', () => {
   });
 
   it('is reported to staff once while the provider stays down', async () => {
-    const { staff, order } = await createUnknownCharge('lost_reply');
+    const { staff, order } = await createUnansweredCharge('lost_reply');
 
     await server.advanceMinutes(2);
     await server.advanceMinutes(2);
@@ -199,7 +199,7 @@ describe('a charge with an unknown result', () => {
     ['lost_reply', { status: 'preparing', paymentStatus: 'paid' }],
     ['lost_request', { paymentStatus: 'unpaid', allowedActions: ['pay', 'cancel'] }],
   ])('is reconciled by the sweep after a %s', async (fault, expectedOrder) => {
-    const { shopper, order, provider } = await createUnknownCharge(fault);
+    const { shopper, order, provider } = await createUnansweredCharge(fault);
     provider.faults = {};
 
     await server.advanceMinutes(2);

@@ -48,7 +48,8 @@ export type BankDecision = (typeof BANK_DECISIONS)[number];
 
 type Operation = Exclude<keyof PaymentProvider, 'parseCallback'>;
 /** `lost_request`: the call has no effect. `lost_reply`: it takes effect. Both are indeterminate to the caller. */
-type Fault = 'lost_request' | 'lost_reply';
+export const FAULTS = ['lost_request', 'lost_reply'] as const;
+type Fault = (typeof FAULTS)[number];
 
 interface FakePayment {
   attemptId: string;

@@ -34,7 +34,7 @@ const VIOLATION_QUERIES = {
   'refunds cover a paid order that is closed, never exceed a payment, and sum to refunded_kurus': `
     select reference from orders, lateral (
       select coalesce(sum(amount_kurus), 0) as owed, coalesce(sum(amount_kurus) filter (where status = 'succeeded'), 0) as sent
-      from refunds where order_id = orders.id and reason <> 'duplicate_payment') refund
+      from refunds where order_id = orders.id and reason in ('cancellation', 'return')) refund
     where sent <> refunded_kurus or (payment_status = 'refunded') <> (sent = total_kurus) or case
       when paid_at is null then owed <> 0
       when status in ('cancelled', 'returned') then owed <> total_kurus

@@ -6,6 +6,11 @@ import { formatKurus } from '../../lib/money';
 import { confirmAction, showErrorToast, showToast } from '../../stores/overlays';
 import { IbanSheet } from './IbanSheet';
 
+function getBodyKey({ paymentMethod, paymentStatus }: Order) {
+  if (paymentStatus === 'paid') return 'cardBody';
+  return paymentMethod === 'transfer' ? 'transferBody' : 'unpaidBody';
+}
+
 export function CancelOrderButton({ order }: { order: Order }) {
   const { t } = useTranslation();
   const [isIbanSheetOpen, setIsIbanSheetOpen] = useState(false);
@@ -21,7 +26,7 @@ export function CancelOrderButton({ order }: { order: Order }) {
     if (order.isRefundIbanRequired) return setIsIbanSheetOpen(true);
     const isConfirmed = await confirmAction({
       title: t('orders.cancel.title'),
-      message: order.paymentStatus === 'paid' ? t('orders.cancel.cardBody', { total }) : t('orders.cancel.unpaidBody'),
+      message: t(`orders.cancel.${getBodyKey(order)}`, { total }),
       confirmLabel: t('orders.cancel.confirm'),
       cancelLabel: t('orders.cancel.keep'),
       isDestructive: true,

@@ -22,6 +22,7 @@ export function IbanSheet({ title, message, submitLabel, isDestructive, onSubmit
 
   const submitIban = handleSubmit(({ iban }) =>
     onSubmit(iban).then(onClose, (error: unknown) => {
+      // The server calls the field `iban` or `refundIban`, by route.
       if (hasErrorCode(error, 'validation_failed')) setError('iban', { message: getErrorMessage(error) });
       else showErrorToast(error);
     }),

@@ -32,11 +32,13 @@ export function OrderCard({ order }: { order: OrderSummary }) {
           <AppText variant="label" numberOfLines={2}>
             {order.firstLineTitle}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {t('orders.itemCount', { count: order.itemCount })} · {formatDate(order.createdAt)}
-          </AppText>
+          <Row gap={spacing.sm} style={styles.facts}>
+            <AppText variant="caption" color="textMuted">
+              {t('orders.itemCount', { count: order.itemCount })} · {formatDate(order.createdAt)}
+            </AppText>
+            <AppText variant="price">{formatKurus(order.totalKurus)}</AppText>
+          </Row>
         </View>
-        <AppText variant="price">{formatKurus(order.totalKurus)}</AppText>
       </Row>
       {order.paymentDeadline && (
         <Footnote
@@ -52,6 +54,7 @@ export function OrderCard({ order }: { order: OrderSummary }) {
 const styles = StyleSheet.create({
   card: { gap: 10, padding: spacing.lg, paddingTop: 14 },
   heading: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  facts: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   image: { width: 54, height: 54, borderRadius: radii.input },
   texts: { flex: 1, gap: 2 },
 });

@@ -10,6 +10,7 @@ import {
   buildOrderLine,
   buildUnpaidOrder,
 } from '../../../test/builders/orders';
+import { buildShopConfig } from '../../../test/builders/settings';
 import { buildUser } from '../../../test/builders/users';
 import { stubOrder } from '../../../test/checkoutActions';
 import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
@@ -187,6 +188,14 @@ describe('refunds', () => {
     expect(screen.getByText('In progress')).toBeOnTheScreen();
   });
 
+  it('explains why a late transfer is sent back', async () => {
+    const refunds = [{ ...REFUND, reason: 'late_transfer' }];
+
+    await renderOrder({ ...CANCELLED_ORDER, refunds, allowedActions: ['provide_iban'] });
+
+    expect(screen.getByText(/^Your transfer reached us/)).toBeOnTheScreen();
+  });
+
   it('keeps a refused IBAN in its field, with the error', async () => {
     const details = { fields: [{ path: 'iban', reason: 'iban_invalid' }] };
     api.onPut('/orders/order-1/refund-account').reply(400, { code: 'validation_failed', details });
@@ -237,6 +246,14 @@ describe('returns', () => {
       { lines: [{ orderLineId: 'line-2', qty: 1 }], reason: 'wrong_size', comment: '' },
     ]);
     expect(screen.getByText('In review')).toBeOnTheScreen();
+  });
+
+  it("states the server's period for sending the parcel", async () => {
+    api.onGet('/config').reply(200, buildShopConfig({ rules: { returnShippingDays: 21 } }));
+
+    await renderOrder(buildDeliveredOrder({ returns: [RETURN] }));
+
+    expect(await screen.findByText(/within 21 days/)).toBeOnTheScreen();
   });
 
   it('shows why a return was refused', async () => {

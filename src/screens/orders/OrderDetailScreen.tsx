@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { useOrderQuery, type Order } from '../../api/orders';
+import { isPaymentStatusShown, useOrderQuery, type Order } from '../../api/orders';
 import { ActionBar } from '../../components/ActionBar';
 import { AddressCard } from '../../components/AddressCard';
 import { AnimatedPressable } from '../../components/AnimatedPressable';
@@ -46,7 +46,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
         <>
           <OfflineBanner />
           <ScrollBody onRefresh={orderQuery.refetch} contentStyle={styles.content}>
-            {order.allowedActions.includes('provide_iban') && <RefundAccountNotice orderId={order.id} />}
+            {order.allowedActions.includes('provide_iban') && <RefundAccountNotice order={order} />}
             <PaymentNotice order={order} />
             <OrderProgressCard order={order} />
             <PaymentDue order={order} />
@@ -91,7 +91,7 @@ function OrderContents({ order }: { order: Order }) {
       ))}
       <Divider />
       <View style={styles.totals}>
-        <OrderTotals totals={order} tag={<PaymentStatusTag order={order} />} />
+        <OrderTotals totals={order} tag={isPaymentStatusShown(order) && <PaymentStatusTag order={order} />} />
         <PointsFootnote order={order} />
       </View>
     </View>

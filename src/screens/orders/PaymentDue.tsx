@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Order } from '../../api/orders';
+import { isPaymentAuthorizing, type Order } from '../../api/orders';
 import { RowGroup } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { formatDateTime } from '../../i18n/dates';
@@ -11,7 +11,7 @@ import { CopyRow } from '../shared/CopyRow';
 export function PaymentDue({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { paymentDeadline, bankAccount, reference, totalKurus } = order;
-  if (!paymentDeadline) return null;
+  if (!paymentDeadline || isPaymentAuthorizing(order)) return null;
 
   return (
     <>

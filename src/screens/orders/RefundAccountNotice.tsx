@@ -1,16 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRefundAccountMutation } from '../../api/orders';
+import { hasLateTransfer, useRefundAccountMutation, type Order } from '../../api/orders';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../stores/overlays';
 import { IbanSheet } from './IbanSheet';
 
 /** Asks for the IBAN that a refund of a transfer or cash order is waiting for. */
-export function RefundAccountNotice({ orderId }: { orderId: string }) {
+export function RefundAccountNotice({ order }: { order: Order }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { mutateAsync } = useRefundAccountMutation(orderId);
-  const texts = { title: t('orders.refund.ibanNeededTitle'), message: t('orders.refund.ibanNeededBody') };
+  const { mutateAsync } = useRefundAccountMutation(order.id);
+  const texts = {
+    title: t('orders.refund.ibanNeededTitle'),
+    message: t(hasLateTransfer(order) ? 'orders.refund.lateTransferBody' : 'orders.refund.ibanNeededBody'),
+  };
 
   async function saveIban(iban: string) {
     await mutateAsync(iban);

@@ -30,18 +30,21 @@ const countHoursLeft = (deadline: string) =>
 
 function CardSummary({ order, onOpen }: CardPartProps) {
   const { t } = useTranslation();
+  const deadline = order.hasUnknownCharge ? null : order.paymentDeadline;
   const facts = [
     t('orders.itemCount', { count: order.itemCount }),
-    t(`orders.paymentState.${getPaymentState(order)}`),
-    order.paymentDeadline && t('staffOrders.hoursLeft', { count: countHoursLeft(order.paymentDeadline) }),
+    t(order.hasUnknownCharge ? 'staffOrders.unknownCharge.state' : `orders.paymentState.${getPaymentState(order)}`),
+    deadline && t('staffOrders.hoursLeft', { count: countHoursLeft(deadline) }),
   ];
   return (
     <AnimatedPressable onPress={onOpen} style={styles.summary}>
       <Row gap={spacing.sm} style={styles.heading}>
-        <AppText variant="title3">{order.reference}</AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.fill}>
-          {formatShopTime(order.createdAt, 'd MMM')}
-        </AppText>
+        <Row gap={spacing.sm} style={styles.title}>
+          <AppText variant="title3">{order.reference}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {formatShopTime(order.createdAt, 'd MMM')}
+          </AppText>
+        </Row>
         <OrderStatusTag status={order.status} />
       </Row>
       <Row>
@@ -62,11 +65,16 @@ function CardSummary({ order, onOpen }: CardPartProps) {
   );
 }
 
+function OpenButton({ label, onOpen }: { label: string; onOpen: () => void }) {
+  return <Button isCompact variant="secondary" label={label} trailingIcon="chevron-forward" onPress={onOpen} />;
+}
+
 function CardActions({ order, onOpen }: CardPartProps) {
   const { t } = useTranslation();
   const advanceAction = findAdvanceAction(order);
+  if (order.hasUnknownCharge) return <OpenButton label={t('staffOrders.unknownCharge.review')} onOpen={onOpen} />;
   if (order.isUnderFraudReview) return <FraudReviewNotice />;
-  if (order.allowedActions.includes('ship')) return <ShipmentForm order={order} />;
+  if (order.allowedActions.includes('ship')) return <ShipmentForm isOnCard order={order} />;
   if (advanceAction) {
     return (
       <Row gap={spacing.sm}>
@@ -80,9 +88,8 @@ function CardActions({ order, onOpen }: CardPartProps) {
       </Row>
     );
   }
-  if (!order.hasOpenReturn && !order.hasOpenRefund) return null;
-  const label = t(order.hasOpenReturn ? 'staffOrders.reviewReturn' : 'staffOrders.reviewRefund');
-  return <Button isCompact variant="secondary" label={label} trailingIcon="chevron-forward" onPress={onOpen} />;
+  if (order.hasOpenReturn) return <OpenButton label={t('staffOrders.reviewReturn')} onOpen={onOpen} />;
+  return order.hasOpenRefund ? <OpenButton label={t('staffOrders.reviewRefund')} onOpen={onOpen} /> : null;
 }
 
 export const BoardCard = memo(function BoardCard({ order }: { order: StaffOrderSummary }) {
@@ -100,7 +107,8 @@ export const BoardCard = memo(function BoardCard({ order }: { order: StaffOrderS
 const styles = StyleSheet.create({
   card: { ...cardStyle, gap: spacing.md, padding: 14 },
   summary: { gap: spacing.sm },
-  heading: { minHeight: 24 },
+  heading: { alignItems: 'flex-start' },
+  title: { flex: 1, minHeight: 24, flexWrap: 'wrap', rowGap: 0 },
   image: { width: 40, height: 40, borderRadius: radii.small },
   fill: { flex: 1 },
 });

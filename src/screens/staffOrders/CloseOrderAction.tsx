@@ -30,7 +30,7 @@ export function CloseOrderAction({ order, action }: CloseOrderActionProps) {
   const confirmButton = (
     <Button
       variant="destructive"
-      label={t('staffOrders.close.confirm')}
+      label={t(`staffOrders.close.${action}.confirm`)}
       isLoading={mutation.isPending}
       onPress={() =>
         mutation.mutate(action === 'cancel' ? { status: 'cancelled', note } : { status: 'returned', restock, note })

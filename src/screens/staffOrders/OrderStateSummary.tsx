@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isPaymentStatusShown } from '../../api/orders';
 import type { StaffOrder } from '../../api/staffOrders';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
@@ -15,19 +16,29 @@ import { FraudReviewNotice } from './FraudReviewNotice';
 export function OrderStateSummary({ order }: { order: StaffOrder }) {
   const { t } = useTranslation();
   const { status, paymentDeadline, cancellationReason } = order;
+  const isChargeMissing = order.carrier !== null && order.timeline.some(({ type }) => type === 'charge_not_found');
   return (
     <>
       <Row gap={spacing.sm} style={styles.tags}>
         <OrderStatusTag status={status} />
-        <PaymentStatusTag order={order} />
+        {isPaymentStatusShown(order) && <PaymentStatusTag order={order} />}
         {cancellationReason && (
           <AppText variant="caption" color="textMuted">
-            {t(`orders.cancellationReason.${cancellationReason}`)}
+            {cancellationReason === 'by_shopper'
+              ? t('staffOrders.cancelledByShopper')
+              : t(`orders.cancellationReason.${cancellationReason}`)}
           </AppText>
         )}
       </Row>
       {order.isUnderFraudReview && <FraudReviewNotice />}
-      {paymentDeadline ? (
+      {isChargeMissing && (
+        <Notice
+          tone="error"
+          title={t('staffOrders.unknownCharge.missingTitle')}
+          message={t('staffOrders.unknownCharge.missingBody')}
+        />
+      )}
+      {paymentDeadline && !order.hasUnknownCharge ? (
         <Notice
           tone="warning"
           icon="time-outline"

@@ -32,6 +32,18 @@ export function RefundActions({ orderId, refund }: { orderId: string; refund: St
       .catch((error: unknown) => showFormError(form, error));
   });
 
+  async function retryRefund() {
+    // The first request may have taken effect, and iyzico would pay a partial refund twice.
+    const isConfirmed =
+      refund.failureCode !== 'result_unknown' ||
+      (await confirmAction({
+        title: t('staffOrders.refunds.retryTitle'),
+        message: t('staffOrders.refunds.retryBody', { amount: formatKurus(refund.amountKurus) }),
+        confirmLabel: t('staffOrders.refunds.retryConfirm'),
+      }));
+    if (isConfirmed) retryMutation.mutate();
+  }
+
   return (
     <>
       {needsIban && (
@@ -50,7 +62,7 @@ export function RefundActions({ orderId, refund }: { orderId: string; refund: St
           icon="refresh"
           label={t('common.retry')}
           isLoading={retryMutation.isPending}
-          onPress={() => retryMutation.mutate()}
+          onPress={() => void retryRefund()}
         />
       )}
       <Button

@@ -8,6 +8,7 @@ import { FormTextField } from '../../components/TextField';
 import { spacing } from '../../constants/theme';
 import { createRequiredRules } from '../../i18n/textRules';
 import { showToast } from '../../stores/overlays';
+import { deleteShipmentDraft, updateShipmentDraft, useShipmentDraftsStore } from '../../stores/shipmentDrafts';
 import { useShippingStore } from '../../stores/shipping';
 import { toCarrierOptions } from '../shared/carrierOptions';
 import { FormSelectField } from '../shared/FormSelectField';
@@ -18,18 +19,23 @@ interface ShipmentFormProps {
   order: Pick<StaffOrderSummary, 'id' | 'reference'>;
   /** With it, the form corrects this shipment instead of shipping the order. */
   shipment?: Shipment;
+  /** Puts the two fields side by side. */
+  isOnCard?: boolean;
   onSaved?: () => void;
 }
 
-function ShipmentFields({ order, shipment, onSaved, carriers }: ShipmentFormProps & { carriers: Carrier[] }) {
+function ShipmentFields({ order, shipment, isOnCard, onSaved, carriers }: ShipmentFormProps & { carriers: Carrier[] }) {
   const { t } = useTranslation();
   const mutation = useShipmentMutation(order.id, shipment !== undefined);
   const options = toCarrierOptions(carriers, shipment?.carrier);
   const lastCarrierId = useShippingStore((state) => state.lastCarrierId);
   const defaultCarrierId = options.find((option) => option.value === lastCarrierId)?.value ?? '';
-  const form = useForm<Shipment>({
-    values: shipment ?? { carrier: defaultCarrierId, trackingNo: '' },
-    resetOptions: { keepDirtyValues: true },
+  const draft = useShipmentDraftsStore((state) => state.draftsByOrderId[order.id]);
+  const form = useForm<Shipment>({ values: shipment ?? { carrier: defaultCarrierId, trackingNo: '', ...draft } });
+
+  const createFieldRules = (name: keyof Shipment) => ({
+    ...createRequiredRules(),
+    onChange: shipment ? undefined : () => updateShipmentDraft(order.id, { [name]: form.getValues(name) }),
   });
 
   const submitShipment = form.handleSubmit(async (values) => {
@@ -39,6 +45,7 @@ function ShipmentFields({ order, shipment, onSaved, carriers }: ShipmentFormProp
       showFormError(form, error);
       return;
     }
+    deleteShipmentDraft(order.id);
     useShippingStore.setState({ lastCarrierId: values.carrier });
     showToast(shipment ? t('common.saved') : t('staffOrders.shipment.shipped', { reference: order.reference }));
     onSaved?.();
@@ -46,28 +53,28 @@ function ShipmentFields({ order, shipment, onSaved, carriers }: ShipmentFormProp
 
   return (
     <View style={styles.form}>
-      <View style={styles.fields}>
+      <View style={isOnCard ? styles.fieldRow : styles.form}>
         <FormSelectField
           control={form.control}
           name="carrier"
-          rules={createRequiredRules()}
+          rules={createFieldRules('carrier')}
           label={t('staffOrders.shipment.carrier')}
           options={options}
-          containerStyle={styles.field}
+          containerStyle={isOnCard && styles.field}
         />
         <FormTextField
           control={form.control}
           name="trackingNo"
-          rules={createRequiredRules()}
+          rules={createFieldRules('trackingNo')}
           label={t('staffOrders.shipment.trackingNo')}
           autoCapitalize="characters"
           autoCorrect={false}
           maxLength={50}
-          containerStyle={styles.field}
+          containerStyle={isOnCard && styles.field}
         />
       </View>
       <Button
-        isCompact
+        isCompact={isOnCard}
         label={shipment ? t('common.save') : t('staffOrders.shipment.ship')}
         icon={shipment ? undefined : 'paper-plane'}
         isLoading={mutation.isPending}
@@ -85,6 +92,6 @@ export function ShipmentForm(props: ShipmentFormProps) {
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
-  fields: { flexDirection: 'row', gap: spacing.sm },
+  fieldRow: { flexDirection: 'row', gap: spacing.sm },
   field: { flex: 1 },
 });

@@ -71,11 +71,11 @@ describe('closing an order', () => {
     expect(screen.getByText('₺1.075 goes back to the card')).toBeOnTheScreen();
   });
 
-  it('cancels it on Confirm', async () => {
+  it('cancels it after the confirmation', async () => {
     const { actor } = await renderOrder();
     await pressByRole(actor, 'Cancel order');
 
-    await pressByRole(actor, 'Confirm');
+    await pressByRole(actor, 'Yes, cancel it');
 
     expect(getRequestBodies('post', `${ORDER_URL}/transitions`)).toMatchObject([{ status: 'cancelled' }]);
   });
@@ -85,7 +85,7 @@ describe('closing an order', () => {
 
     await pressByRole(actor, 'Parcel refused or lost');
     fireEvent(screen.getByLabelText('Put back in stock'), 'valueChange', false);
-    await pressByRole(actor, 'Confirm');
+    await pressByRole(actor, 'Close as returned');
 
     expect(getRequestBodies('post', `${ORDER_URL}/transitions`)).toMatchObject([
       { status: 'returned', restock: false },
@@ -157,11 +157,79 @@ describe('a refund', () => {
     expect(screen.getByText(/code 10202/)).toBeOnTheScreen();
   });
 
+  it('with an unknown result is not retried without a confirmation', async () => {
+    const { actor } = await renderRefund({ ...FAILED_CARD_REFUND, failureCode: 'result_unknown' });
+
+    await pressByRole(actor, 'Try again');
+
+    expect(screen.getByText(/would get ₺1.075 twice/)).toBeOnTheScreen();
+    expect(api.history.post).toEqual([]);
+  });
+
   it('that failed can be retried', async () => {
     const { actor } = await renderRefund(FAILED_CARD_REFUND);
 
     await pressByRole(actor, 'Try again');
 
     expect(getRequestBodies('post', `${REFUND_URL}/retry`)).toHaveLength(1);
+  });
+});
+
+describe('a charge with an unknown result', () => {
+  const RESOLUTION_URL = `${ORDER_URL}/payments/attempt-1/resolution`;
+  const unknownCharge = { id: 'attempt-1', providerPaymentId: '24518830', createdAt: ORDER.createdAt };
+  const renderCharge = () =>
+    renderOrder({ status: 'pending_payment', allowedActions: [], hasUnknownCharge: true, unknownCharge });
+
+  it.each([
+    ['The card was charged', 'Yes, it was charged', true],
+    ['It was not charged', 'Yes, no charge', false],
+  ])('is recorded by "%s" and "%s"', async (actionLabel, confirmLabel, isCharged) => {
+    const { actor } = await renderCharge();
+
+    await pressByRole(actor, actionLabel);
+    await pressByRole(actor, confirmLabel);
+
+    expect(getRequestBodies('post', RESOLUTION_URL)).toEqual([{ isCharged }]);
+  });
+
+  it('is not recorded when the confirmation is declined', async () => {
+    const { actor } = await renderCharge();
+
+    await pressByRole(actor, 'The card was charged');
+    await pressByRole(actor, 'Cancel');
+
+    expect(getRequestBodies('post', RESOLUTION_URL)).toEqual([]);
+  });
+
+  it('that iyzico denies after shipping is shown as a warning', async () => {
+    await renderOrder({ carrier: 'ptt', timeline: [{ ...ORDER.timeline[0], type: 'charge_not_found' }] });
+
+    expect(screen.getByText(/^This order shipped unpaid/)).toBeOnTheScreen();
+  });
+});
+
+describe('a late transfer', () => {
+  async function submitAmount(amountText) {
+    const { actor } = await renderOrder({ status: 'cancelled', allowedActions: [], canRecordLateTransfer: true });
+    await pressByRole(actor, /Did the transfer arrive anyway/);
+    if (amountText) fireEvent.changeText(screen.getByLabelText('Amount received'), amountText);
+    await pressByRole(actor, 'Record transfer');
+    return actor;
+  }
+
+  it.each([
+    [undefined, ORDER.totalKurus],
+    ['500,50', 50_050],
+  ])('with the typed amount %s is recorded as %i kuruş', async (amountText, amountKurus) => {
+    await pressByRole(await submitAmount(amountText), 'Yes, it arrived');
+
+    expect(getRequestBodies('post', `${ORDER_URL}/late-transfer`)).toEqual([{ amountKurus }]);
+  });
+
+  it('refuses an ambiguous amount', async () => {
+    await submitAmount('1,075');
+
+    expect(screen.getByRole('alert', { name: /two amounts/ })).toBeOnTheScreen();
   });
 });

@@ -16,12 +16,14 @@ import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryFallback } from '../shared/QueryFallback';
 import { AdvanceOrderButton, findAdvanceAction } from './AdvanceOrderButton';
 import { CloseOrderAction, findCloseAction } from './CloseOrderAction';
+import { LateTransferAction } from './LateTransferAction';
 import { OrderStateSummary } from './OrderStateSummary';
 import { PackingList } from './PackingList';
 import { RecipientSection } from './RecipientSection';
 import { ShipmentSection } from './ShipmentSection';
 import { StaffRefundCard } from './StaffRefundCard';
 import { StaffReturnCard } from './StaffReturnCard';
+import { UnknownChargeCard } from './UnknownChargeCard';
 
 function OrderContent({ order }: { order: StaffOrder }) {
   const { t } = useTranslation();
@@ -35,6 +37,8 @@ function OrderContent({ order }: { order: StaffOrder }) {
       <OfflineBanner />
       <ScrollBody onRefresh={refreshStaffOrders} contentStyle={styles.content}>
         <OrderStateSummary order={order} />
+        {order.unknownCharge && <UnknownChargeCard order={order} charge={order.unknownCharge} />}
+        {order.canRecordLateTransfer && <LateTransferAction order={order} />}
         {order.returns.map((request) => (
           <StaffReturnCard key={request.id} order={order} request={request} />
         ))}

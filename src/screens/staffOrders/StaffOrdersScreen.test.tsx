@@ -6,6 +6,8 @@ import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../tes
 import { stubPage } from '../../../test/stubs';
 
 const ORDER = buildStaffOrder();
+const NEWER_ORDER = buildStaffOrder({ id: 'order-2', reference: 'RP-10483' });
+const POLL_INTERVAL_MS = 15_000;
 const TRANSITIONS_URL = `/staff/orders/${ORDER.id}/transitions`;
 const COUNTS = { open: 1000, pending_payment: 3, preparing: 9, shipped: 2, returns: 1, refunds: 0 };
 
@@ -19,10 +21,14 @@ function renderBoard(orders, params) {
   return renderScreen('StaffOrders', { user: buildStaff(), params });
 }
 
-async function shipOrder(actor, trackingNo) {
+async function fillShipment(actor, trackingNo) {
   await actor.press(screen.getByRole('button', { name: /^Carrier/ }));
   await actor.press(screen.getByRole('radio', { name: 'Yurtiçi Kargo' }));
   await actor.paste(screen.getByLabelText('Tracking number'), trackingNo);
+}
+
+async function shipOrder(actor, trackingNo) {
+  await fillShipment(actor, trackingNo);
   await pressByRole(actor, 'Ship');
 }
 
@@ -49,6 +55,15 @@ describe('finding orders', () => {
     await advanceTimers(500);
 
     expect(getLastListParams()).toMatchObject({ filter: 'all', query: '0532' });
+  });
+
+  it('shows a new order without a pull to refresh', async () => {
+    await renderBoard([ORDER]);
+    stubOrders([NEWER_ORDER, ORDER]);
+
+    await advanceTimers(POLL_INTERVAL_MS);
+
+    expect(await screen.findByText(NEWER_ORDER.reference)).toBeOnTheScreen();
   });
 
   it('says when no return request is waiting', async () => {
@@ -107,6 +122,26 @@ describe('shipping from a card', () => {
     await shipOrder(actor, '7340');
 
     expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue('7340');
+  });
+
+  it('keeps the carrier and tracking number when the card is mounted again', async () => {
+    const { actor } = await renderBoard([ORDER]);
+    await fillShipment(actor, '7340');
+
+    await pressByRole(actor, /^Preparing/, 'radio');
+
+    expect(screen.getByRole('button', { name: 'Carrier: Yurtiçi Kargo' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue('7340');
+  });
+
+  it("does not show a tracking number on another order's card", async () => {
+    const { actor } = await renderBoard([ORDER]);
+    await fillShipment(actor, '7340');
+    stubOrders([NEWER_ORDER]);
+
+    await advanceTimers(POLL_INTERVAL_MS);
+
+    expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue('');
   });
 
   it('is replaced by the reason while the payment is under review', async () => {

@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { refreshStaffOrders, useBoardOrdersQuery, type BoardFilter } from '../../api/staffOrders';
+import {
+  refreshStaffOrders,
+  useBoardOrdersQuery,
+  type BoardFilter,
+  type StaffOrderSummary,
+} from '../../api/staffOrders';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
@@ -23,6 +28,8 @@ const FOCUSED_FIELD_OFFSET = 104;
 function BoardScrollView(props: ScrollViewProps) {
   return <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_OFFSET} {...props} />;
 }
+
+const renderOrder = ({ item }: { item: StaffOrderSummary }) => <BoardCard order={item} />;
 
 function EmptyBoard({ filter, isSearching }: { filter: BoardFilter; isSearching: boolean }) {
   const { t } = useTranslation();
@@ -59,6 +66,7 @@ export function StaffOrdersScreen({ route }: ScreenProps<'StaffOrders'>) {
   // A search covers every status, because staff rarely know the status of the order that a customer asks about.
   const ordersQuery = useBoardOrdersQuery(isSearching ? 'all' : filter, appliedSearchText);
   const refreshControl = useRefreshControl(refreshStaffOrders);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <Screen>
@@ -77,8 +85,12 @@ export function StaffOrdersScreen({ route }: ScreenProps<'StaffOrders'>) {
         emptyState={<EmptyBoard filter={filter} isSearching={isSearching} />}
         refreshControl={refreshControl}
         renderScrollComponent={BoardScrollView}
+        // A new order appears at the top of the list, but does not push away the card that staff have scrolled to.
+        maintainVisibleContentPosition={{ disabled: !isScrolled }}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        onLoad={() => setIsScrolled(false)}
         getItemType={(order) => order.status}
-        renderItem={({ item }) => <BoardCard order={item} />}
+        renderItem={renderOrder}
       />
     </Screen>
   );

@@ -26,7 +26,7 @@ function getRefundState(refund: StaffRefund): keyof typeof ACCENT_BY_STATE {
 
 export function StaffRefundCard({ orderId, refund }: { orderId: string; refund: StaffRefund }) {
   const { t } = useTranslation();
-  const { method, iban, failureCode } = refund;
+  const { method, reason, iban, failureCode } = refund;
   const state = getRefundState(refund);
   const failureKey = failureCode === 'result_unknown' ? 'resultUnknown' : 'failed';
   return (
@@ -39,12 +39,16 @@ export function StaffRefundCard({ orderId, refund }: { orderId: string; refund: 
         />
         <Tag label={t(`staffOrders.refunds.status.${state}`)} accent={ACCENT_BY_STATE[state]} />
       </Row>
-      {refund.reason === 'duplicate_payment' && (
-        <AppText color="textSecondary">{t('staffOrders.refunds.duplicate')}</AppText>
+      {(reason === 'duplicate_payment' || reason === 'late_transfer') && (
+        <AppText color="textSecondary">{t(`staffOrders.refunds.reason.${reason}`)}</AppText>
       )}
       {state === 'in_progress' && <AppText color="textSecondary">{t('staffOrders.refunds.inProgress')}</AppText>}
       {state === 'failed' && (
-        <Notice tone="error" title={t(`staffOrders.refunds.${failureKey}`, { code: failureCode })} />
+        <Notice
+          tone="error"
+          title={t(`staffOrders.refunds.${failureKey}Title`, { code: failureCode })}
+          message={t(`staffOrders.refunds.${failureKey}Body`)}
+        />
       )}
       {iban ? <CopyRow label={t('staffOrders.refunds.iban')} value={formatIban(iban)} clipboardText={iban} /> : null}
       {(state === 'pending' || state === 'failed') && <RefundActions orderId={orderId} refund={refund} />}

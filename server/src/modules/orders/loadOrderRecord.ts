@@ -1,10 +1,11 @@
-import { desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns, inArray } from 'drizzle-orm';
 import type { Database, QueryExecutor, Transaction } from '../../db/database.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { selectCoverImage } from '../catalog/loadVariants.ts';
 import { products } from '../catalog/tables.ts';
 import type { Image } from '../media/schemas.ts';
-import { paymentAttempts, refunds, type PaymentAttempt, type Refund } from '../payments/tables.ts';
+import { listRefunds } from '../payments/recordRefundResult.ts';
+import { paymentAttempts, type PaymentAttempt, type Refund } from '../payments/tables.ts';
 import { listReturns, type ReturnWithLines } from '../returns/listReturns.ts';
 import { loadShopSettings } from '../settings/loadShopSettings.ts';
 import type { ShopSettings } from '../settings/schemas.ts';
@@ -33,14 +34,18 @@ export function listLinesWithImages(executor: QueryExecutor, orderIds: string[])
     .orderBy(orderLines.position);
 }
 
-/** An attempt that charges or has charged the card takes precedence over a newer one. */
+/** The attempt that is charging the card, or else one that has charged it, takes precedence over a newer one. */
 async function findLastPayment(transaction: Transaction, order: Order): Promise<PaymentAttempt | null> {
   if (order.paymentMethod !== 'card') return null;
   const [attempt] = await transaction
     .select()
     .from(paymentAttempts)
     .where(eq(paymentAttempts.orderId, order.id))
-    .orderBy(desc(sql`${paymentAttempts.status} in ('authorizing', 'succeeded')`), desc(paymentAttempts.createdAt))
+    .orderBy(
+      desc(eq(paymentAttempts.status, 'authorizing')),
+      desc(eq(paymentAttempts.status, 'succeeded')),
+      desc(paymentAttempts.createdAt),
+    )
     .limit(1);
   return attempt ?? null;
 }
@@ -64,9 +69,7 @@ export async function loadOrderRecord(
       .orderBy(orderEvents.id),
     lastPayment: await findLastPayment(transaction, order),
     returns: order.deliveredAt ? await listReturns(transaction, orderId) : [],
-    refunds: order.paidAt
-      ? await transaction.select().from(refunds).where(eq(refunds.orderId, orderId)).orderBy(refunds.createdAt)
-      : [],
+    refunds: order.paidAt || order.status === 'cancelled' ? await listRefunds(transaction, orderId) : [],
     settings: await loadShopSettings(transaction),
   };
 }

@@ -4,7 +4,7 @@ import type { ServerDependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { createPage, isBeforeCursor, PAGE_SIZE, type Page } from '../../http/pagination.ts';
 import { listLinesWithImages, readOrderRecord } from './loadOrderRecord.ts';
-import { hasOpenRefund, hasOpenReturn } from './orderConditions.ts';
+import { hasOpenRefund, hasOpenReturn, hasUnknownCharge } from './orderConditions.ts';
 import { getStaffFields, toOrderDetail, toOrderSummary, toStaffOrderDetail } from './orderDetails.ts';
 import type { OrderDetail, OrderDocuments, OrderSummary, OwnOrdersQuery } from './schemas.ts';
 import type { StaffOrderDetail, StaffOrderSummary } from './staffSchemas.ts';
@@ -17,7 +17,7 @@ export async function listOrders(
   cursor?: string,
 ): Promise<Page<StaffOrderSummary>> {
   const rows = await database
-    .select({ order: orders, hasOpenReturn, hasOpenRefund })
+    .select({ order: orders, hasOpenReturn, hasOpenRefund, hasUnknownCharge })
     .from(orders)
     .where(and(condition, isBeforeCursor(orders.createdAt, orders.id, cursor)))
     .orderBy(desc(orders.createdAt), desc(orders.id))

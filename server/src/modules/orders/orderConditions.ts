@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { isOneOf } from '../../db/columns.ts';
-import { refunds } from '../payments/tables.ts';
+import { paymentAttempts, refunds } from '../payments/tables.ts';
 import { returns } from '../returns/tables.ts';
 import { OPEN_ORDER_STATUSES, orders } from './tables.ts';
 
@@ -18,6 +18,9 @@ export const isOpenRefund = sql`${refunds.status} <> 'succeeded'`;
 
 const isReturnOfOrder = sql`${returns.orderId} = ${orders.id}`;
 const isRefundOfOrder = sql`${refunds.orderId} = ${orders.id}`;
+const isAttemptOfOrder = sql`${paymentAttempts.orderId} = ${orders.id}`;
+const isReportedCharge = sql`${paymentAttempts.status} = 'authorizing' and ${paymentAttempts.isReportedToStaff}`;
 
 export const hasOpenReturn = sql<boolean>`exists (select from ${returns} where ${isReturnOfOrder} and ${isRequestedReturn})`;
 export const hasOpenRefund = sql<boolean>`exists (select from ${refunds} where ${isRefundOfOrder} and ${isOpenRefund})`;
+export const hasUnknownCharge = sql<boolean>`exists (select from ${paymentAttempts} where ${isAttemptOfOrder} and ${isReportedCharge})`;

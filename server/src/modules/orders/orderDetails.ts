@@ -1,4 +1,5 @@
-import { isAwaitingIban } from '../payments/refundRules.ts';
+import { isUnknownCharge } from '../payments/paymentAttempts.ts';
+import { canRecordLateTransfer, isAwaitingIban } from '../payments/refundRules.ts';
 import { calculateKeptPoints, calculateReturn, getReturnableQty, listKeptLines } from '../returns/calculateReturn.ts';
 import { buildTrackingUrl } from '../settings/carriers.ts';
 import type { OrderLineWithImage, OrderRecord } from './loadOrderRecord.ts';
@@ -12,9 +13,11 @@ import {
 } from './orderRules.ts';
 import type { OrderDetail, OrderSummary } from './schemas.ts';
 import type { StaffOrderDetail } from './staffSchemas.ts';
-import type { Order } from './tables.ts';
+import { STAFF_ONLY_EVENT_TYPES, type Order, type OrderEvent } from './tables.ts';
 
 const SUMMARY_IMAGE_COUNT = 3;
+
+const isShownToShopper = (event: OrderEvent) => !STAFF_ONLY_EVENT_TYPES.some((type) => type === event.type);
 
 export function toOrderSummary(order: Order, lines: OrderLineWithImage[]): OrderSummary {
   return {
@@ -51,7 +54,7 @@ export function toOrderDetail(record: OrderRecord, now: Date): OrderDetail {
       lineTotalKurus: line.unitPriceKurus * line.qty,
       returnableQty: getReturnableQty(line, returns),
     })),
-    timeline: record.events,
+    timeline: record.events.filter(isShownToShopper),
     carrierName: carrier?.name ?? null,
     trackingUrl: carrier && order.trackingNo ? buildTrackingUrl(carrier, order.trackingNo) : null,
     earnedPoints: order.status === 'cancelled' ? 0 : calculateKeptPoints(order, lines),
@@ -71,26 +74,33 @@ export function toOrderDetail(record: OrderRecord, now: Date): OrderDetail {
   };
 }
 
-export function getStaffFields(order: Order, openWork: { hasOpenReturn: boolean; hasOpenRefund: boolean }) {
+type OpenWork = Pick<StaffOrderDetail, 'hasOpenReturn' | 'hasOpenRefund' | 'hasUnknownCharge'>;
+
+export function getStaffFields(order: Order, openWork: OpenWork) {
+  const isAwaitingCharge = openWork.hasUnknownCharge && order.status === 'pending_payment';
   return {
     ...openWork,
     customerName: order.addressSnapshot.fullName,
     isUnderFraudReview: order.isUnderFraudReview,
-    allowedActions: listStaffActions(order, openWork.hasOpenReturn),
+    allowedActions: isAwaitingCharge ? [] : listStaffActions(order, openWork.hasOpenReturn),
   };
 }
 
 export function toStaffOrderDetail(record: OrderRecord, now: Date): StaffOrderDetail {
-  const { order, lines, returns, refunds } = record;
+  const { order, lines, returns, refunds, lastPayment } = record;
+  const unknownCharge = lastPayment && isUnknownCharge(lastPayment) ? lastPayment : null;
   const isRefundable = order.paidAt !== null && order.status !== 'cancelled' && order.status !== 'returned';
   return {
     ...toOrderDetail(record, now),
     ...getStaffFields(order, {
       hasOpenReturn: returns.some(({ status }) => status === 'requested'),
       hasOpenRefund: refunds.some(({ status }) => status !== 'succeeded'),
+      hasUnknownCharge: unknownCharge !== null,
     }),
     timeline: record.events,
     refunds,
+    unknownCharge,
+    canRecordLateTransfer: canRecordLateTransfer(order, refunds),
     refundableKurus: isRefundable ? calculateReturn(order, lines, listKeptLines(lines)).refundKurus : 0,
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextField } from '../../http/fields.ts';
 import { pageQuery } from '../../http/pagination.ts';
-import { staffRefundSchema } from '../payments/schemas.ts';
+import { staffRefundSchema, unknownChargeSchema } from '../payments/schemas.ts';
 import { carrierIdField } from '../settings/schemas.ts';
 import { orderEventSchema, orderSchema, orderSummarySchema } from './schemas.ts';
 import { ACTOR_ROLES, ORDER_STATUSES } from './tables.ts';
@@ -48,6 +48,7 @@ const staffFields = {
   isUnderFraudReview: z.boolean(),
   hasOpenReturn: z.boolean(),
   hasOpenRefund: z.boolean(),
+  hasUnknownCharge: z.boolean(),
   allowedActions: z.array(
     z.enum(['confirm_transfer', 'ship', 'deliver', 'correct_tracking', 'cancel', 'return_parcel', 'refund']),
   ),
@@ -67,6 +68,8 @@ export const staffOrderSchema = z
     ...staffFields,
     timeline: z.array(staffOrderEventSchema),
     refunds: z.array(staffRefundSchema),
+    unknownCharge: z.union([unknownChargeSchema, z.null()]),
+    canRecordLateTransfer: z.boolean(),
     refundableKurus: z.int().meta({ description: 'What cancelling or returning the whole order would refund' }),
   })
   .meta({ id: 'StaffOrder' });

@@ -30,6 +30,14 @@ export const CANCELLATION_REASONS = [
   'unavailable',
 ] as const;
 export const ACTOR_ROLES = ['shopper', 'staff', 'system'] as const;
+/** The shopper's timeline leaves these out. */
+export const STAFF_ONLY_EVENT_TYPES = [
+  'charge_recorded',
+  'no_charge_recorded',
+  'charge_found',
+  'charge_not_found',
+  'late_transfer_recorded',
+] as const;
 export const ORDER_EVENT_TYPES = [
   'placed',
   'status_changed',
@@ -38,6 +46,7 @@ export const ORDER_EVENT_TYPES = [
   'return_accepted',
   'return_refused',
   'refund_completed',
+  ...STAFF_ONLY_EVENT_TYPES,
 ] as const;
 
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
@@ -74,7 +83,7 @@ export const orders = pgTable(
     shippingKurus: integer().notNull(),
     codFeeKurus: integer().notNull(),
     totalKurus: integer().notNull(),
-    /** The sum of completed refunds, without those of duplicate payments. */
+    /** The sum of completed refunds, without those of duplicate payments and late transfers. */
     refundedKurus: integer().notNull().default(0),
     /** Not a foreign key: the coupon is deleted with the account, and the order is kept. */
     couponId: uuid(),

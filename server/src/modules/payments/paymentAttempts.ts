@@ -16,6 +16,10 @@ export function getPaymentProvider({ paymentProvider }: ServerDependencies): Pay
   return paymentProvider;
 }
 
+/** The charge has had no result for long enough that staff were asked to look it up in the provider's panel. */
+export const isUnknownCharge = ({ status, isReportedToStaff }: PaymentAttempt) =>
+  status === 'authorizing' && isReportedToStaff;
+
 export async function isPaymentInProgress(executor: QueryExecutor, order: Order): Promise<boolean> {
   const isAuthorizing = and(eq(paymentAttempts.orderId, order.id), eq(paymentAttempts.status, 'authorizing'));
   return (await executor.$count(paymentAttempts, isAuthorizing)) > 0;

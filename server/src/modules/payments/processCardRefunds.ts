@@ -8,7 +8,13 @@ import { processRows } from '../../lib/processRows.ts';
 import { SYSTEM_ACTOR, type OrderContext } from '../orders/lockOrder.ts';
 import type { Order } from '../orders/tables.ts';
 import { getPaymentProvider, loadAttempt, toPaymentReference } from './paymentAttempts.ts';
-import { recordRefundFailure, recordRefundSuccess, updateRefund, withLockedRefund } from './recordRefundResult.ts';
+import {
+  listRefunds,
+  recordRefundFailure,
+  recordRefundSuccess,
+  updateRefund,
+  withLockedRefund,
+} from './recordRefundResult.ts';
 import { inferRefundOutcome } from './refundRules.ts';
 import { refunds, type Refund } from './tables.ts';
 
@@ -31,7 +37,7 @@ async function claimRefund(
 ): Promise<ClaimedRefund | null> {
   if (!refund.paymentAttemptId || !refund.processAt) return null;
   if (refund.status === 'submitted' && refund.processAt > now) return null;
-  const orderRefunds = await transaction.select().from(refunds).where(eq(refunds.orderId, order.id));
+  const orderRefunds = await listRefunds(transaction, order.id);
   const otherRefunds = orderRefunds.filter(
     ({ id, paymentAttemptId }) => id !== refund.id && paymentAttemptId === refund.paymentAttemptId,
   );

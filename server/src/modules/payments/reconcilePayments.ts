@@ -18,6 +18,7 @@ import {
 } from './paymentAttempts.ts';
 import { FRAUD_POLL_INTERVAL_MINUTES, recordCharge, recordFailure } from './recordPaymentResult.ts';
 import { paymentAttempts, type PaymentAttempt } from './tables.ts';
+import { verifyStaffResult } from './verifyStaffResult.ts';
 
 /** iyzico allows 50 retrievals a minute, and callbacks need some of them. */
 const BATCH_SIZE = 20;
@@ -42,6 +43,7 @@ async function applyFraudReview(context: OrderContext, order: Order, attempt: Pa
 }
 
 async function applyPaymentState(context: OrderContext, order: Order, attempt: PaymentAttempt, payment: PaymentState) {
+  if (attempt.isUnverified) return verifyStaffResult(context, order, attempt, payment);
   if (attempt.status === 'succeeded') return applyFraudReview(context, order, attempt, payment);
   if (payment.state === 'charged') return recordCharge(context, order, attempt, payment.fraudStatus);
   if (attempt.status === 'failed') return updateAttempt(context.transaction, attempt.id, { reconcileAt: null });
@@ -70,7 +72,7 @@ async function reconcileAttempt(dependencies: ServerDependencies, attempt: Payme
   await withLockedAttempt(dependencies, attempt, (...locked) => applyPaymentState(...locked, result));
 }
 
-/** Reads from the provider each charge whose result is unknown, and each payment under fraud review. */
+/** Reads from the provider each charge whose result is unknown or unverified, and each payment under fraud review. */
 export const reconcilePayments: Sweep = async (dependencies) => {
   const { database, clock, paymentProvider } = dependencies;
   if (!paymentProvider) return;

@@ -12,7 +12,7 @@ import { updateAttempt } from './paymentAttempts.ts';
 import type { PaymentAttempt, PaymentFailureReason } from './tables.ts';
 
 export const FRAUD_POLL_INTERVAL_MINUTES = 5;
-const LATE_CHARGE_CHECK_MINUTES = 60;
+export const LATE_CHARGE_CHECK_MINUTES = 60;
 
 /** After these, the card was not refused, so the order's paymentStatus stays as it was. */
 const NON_PAYMENT_FAILURES: PaymentFailureReason[] = ['bank_unreachable', 'order_not_payable'];

@@ -7,10 +7,15 @@ import { updateOrder, withLockedOrder, type Actor, type OrderContext } from '../
 import { notifyOwner, notifyStaffOfOrder } from '../orders/orderNotifications.ts';
 import { recordOrderEvent } from '../orders/recordOrderEvent.ts';
 import type { Order } from '../orders/tables.ts';
+import { isOrderPaymentRefund } from './refundRules.ts';
 import { refunds, type Refund } from './tables.ts';
 
 export async function updateRefund(executor: QueryExecutor, refundId: string, columns: Partial<Refund>) {
   await executor.update(refunds).set(columns).where(eq(refunds.id, refundId));
+}
+
+export function listRefunds(executor: QueryExecutor, orderId: string): Promise<Refund[]> {
+  return executor.select().from(refunds).where(eq(refunds.orderId, orderId)).orderBy(refunds.createdAt);
 }
 
 /** Runs `change` on the refund's current row, under the lock of its order. */
@@ -40,7 +45,7 @@ export async function recordRefundSuccess(context: OrderContext, order: Order, r
     processAt: null,
     completedAt: context.now,
   });
-  if (refund.reason !== 'duplicate_payment') {
+  if (isOrderPaymentRefund(refund)) {
     const refundedKurus = order.refundedKurus + refund.amountKurus;
     const paymentStatus = refundedKurus === order.totalKurus ? 'refunded' : 'paid';
     await updateOrder(context, order, { refundedKurus, paymentStatus });

@@ -1,8 +1,16 @@
 import type { RefundExtent } from '../../adapters/payment/PaymentProvider.ts';
+import type { Order } from '../orders/tables.ts';
 import type { Refund } from './tables.ts';
 
 export const isAwaitingIban = ({ method, status, iban }: Refund) =>
   method === 'bank_transfer' && status === 'pending' && iban === null;
+
+/** Whether the refund returns the payment of its order, as opposed to money that arrived in addition to it. */
+export const isOrderPaymentRefund = ({ reason }: Refund) => reason === 'cancellation' || reason === 'return';
+
+export function canRecordLateTransfer(order: Order, orderRefunds: Refund[]): boolean {
+  return order.status === 'cancelled' && order.paymentMethod === 'transfer' && orderRefunds.length === 0;
+}
 
 interface RefundAmounts {
   chargedKurus: number;

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { enqueueJob } from '../../jobs/defineJob.ts';
@@ -6,9 +5,9 @@ import { withLockedOrder } from '../orders/lockOrder.ts';
 import { createStaleOrderError } from '../orders/orderErrors.ts';
 import { notifyStaffOfOrder } from '../orders/orderNotifications.ts';
 import { processCardRefundJob } from './processCardRefunds.ts';
-import { recordRefundSuccess, updateRefund, withLockedRefund } from './recordRefundResult.ts';
+import { listRefunds, recordRefundSuccess, updateRefund, withLockedRefund } from './recordRefundResult.ts';
 import { isAwaitingIban } from './refundRules.ts';
-import { refunds, type Refund } from './tables.ts';
+import type { Refund } from './tables.ts';
 
 type RefundKey = Pick<Refund, 'id' | 'orderId'>;
 
@@ -20,7 +19,7 @@ export async function provideRefundIban(
   iban: string,
 ) {
   await withLockedOrder(dependencies, orderId, { role: 'shopper', userId }, async (context, order) => {
-    const orderRefunds = await context.transaction.select().from(refunds).where(eq(refunds.orderId, orderId));
+    const orderRefunds = await listRefunds(context.transaction, orderId);
     const awaitingRefunds = orderRefunds.filter(isAwaitingIban);
     if (awaitingRefunds.length === 0) throw createStaleOrderError(order, 'provide_iban');
     for (const refund of awaitingRefunds) await updateRefund(context.transaction, refund.id, { iban });

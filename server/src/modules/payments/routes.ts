@@ -5,8 +5,17 @@ import { orderSchema } from '../orders/schemas.ts';
 import { staffOrderSchema } from '../orders/staffSchemas.ts';
 import { handleCallback } from './handleCallback.ts';
 import { CALLBACK_PATH, RESULT_PATH, sendResultPage } from './paymentPages.ts';
+import { recordLateTransfer } from './recordLateTransfer.ts';
 import { completeRefund, provideRefundIban, retryRefund } from './resolveRefund.ts';
-import { cardPaymentSchema, paymentCallbackSchema, paymentChallengeSchema, refundAccountSchema } from './schemas.ts';
+import { resolveUnknownCharge } from './resolveUnknownCharge.ts';
+import {
+  cardPaymentSchema,
+  chargeResolutionSchema,
+  lateTransferSchema,
+  paymentCallbackSchema,
+  paymentChallengeSchema,
+  refundAccountSchema,
+} from './schemas.ts';
 import { startPayment } from './startPayment.ts';
 
 const refundParams = idParams.extend({ refundId: idField });
@@ -46,6 +55,32 @@ export const paymentsRoutes = [
     access: 'public',
     contentType: 'text/html',
     handle: ({ response, language }) => sendResultPage(response, language),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/staff/orders/{id}/payments/{attemptId}/resolution',
+    summary: "Record what the payment provider's panel shows for a charge with an unknown result",
+    access: 'staff',
+    params: idParams.extend({ attemptId: idField }),
+    body: chargeResolutionSchema,
+    response: staffOrderSchema,
+    async handle({ user, params, body }, dependencies) {
+      await resolveUnknownCharge(dependencies, user.id, params, body.isCharged);
+      return loadStaffOrder(dependencies, params.id);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/staff/orders/{id}/late-transfer',
+    summary: 'Record a bank transfer for a cancelled, unpaid order, which creates its refund',
+    access: 'staff',
+    params: idParams,
+    body: lateTransferSchema,
+    response: staffOrderSchema,
+    async handle({ user, params, body }, dependencies) {
+      await recordLateTransfer(dependencies, user.id, params.id, body.amountKurus);
+      return loadStaffOrder(dependencies, params.id);
+    },
   }),
   defineRoute({
     method: 'put',

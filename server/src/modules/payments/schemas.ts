@@ -71,6 +71,19 @@ export const staffRefundSchema = z
   .object({ ...refundSchema.shape, failureCode: z.string().nullable() })
   .meta({ id: 'StaffRefund' });
 
+export const unknownChargeSchema = z
+  .object({ id: z.string(), providerPaymentId: z.string().nullable(), createdAt: timestampField })
+  .meta({ id: 'UnknownCharge', description: 'A payment attempt about which the provider gives no answer' });
+
+export const chargeResolutionSchema = z.object({
+  isCharged: z.boolean().meta({ description: "Whether the provider's panel shows the payment as successful" }),
+});
+
+/** ₺1.000.000. */
+const MAX_TRANSFER_KURUS = 100_000_000;
+
+export const lateTransferSchema = z.object({ amountKurus: z.int().min(1).max(MAX_TRANSFER_KURUS) });
+
 export const refundAccountSchema = z.object({ iban: ibanField });
 
 export type CardPayment = z.output<typeof cardPaymentSchema>;

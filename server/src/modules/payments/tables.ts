@@ -11,7 +11,7 @@ export const PAYMENT_FAILURE_REASONS = [...DECLINE_REASONS, 'cart_changed', 'ord
 /** `submitted`: the card refund was requested and its result is not stored yet. */
 export const REFUND_STATUSES = ['pending', 'submitted', 'succeeded', 'failed'] as const;
 export const REFUND_METHODS = ['card', 'bank_transfer'] as const;
-export const REFUND_REASONS = ['cancellation', 'return', 'duplicate_payment'] as const;
+export const REFUND_REASONS = ['cancellation', 'return', 'duplicate_payment', 'late_transfer'] as const;
 
 export type PaymentFailureReason = (typeof PAYMENT_FAILURE_REASONS)[number];
 
@@ -27,10 +27,12 @@ export const paymentAttempts = pgTable(
     providerPaymentId: text(),
     failureReason: text({ enum: PAYMENT_FAILURE_REASONS }),
     createdAt: createTimestampColumn().notNull(),
-    /** When a sweep next reads this payment from the provider: an unknown result, or a fraud review. */
+    /** When a sweep next reads this payment from the provider: an unknown or unverified result, or a fraud review. */
     reconcileAt: createTimestampColumn(),
     /** Whether staff were notified that the result of this charge is unknown. */
     isReportedToStaff: boolean().notNull().default(false),
+    /** Whether `status` is what staff read in the provider's panel, which its API has not answered about yet. */
+    isUnverified: boolean().notNull().default(false),
   },
   (table) => [
     check('payment_attempts_status_check', isOneOf(table.status, ATTEMPT_STATUSES)),
