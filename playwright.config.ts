@@ -35,6 +35,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'test/e2e/flows' },
+    { name: 'benchmark', testDir: 'test/e2e/benchmark', workers: 1 },
     createScreenshotProject('tr-390', { locale: 'tr', viewport: LARGE_PHONE }),
     createScreenshotProject('en-360', { locale: 'en', viewport: SMALL_PHONE }),
     createScreenshotProject('en-390', { locale: 'en', viewport: LARGE_PHONE }),

@@ -38,7 +38,12 @@ export class ShopServer {
   /** Leaves a database whose only row is the staff user, which the dev entry therefore does not seed. */
   async createFirstStaff(email) {
     await createDatabaseIfMissing(this.#environment.DATABASE_URL);
-    const commandArguments = ['--import', 'tsx', 'src/commands/createStaff.ts', email];
+    await this.runScript('src/commands/createStaff.ts', email);
+  }
+
+  /** Runs a script of the server package on this shop's data. */
+  async runScript(scriptPath, ...scriptArguments) {
+    const commandArguments = ['--import', 'tsx', scriptPath, ...scriptArguments];
     await promisify(execFile)(process.execPath, commandArguments, { cwd: SERVER_DIRECTORY, env: this.#environment });
   }
 
