@@ -15,6 +15,7 @@ import { colors } from './constants/theme';
 import type { AppServices } from './services/AppServices';
 import { ServicesContext } from './services/ServicesContext';
 import { restorePersistedStores } from './stores/createPersistedStore';
+import { useDeviceLanguageSync } from './stores/language';
 
 /** Keeps the splash screen up until the fonts, the stores and the session are restored. None needs the network. */
 export function AppProviders({ services, children }: { services: AppServices; children: ReactNode }) {
@@ -30,6 +31,7 @@ export function AppProviders({ services, children }: { services: AppServices; ch
     return monitorConnectivity(services);
   }, [services]);
   useEffect(monitorAppFocus, []);
+  useDeviceLanguageSync();
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { hasErrorCode } from '../lib/ApiError';
 import { sendRequest, type RequestBody, type Schemas } from './client';
 import { queryClient } from './queryClient';
 
@@ -51,7 +52,11 @@ export function useSaveAddressMutation(addressId?: string) {
 
 export function useDeleteAddressMutation() {
   return useMutation({
-    mutationFn: (id: string) => sendRequest('delete', '/me/addresses/{id}', { path: { id } }),
+    mutationFn: (id: string) =>
+      sendRequest('delete', '/me/addresses/{id}', { path: { id } }).catch((error: unknown) => {
+        // A retry after a lost response finds the address already deleted.
+        if (!hasErrorCode(error, 'not_found')) throw error;
+      }),
     onSuccess: (_result, id) => updateCachedAddresses((addresses) => addresses.filter((address) => address.id !== id)),
   });
 }

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useMutationState, useQuery, type Infinit
 import { useIsSignedIn } from '../stores/session';
 import { sendRequest, type RequestBody, type Schemas } from './client';
 import { cursorPaging, queryClient, type Page } from './queryClient';
-import { CURRENT_USER_KEY, useCurrentUser } from './session';
+import { CURRENT_USER_KEY, setCurrentUser, useCurrentUser } from './session';
 
 export type Notification = Schemas['Notification'];
 export type NotificationPreferences = Schemas['NotificationPreferences'];
@@ -80,7 +80,7 @@ export function useUpdateNotificationPreferencesMutation() {
     mutationFn: (notifPrefs: PreferenceChanges) => sendRequest('patch', '/me', { body: { notifPrefs } }),
     async onSuccess(user) {
       await queryClient.cancelQueries({ queryKey: CURRENT_USER_KEY });
-      queryClient.setQueryData(CURRENT_USER_KEY, user);
+      setCurrentUser(user);
     },
   });
 }

@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
-import { ApiError } from '../lib/ApiError';
+import { ApiError, hasErrorCode } from '../lib/ApiError';
 import { showErrorToast } from '../stores/overlays';
 import { serializeCache } from './serializeCache';
 
@@ -19,10 +19,12 @@ declare module '@tanstack/react-query' {
 const STALE_TIME_MS = 30_000;
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 
-export const queryClient = new QueryClient({
+export const queryClient: QueryClient = new QueryClient({
   mutationCache: new MutationCache({
     onError(error, _variables, _context, mutation) {
       if (!mutation.meta?.hasInlineError) showErrorToast(error);
+      // The server may have made the change before the response was lost, so the reconnect refetches.
+      if (hasErrorCode(error, 'offline')) void markCacheStale();
     },
   }),
   defaultOptions: {

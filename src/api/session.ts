@@ -10,10 +10,16 @@ export type User = Schemas['User'];
 
 export const CURRENT_USER_KEY = ['me'];
 
+export const setCurrentUser = (user: User) => void queryClient.setQueryData(CURRENT_USER_KEY, user);
+
 export function useCurrentUserQuery() {
   return useQuery({
     queryKey: CURRENT_USER_KEY,
-    queryFn: ({ signal }) => sendRequest('get', '/me', { signal }),
+    async queryFn({ signal }) {
+      const user = await sendRequest('get', '/me', { signal });
+      useSessionStore.setState({ hasUnansweredDeletion: false });
+      return user;
+    },
     enabled: useIsSignedIn(),
     meta: { isPersisted: true },
   });
@@ -38,7 +44,7 @@ export async function startSession(tokenStorage: TokenStorage, token: string, us
   // The stored cache outlives its token when the app is killed during sign-out, or the keystore loses the token.
   const cachedUser = queryClient.getQueryData<User>(CURRENT_USER_KEY);
   if (cachedUser && cachedUser.id !== user.id) void queryClient.resetQueries();
-  queryClient.setQueryData(CURRENT_USER_KEY, user);
+  setCurrentUser(user);
   useSessionStore.setState({ token });
   // Public responses carry per-user fields, such as likes.
   void queryClient.invalidateQueries();
@@ -46,7 +52,7 @@ export async function startSession(tokenStorage: TokenStorage, token: string, us
 
 /** Removes the token and every cached response. The cart and drafts stay, for a user who signs in again. */
 export async function clearSession(tokenStorage: TokenStorage): Promise<void> {
-  useSessionStore.setState({ token: null });
+  useSessionStore.setState({ token: null, hasUnansweredDeletion: false });
   await tokenStorage.clear();
   void queryClient.resetQueries();
   await persistQueryClientSave({ queryClient, ...persistOptions });

@@ -20,6 +20,8 @@ export const BUNDLED_SHOP_RULES: Schemas['ShopRules'] = {
   previousPriceDays: 10,
   codeLifetimeMinutes: 10,
   maxDeletionDays: 30,
+  maxSessionIdleDays: 180,
+  inboxRetentionDays: 365,
   duplicateSpotMeters: 25,
 };
 

@@ -10,7 +10,6 @@ import { CheckoutEffects } from '../screens/checkout/CheckoutEffects';
 import { NotificationEffects } from '../screens/notifications/NotificationEffects';
 import { CrashScreen } from '../screens/shared/CrashScreen';
 import { OverlayHost } from '../screens/shared/OverlayHost';
-import '../stores/language';
 import { AccessGate } from './AccessGate';
 import { linking } from './linking';
 import { stackScreens, type StackParamList } from './routes';

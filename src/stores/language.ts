@@ -1,5 +1,6 @@
-import { getLocales } from 'expo-localization';
-import { i18n } from '../i18n/i18n';
+import { getLocales, useLocales } from 'expo-localization';
+import { useEffect } from 'react';
+import { getLanguage, i18n } from '../i18n/i18n';
 import type { Language } from '../i18n/resources';
 import { createPersistedStore } from './createPersistedStore';
 
@@ -16,7 +17,14 @@ export function setLanguageOverride(override: Language | null): void {
 
 function applyLanguage(): void {
   const deviceLanguage = getLocales()[0].languageCode === 'tr' ? 'tr' : 'en';
-  void i18n.changeLanguage(useLanguageStore.getState().override ?? deviceLanguage);
+  const language = useLanguageStore.getState().override ?? deviceLanguage;
+  if (language !== getLanguage()) void i18n.changeLanguage(language);
+}
+
+/** Android keeps the app running when the phone's language changes; iOS restarts it. */
+export function useDeviceLanguageSync(): void {
+  const [{ languageCode }] = useLocales();
+  useEffect(applyLanguage, [languageCode]);
 }
 
 applyLanguage();

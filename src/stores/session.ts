@@ -8,9 +8,16 @@ interface SessionState {
   rejectionCount: number;
   /** What the guest was about to do; Sign In runs it on success. */
   pendingAction: (() => void) | null;
+  /** A deletion request got no response, and the account has not been read since. */
+  hasUnansweredDeletion: boolean;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ token: null, rejectionCount: 0, pendingAction: null }));
+export const useSessionStore = create<SessionState>(() => ({
+  token: null,
+  rejectionCount: 0,
+  pendingAction: null,
+  hasUnansweredDeletion: false,
+}));
 
 export const useIsSignedIn = () => useSessionStore((state) => state.token !== null);
 

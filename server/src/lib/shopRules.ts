@@ -10,5 +10,7 @@ export const SHOP_RULES = {
   previousPriceDays: 10,
   codeLifetimeMinutes: 10,
   maxDeletionDays: 30,
+  maxSessionIdleDays: 180,
+  inboxRetentionDays: 365,
   duplicateSpotMeters: 25,
 };

@@ -16,6 +16,10 @@ const en = {
   displayName: 'Display name',
   displayNameHint: 'Others see it on the spots you share.',
   addIntroduction: "We'll send a code to check that it's yours. After that, you can sign in with it too.",
+  reauthenticationIntroduction: "First, let's check that it's you. We'll send a code to:",
+  useOtherRecipient: 'Try another way',
+  replacementIntroduction:
+    "We'll send a code to check that it's yours. The change signs you out on your other devices.",
   email: {
     name: 'Email',
     label: 'Email address',
@@ -24,6 +28,10 @@ const en = {
     change: 'Change email',
     add: 'Add your email',
     added: 'Your email was added',
+    channel: 'Email',
+    replace: 'Change your email',
+    replacementTitle: 'Your new email',
+    replaced: 'Your email was changed',
   },
   phone: {
     name: 'Phone',
@@ -33,11 +41,15 @@ const en = {
     change: 'Change number',
     add: 'Add your phone',
     added: 'Your phone was added',
+    channel: 'SMS',
+    replace: 'Change your number',
+    replacementTitle: 'Your new number',
+    replaced: 'Your number was changed',
   },
   errors: {
     text_too_short: 'Enter at least {{minLength}} characters.',
     code_incorrect: "That code isn't right. Attempts left: {{remainingAttemptCount}}",
-    code_expired: 'That code has expired. Ask for a new one.',
+    code_expired: 'That code has expired or was already used. Ask for a new one.',
     code_format_invalid: 'Enter the 6 digits of the code.',
     too_many_attempts: 'Too many wrong attempts. Ask for a new code.',
     code_requested_too_soon: "We've just sent a code. Try again in a minute.",
@@ -47,6 +59,11 @@ const en = {
       'This account is being deleted. You can create a new one once its open orders are complete.',
     identifier_in_use: 'Another Rampa account already uses this.',
     identifier_already_set: 'Your account already has one.',
+    identifier_unchanged: 'Your account already uses this. Enter the new one.',
+    identifier_not_current: 'Your account no longer uses this. Go back and try again.',
+    identifier_too_new:
+      'This was added recently, so for your safety it can’t approve this change yet. Use the other one, or wait. Days left: {{remainingDayCount}}',
+    reauthentication_required: 'That took a while. Please confirm that it’s you again.',
   },
 };
 
@@ -68,6 +85,10 @@ const tr: typeof en = {
   displayName: 'Görünen ad',
   displayNameHint: 'Paylaştığın spotlarda herkes bu adı görür.',
   addIntroduction: 'Sana ait olduğunu doğrulamak için bir kod göndereceğiz. Sonra bununla da giriş yapabilirsin.',
+  reauthenticationIntroduction: 'Önce sen olduğunu doğrulayalım. Kodu şuraya göndereceğiz:',
+  useOtherRecipient: 'Başka yol dene',
+  replacementIntroduction:
+    'Sana ait olduğunu doğrulamak için bir kod göndereceğiz. Değişiklikten sonra diğer cihazlardaki oturumların kapanır.',
   email: {
     name: 'E-posta',
     label: 'E-posta adresi',
@@ -76,6 +97,10 @@ const tr: typeof en = {
     change: 'E-postayı değiştir',
     add: 'E-postanı ekle',
     added: 'E-postan eklendi',
+    channel: 'E-posta',
+    replace: 'E-postanı değiştir',
+    replacementTitle: 'Yeni e-postan',
+    replaced: 'E-postan değişti',
   },
   phone: {
     name: 'Telefon',
@@ -85,11 +110,15 @@ const tr: typeof en = {
     change: 'Numarayı değiştir',
     add: 'Telefonunu ekle',
     added: 'Telefonun eklendi',
+    channel: 'SMS',
+    replace: 'Numaranı değiştir',
+    replacementTitle: 'Yeni numaran',
+    replaced: 'Numaran değişti',
   },
   errors: {
     text_too_short: 'En az {{minLength}} karakter gir.',
     code_incorrect: 'Kod doğru değil. Kalan deneme: {{remainingAttemptCount}}',
-    code_expired: 'Kodun süresi dolmuş. Yeni bir kod iste.',
+    code_expired: 'Bu kodun süresi dolmuş ya da kod kullanılmış. Yeni bir kod iste.',
     code_format_invalid: 'Kodun 6 hanesini gir.',
     too_many_attempts: 'Çok fazla hatalı deneme yaptın. Yeni bir kod iste.',
     code_requested_too_soon: 'Az önce bir kod gönderdik. Bir dakika sonra tekrar dene.',
@@ -98,6 +127,11 @@ const tr: typeof en = {
     account_deletion_pending: 'Bu hesap siliniyor. Süren siparişleri tamamlanınca yeni bir hesap açabilirsin.',
     identifier_in_use: 'Bunu başka bir Rampa hesabı kullanıyor.',
     identifier_already_set: 'Hesabında zaten kayıtlı bir tane var.',
+    identifier_unchanged: 'Hesabında zaten bu kayıtlı. Yenisini gir.',
+    identifier_not_current: 'Bu artık hesabında kayıtlı değil. Geri dönüp tekrar dene.',
+    identifier_too_new:
+      'Bu yeni eklendiği için güvenliğin gereği değişikliği henüz onaylayamaz. Diğerini seç ya da {{remainingDayCount}} gün sonra dene.',
+    reauthentication_required: 'Süre doldu. Sen olduğunu yeniden doğrula.',
   },
 };
 

@@ -7,19 +7,19 @@ const en = {
     },
     {
       heading: 'What we collect, and how',
-      body: 'What you enter in the app: your display name, email or phone, delivery addresses, orders, returns and, for a refund, your IBAN; your spots, photos, likes and favourites. What the app records as you use it: your points, notification choices and the push address of your phone. Your IP address is used to limit abuse.\n\nCard details pass through our server to iyzico and are never stored. Your location stays on your phone, unless you use it as the pin of a spot. Location data is removed from your photos.',
+      body: 'What you enter in the app: your display name, email or phone, delivery addresses, orders, returns and, for a refund, your IBAN; your spots, photos, likes, favourites, restock alerts, reports and blocks. What is recorded automatically as you use it: your language, points and coupons, payment results, notifications and whether you read them, each change of your notification choices, when you signed in and last used the app, and your phone’s platform and push address. Your IP address is used to limit abuse.\n\nCard details pass through our server to iyzico and are never stored. Your location stays on your phone, unless you use it as the pin of a spot. Location data is removed from your photos.',
     },
     {
       heading: 'Why, and on what legal basis',
-      body: 'To run your account, deliver your orders and keep your points: performance of a contract (article 5/2-c). To keep sales records: legal obligation (5/2-ç). To prevent abuse and moderate spots: legitimate interest (5/2-f). Notifications about products, discounts and campaigns are sent only if you turn them on, and you can turn them off at any time.',
+      body: 'To run your account, deliver your orders and keep your points: performance of a contract (article 5/2-c). To keep sales records: legal obligation (5/2-ç). To prevent abuse and moderate spots: legitimate interest (5/2-f). Notifications about products, discounts and campaigns are sent only with your consent (5/1), which you give by turning them on, and you can turn them off at any time.',
     },
     {
       heading: 'Who receives it',
-      body: 'The carrier receives your name, phone and address. iyzico receives your order, contact details and IP address when you pay by card. Our hosting, email and SMS providers process data for us, and authorities receive it where the law requires. Your display name is shown with your approved spots.\n\nNotifications go through Apple or Google, and the map is loaded from Mapbox. These companies operate abroad.',
+      body: 'The carrier receives your name, phone and address. iyzico receives your order, name, delivery address, email, phone and IP address when you pay by card. Our hosting, email and SMS providers process data for us, and authorities receive it where the law requires. Your approved spots and their photos are public, and are shown with your display name.\n\nNotifications, which can include an order or tracking number, go through Apple or Google. The map is loaded from Mapbox, which sees your IP address and the area on your screen. These companies operate abroad.',
     },
     {
       heading: 'How long we keep it',
-      body: 'Until you delete your account, which removes your personal data within {{maxDeletionDays}} days. Orders are kept for the period that the law requires, without your name, phone or street address.',
+      body: 'Until you delete your account, which removes your personal data within {{maxDeletionDays}} days. Notifications are deleted after {{inboxRetentionDays}} days, and a sign-in after {{maxSessionIdleDays}} days without use.\n\nAs the law requires, orders are kept after your account is deleted, without your name, phone or street address. An IBAN stays until the refund that we owe you is paid. Backups hold deleted data until they are replaced.',
     },
     {
       heading: 'Your rights',
@@ -37,19 +37,19 @@ const tr: typeof en = {
     },
     {
       heading: 'Hangi verileri, nasıl topluyoruz',
-      body: 'Uygulamaya girdiklerin: görünen adın, e-postan ya da telefonun, teslimat adreslerin, siparişlerin, iadelerin ve para iadesi için IBAN’ın; spotların, fotoğrafların, beğenilerin ve favorilerin. Kullanırken kaydedilenler: puanların, bildirim tercihlerin ve telefonunun bildirim adresi. IP adresin kötüye kullanımı sınırlamak için kullanılır.\n\nKart bilgilerin sunucumuz üzerinden iyzico’ya iletilir ve hiçbir zaman saklanmaz. Konumun, bir spotun iğnesi olarak kullanmadıkça telefonunda kalır. Fotoğraflarındaki konum bilgisi silinir.',
+      body: 'Uygulamaya girdiklerin: görünen adın, e-postan ya da telefonun, teslimat adreslerin, siparişlerin, iadelerin ve para iadesi için IBAN’ın; spotların, fotoğrafların, beğenilerin, favorilerin, stok haberi isteklerin, şikâyetlerin ve engellediklerin. Kullanırken otomatik olarak kaydedilenler: dilin, puanların ve kuponların, ödeme sonuçların, bildirimlerin ve okunup okunmadıkları, bildirim tercihlerindeki her değişiklik, giriş yaptığın ve uygulamayı son kullandığın zaman, telefonunun işletim sistemi ve bildirim adresi. IP adresin kötüye kullanımı sınırlamak için kullanılır.\n\nKart bilgilerin sunucumuz üzerinden iyzico’ya iletilir ve hiçbir zaman saklanmaz. Konumun, bir spotun iğnesi olarak kullanmadıkça telefonunda kalır. Fotoğraflarındaki konum bilgisi silinir.',
     },
     {
       heading: 'Amaçlar ve hukuki sebepler',
-      body: 'Hesabını yürütmek, siparişlerini teslim etmek ve puanlarını tutmak için: sözleşmenin ifası (madde 5/2-c). Satış kayıtlarını saklamak için: hukuki yükümlülük (5/2-ç). Kötüye kullanımı önlemek ve spotları denetlemek için: meşru menfaat (5/2-f). Ürün, indirim ve kampanya bildirimleri yalnızca sen açarsan gönderilir; istediğin an kapatabilirsin.',
+      body: 'Hesabını yürütmek, siparişlerini teslim etmek ve puanlarını tutmak için: sözleşmenin ifası (madde 5/2-c). Satış kayıtlarını saklamak için: hukuki yükümlülük (5/2-ç). Kötüye kullanımı önlemek ve spotları denetlemek için: meşru menfaat (5/2-f). Ürün, indirim ve kampanya bildirimleri yalnızca sen açarsan, açık rızanla (5/1) gönderilir; istediğin an kapatabilirsin.',
     },
     {
       heading: 'Kimlere aktarılıyor',
-      body: 'Kargo firması adını, telefonunu ve adresini alır. Kartla ödediğinde iyzico siparişini, iletişim bilgilerini ve IP adresini alır. Barındırma, e-posta ve SMS sağlayıcılarımız verileri bizim adımıza işler; kanun gerektirdiğinde yetkili kurumlarla paylaşılır. Görünen adın onaylanan spotlarında gösterilir.\n\nBildirimler Apple ya da Google üzerinden iletilir, harita Mapbox’tan yüklenir. Bu şirketler yurt dışındadır.',
+      body: 'Kargo firması adını, telefonunu ve adresini alır. Kartla ödediğinde iyzico siparişini, adını, teslimat adresini, e-postanı, telefonunu ve IP adresini alır. Barındırma, e-posta ve SMS sağlayıcılarımız verileri bizim adımıza işler; kanun gerektirdiğinde yetkili kurumlarla paylaşılır. Onaylanan spotların ve fotoğrafları herkese açıktır ve görünen adınla gösterilir.\n\nSipariş ya da takip numarası içerebilen bildirimler Apple ya da Google üzerinden iletilir. Harita Mapbox’tan yüklenir; Mapbox IP adresini ve ekranındaki bölgeyi görür. Bu şirketler yurt dışındadır.',
     },
     {
       heading: 'Ne kadar saklıyoruz',
-      body: 'Hesabını silene kadar. Sildiğinde kişisel verilerin en geç {{maxDeletionDays}} gün içinde kaldırılır. Siparişler, adın, telefonun ve açık adresin olmadan, kanunun öngördüğü süre boyunca saklanır.',
+      body: 'Hesabını silene kadar. Sildiğinde kişisel verilerin en geç {{maxDeletionDays}} gün içinde kaldırılır. Bildirimler {{inboxRetentionDays}} gün sonra, kullanılmayan oturumlar {{maxSessionIdleDays}} gün sonra silinir.\n\nSiparişler, hesabın silindikten sonra da kanun gereği; adın, telefonun ve açık adresin olmadan saklanır. IBAN’ın, sana borçlu olduğumuz iade ödenene kadar kalır. Silinen veriler, yedekler yenilenene kadar yedeklerde durur.',
     },
     {
       heading: 'Hakların',

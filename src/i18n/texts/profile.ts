@@ -22,7 +22,7 @@ const en = {
   language: 'Language',
   deviceLanguage: 'Same as my phone',
   editTitle: 'Edit profile',
-  verified: 'Verified',
+  changeIdentifier: 'Change',
   exportData: 'Download my data',
   exportDataHint: 'Everything we store about you, in one file',
   signOut: 'Sign out',
@@ -62,6 +62,7 @@ const en = {
     confirm: 'Delete for good',
     deleted: 'Your account has been deleted',
     pending: 'Your account will be deleted once your open order is complete',
+    unanswered: "You're signed out. We'll confirm the deletion by email or SMS.",
   },
   contact: {
     title: 'Contact',
@@ -114,7 +115,7 @@ const tr: typeof en = {
   language: 'Dil',
   deviceLanguage: 'Telefonumla aynı',
   editTitle: 'Profili düzenle',
-  verified: 'Doğrulandı',
+  changeIdentifier: 'Değiştir',
   exportData: 'Verilerimi indir',
   exportDataHint: 'Hakkında sakladığımız her şey, tek dosyada',
   signOut: 'Çıkış yap',
@@ -154,6 +155,7 @@ const tr: typeof en = {
     confirm: 'Kalıcı olarak sil',
     deleted: 'Hesabın silindi',
     pending: 'Süren siparişin tamamlanınca hesabın silinecek',
+    unanswered: 'Oturumun kapandı. Hesabın silinince e-posta ya da SMS ile haber vereceğiz.',
   },
   contact: {
     title: 'İletişim',

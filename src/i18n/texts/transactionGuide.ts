@@ -1,17 +1,22 @@
 const en = {
   title: 'Transaction guide',
+  stepsHeading: 'Placing an order',
+  steps: [
+    'Choose a product and its size, and add it to your cart.',
+    'In the cart, check the quantities and apply a coupon if you have one.',
+    'Sign in with the code that we send you.',
+    'Choose a delivery address and a payment method.',
+    'Read and accept the pre-information form and the distance sales contract, then place the order.',
+    'If you pay by card, confirm the payment on your bank’s page.',
+  ],
   sections: [
-    {
-      heading: 'Placing an order',
-      body: '1. Choose a product and its size, and add it to your cart.\n2. In the cart, check the quantities and apply a coupon if you have one.\n3. Sign in with the code that we send you.\n4. Choose a delivery address and a payment method.\n5. Read and accept the pre-information form and the distance sales contract, then place the order.',
-    },
     {
       heading: 'Correcting a mistake',
       body: 'Until you place the order, you can go back and change anything; the total with every charge is shown first. Afterwards you can cancel it under Orders until it ships.',
     },
     {
       heading: 'Payment',
-      body: 'Prices include VAT. Checkout lists the methods on offer. Cards are verified with 3D Secure through iyzico. A bank transfer must arrive within {{transferPaymentHours}} hours, with the order reference. Cash on delivery has a fee, which is shown beside it.',
+      body: 'Prices include VAT. Checkout lists the methods on offer. Cards are verified with 3D Secure through iyzico. A bank transfer must arrive within {{transferPaymentHours}} hours, with the order reference, or the order is cancelled. Cash on delivery has a fee, which is shown beside it.',
     },
     {
       heading: 'Delivery',
@@ -19,11 +24,11 @@ const en = {
     },
     {
       heading: 'Returns',
-      body: 'You can withdraw within {{returnWindowDays}} days of delivery without giving a reason. Request the return from the order. Card payments are refunded to the card, and other payments to your IBAN.',
+      body: 'You can withdraw within {{returnWindowDays}} days of delivery without giving a reason, except for personalised goods and opened hygiene goods. Request the return from the order, then send the parcel within {{returnShippingDays}} days, free of charge, as the order explains. Card payments are refunded to the card, and other payments to your IBAN.',
     },
     {
       heading: 'Your contract',
-      body: 'We store the form and contract that you accepted with your order, where you can read them at any time, and confirm the order by email or SMS. The privacy notice explains how your data is used.',
+      body: 'We store the form and contract that you accepted with your order, where you can read them until you delete your account, and confirm the order by email or SMS. The privacy notice explains how your data is used.',
     },
     {
       heading: 'Complaints',
@@ -34,18 +39,23 @@ const en = {
 
 const tr: typeof en = {
   title: 'İşlem rehberi',
+  stepsHeading: 'Sipariş vermek',
+  steps: [
+    'Ürünü ve ölçüsünü seçip sepete ekle.',
+    'Sepette adetleri kontrol et, varsa kuponunu uygula.',
+    'Gönderdiğimiz kodla giriş yap.',
+    'Teslimat adresini ve ödeme yöntemini seç.',
+    'Ön bilgilendirme formunu ve mesafeli satış sözleşmesini okuyup onayla, ardından siparişi ver.',
+    'Kartla ödüyorsan bankanın sayfasında ödemeyi onayla.',
+  ],
   sections: [
-    {
-      heading: 'Sipariş vermek',
-      body: '1. Ürünü ve ölçüsünü seçip sepete ekle.\n2. Sepette adetleri kontrol et, varsa kuponunu uygula.\n3. Gönderdiğimiz kodla giriş yap.\n4. Teslimat adresini ve ödeme yöntemini seç.\n5. Ön bilgilendirme formunu ve mesafeli satış sözleşmesini okuyup onayla, ardından siparişi ver.',
-    },
     {
       heading: 'Bir hatayı düzeltmek',
       body: 'Siparişi verene kadar geri dönüp her şeyi değiştirebilirsin; tüm ücretlerle birlikte toplam tutar önceden gösterilir. Sonrasında, kargoya verilene kadar Siparişlerim’den iptal edebilirsin.',
     },
     {
       heading: 'Ödeme',
-      body: 'Fiyatlara KDV dahildir. Sunulan yöntemler ödeme adımında listelenir. Kartlar iyzico üzerinden 3D Secure ile doğrulanır. Havale ya da EFT, sipariş numarasıyla birlikte {{transferPaymentHours}} saat içinde ulaşmalıdır. Kapıda ödemenin ücreti seçeneğin yanında yazar.',
+      body: 'Fiyatlara KDV dahildir. Sunulan yöntemler ödeme adımında listelenir. Kartlar iyzico üzerinden 3D Secure ile doğrulanır. Havale ya da EFT, sipariş numarasıyla birlikte {{transferPaymentHours}} saat içinde ulaşmazsa sipariş iptal edilir. Kapıda ödemenin ücreti seçeneğin yanında yazar.',
     },
     {
       heading: 'Teslimat',
@@ -53,11 +63,11 @@ const tr: typeof en = {
     },
     {
       heading: 'İade',
-      body: 'Teslimattan sonraki {{returnWindowDays}} gün içinde gerekçe göstermeden cayabilirsin. İade talebini siparişin içinden oluştur. Kartla yapılan ödemeler karta, diğerleri IBAN’ına iade edilir.',
+      body: 'Teslimattan sonraki {{returnWindowDays}} gün içinde gerekçe göstermeden cayabilirsin; kişiye özel ürünler ve ambalajı açılmış hijyen ürünleri bunun dışındadır. İade talebini siparişin içinden oluştur, ardından paketi orada yazdığı şekilde {{returnShippingDays}} gün içinde ücretsiz gönder. Kartla yapılan ödemeler karta, diğerleri IBAN’ına iade edilir.',
     },
     {
       heading: 'Sözleşmen',
-      body: 'Onayladığın formu ve sözleşmeyi siparişinle birlikte saklarız; oradan istediğin zaman okuyabilirsin. Siparişini e-posta ya da SMS ile teyit ederiz. Verilerinin nasıl kullanıldığı aydınlatma metninde yazar.',
+      body: 'Onayladığın formu ve sözleşmeyi siparişinle birlikte saklarız; hesabını silene kadar oradan okuyabilirsin. Siparişini e-posta ya da SMS ile teyit ederiz. Verilerinin nasıl kullanıldığı aydınlatma metninde yazar.',
     },
     {
       heading: 'Şikâyetler',

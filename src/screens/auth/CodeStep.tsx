@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRequestCodeMutation, type CodeRequestPath, type SentCode, type Verification } from '../../api/account';
+import { useRequestCodeMutation, type CodeSender, type SentCode, type Verification } from '../../api/auth';
 import { useShopRules } from '../../api/shopConfig';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -20,32 +20,38 @@ import { ResendButton } from './ResendButton';
 import { StepHeading } from './StepHeading';
 import { TextButton } from './TextButton';
 
+const UNUSABLE_CODE_ERRORS = ['code_incorrect', 'code_expired', 'too_many_attempts'];
+
 interface CodeStepProps {
   sentCode: SentCode;
-  requestPath: CodeRequestPath;
+  sendCode: CodeSender;
   submitLabel: string;
+  /** Adds a text button for `onBack`. */
+  backLabel?: string;
   /** Rejects with the reason why the code was refused. */
   onVerify: (verification: Verification) => Promise<void>;
-  onChangeRecipient: () => void;
+  onBack: () => void;
 }
 
-export function CodeStep({ sentCode, requestPath, submitLabel, onVerify, onChangeRecipient }: CodeStepProps) {
+export function CodeStep({ sentCode, sendCode, submitLabel, backLabel, onVerify, onBack }: CodeStepProps) {
   const { t } = useTranslation();
   const rules = useShopRules();
   const { kind, recipient } = sentCode;
   const [code, setCode] = useState('');
   const [resendAt, setResendAt] = useState(sentCode.resendAt);
-  const resend = useRequestCodeMutation(requestPath);
+  const resend = useRequestCodeMutation(sendCode);
   const verify = useMutation({
     mutationFn: (enteredCode: string) => onVerify({ [kind]: recipient, code: enteredCode }),
     onError(error) {
       triggerHaptic('error');
-      if (hasErrorCode(error, 'code_incorrect')) setCode('');
+      if (UNUSABLE_CODE_ERRORS.some((errorCode) => hasErrorCode(error, errorCode))) setCode('');
+      // A request whose response was lost has used the code, and a used code has no resend interval.
+      if (hasErrorCode(error, 'code_expired')) setResendAt(0);
     },
     meta: { hasInlineError: true },
   });
 
-  useBackButton(onChangeRecipient);
+  useBackButton(onBack);
 
   function changeCode(newCode: string) {
     if (verify.isPending || newCode === code) return;
@@ -78,7 +84,7 @@ export function CodeStep({ sentCode, requestPath, submitLabel, onVerify, onChang
             isSending={resend.isPending}
             onPress={() => resend.mutate(sentCode, { onSuccess: handleResent, onError: showErrorToast })}
           />
-          <TextButton label={t(`auth.${kind}.change`)} onPress={onChangeRecipient} />
+          {backLabel && <TextButton label={backLabel} onPress={onBack} />}
         </Row>
       </View>
       <Button
@@ -93,5 +99,5 @@ export function CodeStep({ sentCode, requestPath, submitLabel, onVerify, onChang
 
 const styles = StyleSheet.create({
   code: { gap: spacing.sm },
-  actions: { justifyContent: 'space-between', flexWrap: 'wrap' },
+  actions: { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0 },
 });

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRequestCodeMutation, type CodeRequestPath, type IdentifierKind, type SentCode } from '../../api/account';
+import { useRequestCodeMutation, type CodeSender, type IdentifierKind, type SentCode } from '../../api/auth';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/TextField';
 import { EMAIL_INPUT_PROPS, PHONE_INPUT_PROPS } from '../../constants/inputProps';
@@ -10,18 +10,18 @@ import { formatPhone } from '../../lib/phone';
 
 interface RecipientFormProps {
   kind: IdentifierKind;
-  requestPath: CodeRequestPath;
+  sendCode: CodeSender;
   /** Prefills the field when the user comes back to correct it. */
   previousCode: SentCode | null;
   onSent: (sentCode: SentCode) => void;
 }
 
-export function RecipientForm({ kind, requestPath, previousCode, onSent }: RecipientFormProps) {
+export function RecipientForm({ kind, sendCode, previousCode, onSent }: RecipientFormProps) {
   const { t } = useTranslation();
   const form = useForm({
     defaultValues: { recipient: previousCode?.kind === kind ? formatPhone(previousCode.recipient) : '' },
   });
-  const request = useRequestCodeMutation(requestPath);
+  const request = useRequestCodeMutation(sendCode);
   const submitForm = () =>
     void form.handleSubmit(({ recipient }) =>
       request.mutate(

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IdentifierKind, SentCode } from '../../api/account';
+import { sendSignInCode, type IdentifierKind, type SentCode } from '../../api/auth';
 import { useShopConfigQuery } from '../../api/shopConfig';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -29,13 +29,7 @@ export function RecipientStep({ previousCode, onSent }: RecipientStepProps) {
           onChange={setKind}
         />
       )}
-      <RecipientForm
-        key={kind}
-        kind={kind}
-        requestPath="/auth/request-code"
-        previousCode={previousCode}
-        onSent={onSent}
-      />
+      <RecipientForm key={kind} kind={kind} sendCode={sendSignInCode} previousCode={previousCode} onSent={onSent} />
       <Button
         variant="plain"
         isCompact

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { formatDuration } from '../../lib/duration';
 import { TextButton } from './TextButton';
 
@@ -23,11 +25,21 @@ export function ResendButton({ resendAt, isSending, onPress }: ResendButtonProps
     return () => clearInterval(timer);
   }, [resendAt]);
 
-  if (isSending) return <AppText color="textMuted">{t('auth.sending')}</AppText>;
-  if (remainingSeconds === 0) return <TextButton label={t('auth.resend')} onPress={onPress} />;
+  if (remainingSeconds === 0 && !isSending) return <TextButton label={t('auth.resend')} onPress={onPress} />;
   return (
-    <AppText color="textMuted">
-      {t('auth.resend')}: <AppText variant="label">{formatDuration(remainingSeconds * 1000)}</AppText>
-    </AppText>
+    <View style={styles.status}>
+      {isSending ? (
+        <AppText color="textMuted">{t('auth.sending')}</AppText>
+      ) : (
+        <AppText color="textMuted">
+          {t('auth.resend')}: <AppText variant="label">{formatDuration(remainingSeconds * 1000)}</AppText>
+        </AppText>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // As tall as the button that replaces it, so that nothing moves when the countdown ends.
+  status: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fillFields, pressByRole } from '../../../test/actions';
 import { buildError, buildFieldError } from '../../../test/builders/errors';
 import { buildShopConfig } from '../../../test/builders/settings';
 import { buildUser } from '../../../test/builders/users';
+import { enterCode } from '../../../test/enterCode';
 import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
 import { useSessionStore } from '../../stores/session';
 
@@ -18,13 +19,6 @@ async function renderCodeStep() {
   await fillFields(rendered.actor, { 'Email address': ' Deniz@Example.com' });
   await pressByRole(rendered.actor, 'Send code');
   return rendered;
-}
-
-// userEvent would go on to blur the input, which a correct code has already unmounted.
-async function enterCode(code = '482713') {
-  fireEvent.changeText(screen.getByLabelText('6-digit code'), code);
-  await advanceTimers();
-  await advanceTimers();
 }
 
 beforeEach(() => {
@@ -111,6 +105,15 @@ describe('code step', () => {
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
   });
 
+  it('offers to resend at once when a lost response has used the code', async () => {
+    api.onPost('/auth/verify').reply(400, buildError('code_expired'));
+    await renderCodeStep();
+
+    await enterCode();
+
+    expect(screen.getByRole('button', { name: 'Resend' })).toBeOnTheScreen();
+  });
+
   it('offers to resend only after the countdown', async () => {
     const { actor } = await renderCodeStep();
     expect(screen.queryByRole('button', { name: 'Resend' })).toBeNull();
@@ -169,19 +172,4 @@ it('discards the pending action when the guest leaves', async () => {
   await pressByRole(actor, 'Back');
 
   expect(useSessionStore.getState().pendingAction).toBeNull();
-});
-
-it('adds a phone from Edit profile', async () => {
-  const phone = '+905320000000';
-  api.onPost('/me/identifiers/request-code').reply(200, { recipient: phone, resendAfterSeconds: 60 });
-  api.onPost('/me/identifiers').reply(200, buildUser({ phone }));
-  const { actor } = await renderScreen('EditProfile', { user: buildUser() });
-  await pressByRole(actor, 'Add your phone');
-  await fillFields(actor, { 'Mobile number': '5320000000' });
-  await pressByRole(actor, 'Send code');
-
-  await enterCode();
-
-  expect(screen.getByRole('heading', { name: 'Edit profile' })).toBeOnTheScreen();
-  expect(screen.getByText('0532 000 00 00')).toBeOnTheScreen();
 });

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignInMutation, type SentCode, type Verification } from '../../api/account';
+import { sendSignInCode, useSignInMutation, type SentCode, type Verification } from '../../api/auth';
 import { useCurrentUser } from '../../api/session';
 import { Footnote } from '../../components/Footnote';
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
 import { triggerHaptic } from '../../lib/haptics';
 import { useCartItemCount } from '../../stores/cart';
 import { useSessionStore } from '../../stores/session';
 import { CodeStep } from './CodeStep';
 import { DisplayNameStep } from './DisplayNameStep';
 import { RecipientStep } from './RecipientStep';
+import { StepLayout } from './StepLayout';
 
 const clearPendingAction = () => useSessionStore.setState({ pendingAction: null });
 
@@ -49,22 +47,20 @@ export function SignInScreen() {
   }
 
   return (
-    <Screen>
-      <Header onBack={step === 'code' ? () => setStep('recipient') : undefined} />
-      <ScrollBody>
-        {step === 'recipient' && <RecipientStep previousCode={sentCode} onSent={showCodeStep} />}
-        {step === 'code' && sentCode && (
-          <CodeStep
-            sentCode={sentCode}
-            requestPath="/auth/request-code"
-            submitLabel={t('common.signIn')}
-            onVerify={verifyCode}
-            onChangeRecipient={() => setStep('recipient')}
-          />
-        )}
-        {step === 'displayName' && <DisplayNameStep onSaved={finishSignIn} />}
-        {hasCartItems && <Footnote isCentered icon="bag-check-outline" text={t('auth.cartReminder')} />}
-      </ScrollBody>
-    </Screen>
+    <StepLayout onBack={step === 'code' ? () => setStep('recipient') : undefined}>
+      {step === 'recipient' && <RecipientStep previousCode={sentCode} onSent={showCodeStep} />}
+      {step === 'code' && sentCode && (
+        <CodeStep
+          sentCode={sentCode}
+          sendCode={sendSignInCode}
+          submitLabel={t('common.signIn')}
+          backLabel={t(`auth.${sentCode.kind}.change`)}
+          onVerify={verifyCode}
+          onBack={() => setStep('recipient')}
+        />
+      )}
+      {step === 'displayName' && <DisplayNameStep onSaved={finishSignIn} />}
+      {hasCartItems && <Footnote isCentered icon="bag-check-outline" text={t('auth.cartReminder')} />}
+    </StepLayout>
   );
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 import { buildNotification } from '../../../test/builders/notifications';
 import { buildUser } from '../../../test/builders/users';
 import { createFakePushServices } from '../../../test/fakes/createFakePushServices';
@@ -113,6 +114,18 @@ describe('the preferences', () => {
     await advanceTimers();
 
     expect(isSwitchOn('Discounts')).toBe(false);
+  });
+
+  it('show a change whose response was lost, once the connection returns', async () => {
+    api.onPatch('/me').networkError();
+    await renderPreferences();
+    await setSwitch('Discounts', true);
+    api.onGet('/me').reply(200, buildUser({ notifPrefs: { ...buildUser().notifPrefs, discounts: true } }));
+
+    act(() => onlineManager.setOnline(true));
+    await advanceTimers();
+
+    expect(isSwitchOn('Discounts')).toBe(true);
   });
 });
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { signOut, useExportDataMutation } from '../../api/account';
+import { useExportDataMutation } from '../../api/account';
+import { signOut } from '../../api/auth';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../services/ServicesContext';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fillFields, pressByRole } from '../../../test/actions';
-import { buildFieldError } from '../../../test/builders/errors';
+import { buildError, buildFieldError } from '../../../test/builders/errors';
 import { buildUser } from '../../../test/builders/users';
 import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen';
 
@@ -107,6 +107,18 @@ it('deletes an address after confirmation', async () => {
 
   expect(await screen.findByRole('heading', { name: 'No addresses yet' })).toBeOnTheScreen();
   expect(api.history.delete).toHaveLength(1);
+});
+
+it('removes an address that the server has already deleted', async () => {
+  stubAddresses([ADDRESS]);
+  api.onDelete('/me/addresses/address-1').reply(404, buildError('not_found'));
+  const { actor } = await renderScreen('Addresses', { user: buildUser() });
+  await pressByRole(actor, 'Delete: Kadıköy, İstanbul');
+  stubAddresses([]);
+
+  await actor.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+
+  expect(await screen.findByRole('heading', { name: 'No addresses yet' })).toBeOnTheScreen();
 });
 
 it('offers a retry, not the empty state, when loading fails', async () => {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShopConfigQuery, useShopRules } from '../../api/shopConfig';
@@ -7,10 +8,11 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { spacing } from '../../constants/theme';
+import { OrderSteps } from './OrderSteps';
 import { ProfileLinkRow } from './ProfileLinkRow';
 
 /** The text is part of the app, so it is readable offline; the seller's name and the periods come from the server. */
-function DocumentScreen({ name }: { name: 'privacy' | 'guide' }) {
+function DocumentScreen({ name, introduction }: { name: 'privacy' | 'guide'; introduction?: ReactNode }) {
   const { t } = useTranslation();
   const rules = useShopRules();
   const tradeName = useShopConfigQuery().data?.seller?.tradeName ?? 'Rampa';
@@ -19,6 +21,7 @@ function DocumentScreen({ name }: { name: 'privacy' | 'guide' }) {
     <Screen>
       <Header title={t(`profile.${name}.title`)} />
       <ScrollBody contentStyle={styles.content}>
+        {introduction}
         {sections.map(({ heading, body }) => (
           <View key={heading} style={styles.section}>
             <AppText role="heading" variant="title3">
@@ -38,7 +41,7 @@ function DocumentScreen({ name }: { name: 'privacy' | 'guide' }) {
 }
 
 export const PrivacyNoticeScreen = () => <DocumentScreen name="privacy" />;
-export const TransactionGuideScreen = () => <DocumentScreen name="guide" />;
+export const TransactionGuideScreen = () => <DocumentScreen name="guide" introduction={<OrderSteps />} />;
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl },

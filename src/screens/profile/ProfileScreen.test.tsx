@@ -8,6 +8,8 @@ import { advanceTimers, api, getRequestBodies, PERSISTER_THROTTLE_MS, renderScre
 import { queryClient } from '../../api/queryClient';
 import { useCartStore } from '../../stores/cart';
 
+const RECONNECT_MS = 6000;
+
 async function readStoredText() {
   await advanceTimers(PERSISTER_THROTTLE_MS);
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -143,6 +145,32 @@ describe('Delete account', () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Join the session' })).toBeOnTheScreen();
+  });
+
+  it('returns to Profile, not to Sign In, when the deletion succeeded and its response was lost', async () => {
+    api.onDelete('/me').networkError();
+    const { actor } = await renderConfirmation();
+    await pressByRole(actor, 'Delete for good');
+    api.onDelete('/me').reply(401, buildError('unauthenticated'));
+
+    await pressByRole(actor, 'Delete my account');
+    await pressByRole(actor, 'Delete for good');
+
+    expect(screen.getByRole('heading', { name: 'Join the session' })).toBeOnTheScreen();
+    expect(screen.getByText(/We'll confirm the deletion/)).toBeOnTheScreen();
+  });
+
+  it('opens Sign In for a later 401 when the unanswered deletion did not happen', async () => {
+    api.onDelete('/me').networkError();
+    api.onGet('/health').reply(200);
+    const { actor } = await renderConfirmation();
+    await pressByRole(actor, 'Delete for good');
+    await advanceTimers(RECONNECT_MS);
+    api.onGet('/me/export').reply(401, buildError('unauthenticated'));
+
+    await pressByRole(actor, 'Download my data first');
+
+    expect(screen.getByRole('heading', { name: 'Sign in to Rampa' })).toBeOnTheScreen();
   });
 
   it('stays signed in and shows the reason for a refusal', async () => {

@@ -1,8 +1,7 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Province } from '../../api/addresses';
-import { Row } from '../../components/Row';
+import { FieldRow } from '../../components/FieldRow';
 import { createRequiredRules } from '../../i18n/textRules';
 import { SelectField } from '../shared/SelectField';
 import type { AddressValues } from './addressValues';
@@ -22,14 +21,13 @@ export function ProvinceFields({ control, provinces }: { control: Control<Addres
   }
 
   return (
-    <Row style={styles.row}>
+    <FieldRow>
       <SelectField
         label={t('profile.address.city')}
         options={provinces.map((province) => toOption(province.name))}
         value={city.field.value}
         error={city.fieldState.error?.message}
         onChange={changeCity}
-        containerStyle={styles.field}
       />
       <SelectField
         label={t('profile.address.district')}
@@ -38,13 +36,7 @@ export function ProvinceFields({ control, provinces }: { control: Control<Addres
         error={district.fieldState.error?.message}
         isDisabled={districts.length === 0}
         onChange={district.field.onChange}
-        containerStyle={styles.field}
       />
-    </Row>
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  field: { flex: 1 },
-});

@@ -6,10 +6,10 @@ import { definePreparedStatement } from '../../db/preparedStatements.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { Sweep } from '../../jobs/defineJob.ts';
 import { hashSha256 } from '../../lib/hash.ts';
+import { SHOP_RULES } from '../../lib/shopRules.ts';
 import { users, type User } from '../users/tables.ts';
 import { sessions } from './tables.ts';
 
-const MAX_IDLE_DAYS = 180;
 const LAST_USE_PRECISION_HOURS = 24;
 
 const selectSession = definePreparedStatement((database) =>
@@ -53,5 +53,7 @@ export async function revokeOtherSessions(executor: QueryExecutor, userId: strin
 }
 
 export const deleteIdleSessions: Sweep = async ({ database, clock }) => {
-  await database.delete(sessions).where(lt(sessions.lastUsedAt, subHours(clock.now(), MAX_IDLE_DAYS * 24)));
+  await database
+    .delete(sessions)
+    .where(lt(sessions.lastUsedAt, subHours(clock.now(), SHOP_RULES.maxSessionIdleDays * 24)));
 };

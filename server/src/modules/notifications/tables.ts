@@ -2,13 +2,14 @@ import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn, isOneOf } from '../../db/columns.ts';
 import type { LocalizedText } from '../../lib/language.ts';
+import { SHOP_RULES } from '../../lib/shopRules.ts';
 import { sessions } from '../auth/tables.ts';
 import { users } from '../users/tables.ts';
 import { MARKETING_TOPICS, TOPICS } from './topics.ts';
 
 export const PLATFORMS = ['ios', 'android'] as const;
 
-export const INBOX_RETENTION = sql`interval '365 days'`;
+export const INBOX_RETENTION = sql.raw(`interval '${SHOP_RULES.inboxRetentionDays} days'`);
 
 /** A session has at most one device, which is deleted with the session. */
 export const devices = pgTable(

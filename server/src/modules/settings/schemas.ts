@@ -116,6 +116,8 @@ const shopRulesSchema = z
     previousPriceDays: z.int(),
     codeLifetimeMinutes: z.int(),
     maxDeletionDays: z.int(),
+    maxSessionIdleDays: z.int(),
+    inboxRetentionDays: z.int(),
     duplicateSpotMeters: z.int(),
   })
   .meta({ id: 'ShopRules', examples: [SHOP_RULES] });
