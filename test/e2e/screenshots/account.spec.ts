@@ -52,6 +52,38 @@ test('a shopper: Profile, its forms and deletion', async ({ openApp, t }) => {
   await saveWhenVisible(page, t('auth.addIntroduction'), 'profile-add-phone');
   await page.goto('/delete-account');
   await saveWhenVisible(page, t('profile.deletion.warningTitle'), 'profile-delete-account');
+  await pressButton(page, t('profile.deletion.action'));
+  await saveWhenVisible(page, t('profile.deletion.confirmTitle'), 'profile-delete-account-confirmation');
+  await pressButton(page, t('profile.deletion.confirm'));
+  await saveWhenVisible(page, t('profile.deletion.pending'), 'profile-delete-account-pending');
+});
+
+test('a shopper: changing the email', async ({ openApp, shop, t }) => {
+  const [phone, newEmail] = ['+905320001234', 'deniz.yilmaz@example.com'];
+  await shop.sendRequest('POST', '/me/identifiers/request-code', { email: SHOPPER_EMAIL, body: { phone } });
+  const body = { phone, code: await shop.waitForSignInCode(phone) };
+  await shop.sendRequest('POST', '/me/identifiers', { email: SHOPPER_EMAIL, body });
+  const page = await openApp('/edit-profile', { email: SHOPPER_EMAIL });
+
+  async function enterCode(recipient) {
+    await expect(page.getByText(t('auth.codeTitle'))).toBeVisible();
+    await getField(page, t('auth.codeLabel')).fill(await shop.waitForSignInCode(recipient));
+  }
+
+  await pressButton(page, SHOPPER_EMAIL, { exact: false });
+  await saveWhenVisible(page, t('auth.phone.channel'), 'profile-change-email');
+  await page.getByRole('radio', { name: t('auth.phone.channel') }).click();
+  await pressButton(page, t('auth.sendCode'));
+  await saveWhenVisible(page, t('errors.identifier_too_new', { remainingDayCount: 7 }), 'profile-change-email-refused');
+  await page.getByRole('radio', { name: SHOPPER_EMAIL }).click();
+  await pressButton(page, t('auth.sendCode'));
+  await saveWhenVisible(page, t('auth.codeTitle'), 'profile-change-email-code');
+  await enterCode(SHOPPER_EMAIL);
+  await getField(page, t('auth.email.label')).fill(newEmail);
+  await saveScreenshot(page, 'profile-change-email-new');
+  await pressButton(page, t('auth.sendCode'));
+  await enterCode(newEmail);
+  await saveWhenVisible(page, t('auth.email.replaced'), 'profile-change-email-done');
 });
 
 test('a shopper: addresses', async ({ openApp, t }) => {
