@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { hasErrorCode } from '../lib/ApiError';
 import { showErrorToast } from '../stores/overlays';
 import { sendRequest } from './client';
 import { cacheVideoLike, invalidateVideos, type VideoLike, type VideoSummary } from './videos';
@@ -31,7 +32,13 @@ export async function setVideoLike(videoId: string, isLiked: boolean): Promise<v
   if (sendingVideoIds.has(videoId)) return;
 
   sendingVideoIds.add(videoId);
-  await sendPendingLike(videoId).catch(showErrorToast);
+  try {
+    await sendPendingLike(videoId);
+  } catch (error) {
+    showErrorToast(error);
+    // Without a response, the server may have stored the like.
+    if (hasErrorCode(error, 'offline')) invalidateVideos();
+  }
   sendingVideoIds.delete(videoId);
   // Queries notify their components on the next tick. Clearing earlier would show the old value for one frame.
   notifyManager.schedule(() => {

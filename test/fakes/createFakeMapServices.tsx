@@ -17,16 +17,18 @@ function FakeMapView({ label, ...props }) {
   );
 }
 
-function FakeViewfinder({ ref, onReady }) {
-  useImperativeHandle(ref, () => ({ takePhoto: async () => 'file:///camera.jpg' }));
-  useEffect(() => void onReady(), [onReady]);
-  return null;
+export function createFakeViewfinder(takePhoto = async () => 'file:///camera.jpg') {
+  return function FakeViewfinder({ ref, onReady }) {
+    useImperativeHandle(ref, () => ({ takePhoto }));
+    useEffect(() => void onReady(), [onReady]);
+    return null;
+  };
 }
 
 export function createFakeMapServices() {
   return {
     MapView: FakeMapView,
-    Viewfinder: FakeViewfinder,
+    Viewfinder: createFakeViewfinder(),
     getLocationPermission: jest.fn(async () => 'granted'),
     requestLocationPermission: jest.fn(async () => 'granted'),
     getCurrentPosition: jest.fn(async () => ({ lat: 40.99, lng: 29.03 })),

@@ -5,6 +5,7 @@ export const VideoView = 'VideoView';
 class FakeVideoPlayer {
   status = 'loading';
   playing = false;
+  currentTime = 0;
   #statusListeners = new Set();
 
   constructor(uri) {
@@ -13,6 +14,10 @@ class FakeVideoPlayer {
 
   play() {
     this.playing = true;
+  }
+
+  seekBy(seconds) {
+    this.currentTime += seconds;
   }
 
   pause() {

@@ -79,12 +79,20 @@ function Pins({ map, pins, marker, onPinPress }: LayerProps) {
 
 function Marker({ map, marker, onMarkerDrag }: LayerProps) {
   const [dragPosition, setDragPosition] = useState<Position>();
+  // From the pointer to the marker's tip, so that the marker does not jump when it is grabbed by its head.
+  const grabOffsetRef = useRef({ x: 0, y: 0 });
   if (!marker) return null;
+  const { left, top } = getOffsetStyle(map, dragPosition ?? marker);
+
+  function grabMarker({ currentTarget, pointerId, clientX, clientY }: PointerEvent) {
+    currentTarget.setPointerCapture(pointerId);
+    grabOffsetRef.current = { x: left - clientX, y: top - clientY };
+  }
 
   function followPointer({ currentTarget, pointerId, clientX, clientY }: PointerEvent) {
     if (!currentTarget.hasPointerCapture(pointerId)) return;
-    const { left, top } = map.getContainer().getBoundingClientRect();
-    setDragPosition(toPosition(map.unproject([clientX - left, clientY - top]).toArray()));
+    const { x, y } = grabOffsetRef.current;
+    setDragPosition(toPosition(map.unproject([clientX + x, clientY + y]).toArray()));
   }
 
   function dropMarker() {
@@ -95,8 +103,8 @@ function Marker({ map, marker, onMarkerDrag }: LayerProps) {
   return (
     <div
       className="map-marker"
-      style={{ ...getOffsetStyle(map, dragPosition ?? marker), pointerEvents: onMarkerDrag ? 'auto' : 'none' }}
-      onPointerDown={(event) => event.currentTarget.setPointerCapture(event.pointerId)}
+      style={{ left, top, pointerEvents: onMarkerDrag ? 'auto' : 'none' }}
+      onPointerDown={grabMarker}
       onPointerMove={followPointer}
       onPointerUp={dropMarker}
     >

@@ -18,7 +18,9 @@ function subscribeToLongPress(map: MaplibreMap, listener: NonNullable<MapViewPro
     timer = setTimeout(() => listener({ lat, lng }), LONG_PRESS_MS);
   });
   canvas.addEventListener('pointerup', cancelLongPress);
+  canvas.addEventListener('pointerleave', cancelLongPress);
   map.on('movestart', cancelLongPress);
+  map.on('remove', cancelLongPress);
 }
 
 /** Returns the map once it has loaded, and renders the caller again after each frame of the map. */

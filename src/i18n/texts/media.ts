@@ -22,6 +22,8 @@ const en = {
     image_unreadable: "This photo couldn't be read.",
     storage_unavailable: "Files can't be saved right now.",
     media_not_found: 'An upload has expired. Upload it again.',
+    upload_stalled: 'The upload stopped. Check your connection and try again.',
+    file_missing: 'The file is no longer on this phone. Remove it and add it again.',
   },
 };
 
@@ -49,6 +51,8 @@ const tr: typeof en = {
     image_unreadable: 'Bu fotoğraf okunamadı.',
     storage_unavailable: 'Dosyalar şu an kaydedilemiyor.',
     media_not_found: 'Bir yüklemenin süresi dolmuş. Yeniden yükle.',
+    upload_stalled: 'Yükleme durdu. Bağlantını kontrol edip tekrar dene.',
+    file_missing: 'Dosya artık bu telefonda yok. Kaldırıp yeniden ekle.',
   },
 };
 

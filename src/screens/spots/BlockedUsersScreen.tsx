@@ -8,6 +8,7 @@ import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { formatDate } from '../../i18n/dates';
+import { showToast } from '../../stores/overlays';
 import { PagedList } from '../shared/PagedList';
 
 export function BlockedUsersScreen() {
@@ -33,7 +34,7 @@ export function BlockedUsersScreen() {
                   variant="secondary"
                   isCompact
                   isLoading={isPending && unblockedId === id}
-                  onPress={() => unblockUser(id)}
+                  onPress={() => unblockUser(id, { onSuccess: () => showToast(t('spots.blocks.unblocked', { name })) })}
                 />
               }
             />

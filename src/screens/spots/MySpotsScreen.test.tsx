@@ -36,6 +36,29 @@ describe('My Spots', () => {
     expect(screen.getByText('Sent for review')).toBeOnTheScreen();
   });
 
+  describe('after a save whose response was lost', () => {
+    async function saveTwice(storedName) {
+      stubPage('/me/spots', [REJECTED_SPOT]);
+      api.onGet('/spots/spot-1').reply(200, REJECTED_SPOT);
+      const { actor } = await renderScreen('MySpots', { user });
+      await pressByRole(actor, 'Edit and resend');
+      await actor.paste(await screen.findByLabelText('Name'), 'Falez Havuzu ');
+      api.onPut('/spots/spot-1').networkError();
+      api.onGet('/spots/spot-1').reply(200, { ...REJECTED_SPOT, name: storedName, revision: 3 });
+      await pressByRole(actor, 'Send again');
+      await pressByRole(actor, 'Send again');
+      return getRequestBodies('put', '/spots/spot-1').map((body) => body.revision);
+    }
+
+    it('continues from the revision that the save made', async () => {
+      expect(await saveTwice('Falez Havuzu')).toEqual([2, 3]);
+    });
+
+    it("does not adopt the revision of somebody else's edit", async () => {
+      expect(await saveTwice('Edited by staff')).toEqual([2, 2]);
+    });
+  });
+
   it('deletes a spot after a confirmation', async () => {
     stubPage('/me/spots', [buildSpot({ submitter: user })]);
     api.onDelete('/spots/spot-1').reply(() => (stubPage('/me/spots', []), [204]));

@@ -7,19 +7,20 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { Spinner } from '../../components/Spinner';
 import { SpotRow } from '../../components/SpotRow';
 import { SpotStatusTag } from '../../components/SpotStatusTag';
-import { spacing } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import { formatDate } from '../../i18n/dates';
 import { useServices } from '../../services/ServicesContext';
 import { confirmAction, showToast } from '../../stores/overlays';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { PagedList } from '../shared/PagedList';
+import { RejectReasonNotice } from '../shared/RejectReasonNotice';
 
-function OwnSpotCard({ spot, onDelete }: { spot: Spot; onDelete: () => void }) {
+function OwnSpotCard({ spot, isDeleting, onDelete }: { spot: Spot; isDeleting: boolean; onDelete: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { MapView } = useServices();
@@ -35,14 +36,7 @@ function OwnSpotCard({ spot, onDelete }: { spot: Spot; onDelete: () => void }) {
         isPlain
         onPress={() => navigation.navigate('SpotDetail', { spotId })}
       />
-      {spot.rejectReason ? (
-        <Notice
-          tone="warning"
-          icon="chatbubble-outline"
-          title={t('spots.mine.rejectReason')}
-          message={spot.rejectReason}
-        />
-      ) : null}
+      <RejectReasonNotice reason={spot.rejectReason} />
       <Row gap={spacing.sm} style={styles.actions}>
         {status === 'approved' && MapView && (
           <Button
@@ -64,13 +58,17 @@ function OwnSpotCard({ spot, onDelete }: { spot: Spot; onDelete: () => void }) {
             style={styles.wide}
           />
         )}
-        <IconButton
-          icon="trash-outline"
-          label={t('spots.mine.deleteNamed', { name })}
-          variant="raised"
-          color="accentCoral"
-          onPress={onDelete}
-        />
+        {isDeleting ? (
+          <Spinner style={styles.spinner} />
+        ) : (
+          <IconButton
+            icon="trash-outline"
+            label={t('spots.mine.deleteNamed', { name })}
+            variant="raised"
+            color="accentCoral"
+            onPress={onDelete}
+          />
+        )}
       </Row>
     </Card>
   );
@@ -80,7 +78,7 @@ export function MySpotsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useOwnSpotsQuery();
-  const { mutate: deleteSpot } = useDeleteSpotMutation();
+  const { mutate: deleteSpot, isPending, variables: deletedId } = useDeleteSpotMutation();
   const openAddSpot = () => navigation.navigate('AddSpot');
 
   async function confirmDelete({ id, name }: Spot) {
@@ -101,7 +99,13 @@ export function MySpotsScreen() {
       {query.data && <OfflineBanner />}
       <PagedList
         query={query}
-        renderItem={({ item }) => <OwnSpotCard spot={item} onDelete={() => void confirmDelete(item)} />}
+        renderItem={({ item }) => (
+          <OwnSpotCard
+            spot={item}
+            isDeleting={isPending && deletedId === item.id}
+            onDelete={() => void confirmDelete(item)}
+          />
+        )}
         emptyState={
           <EmptyState illustration="emptySpots" title={t('spots.mine.emptyTitle')} message={t('spots.mine.emptyBody')}>
             <Button label={t('spots.addSpot')} icon="add" onPress={openAddSpot} />
@@ -115,5 +119,6 @@ export function MySpotsScreen() {
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   actions: { justifyContent: 'flex-end' },
+  spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   wide: { flex: 1 },
 });

@@ -117,6 +117,14 @@ describe('the map', () => {
     expect(getButton('Add a spot')).toBeDisabled();
   });
 
+  it('shows that the first pins are loading', async () => {
+    api.onGet('/spot-pins').reply(() => new Promise(() => undefined));
+
+    await renderScreen('Spots');
+
+    expect(screen.getByLabelText('Loading spots')).toBeOnTheScreen();
+  });
+
   it('offers a retry when the pins fail to load', async () => {
     api.onGet('/spot-pins').replyOnce(400, { code: 'bad_request' });
     const { actor } = await renderMap();

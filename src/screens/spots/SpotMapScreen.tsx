@@ -8,8 +8,9 @@ import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { RetryNotice } from '../../components/RetryNotice';
 import { Screen, useTopInset } from '../../components/Screen';
+import { Spinner } from '../../components/Spinner';
 import type { SpotType } from '../../constants/spotTypes';
-import { colors, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import type { TabScreenProps } from '../../lib/navigation';
 import { useServices } from '../../services/ServicesContext';
 import { HeaderActions } from '../shared/HeaderActions';
@@ -66,10 +67,13 @@ export function SpotMapScreen({ route: { params } }: TabScreenProps<'Spots'>) {
           )}
           <HeaderActions />
         </TabHeader>
+        <TypeFilter pins={allPins} type={type} onChange={setType} />
         {(allPins ?? !isList) && (
           <OfflineBanner message={t(allPins ? 'spots.map.offlineCached' : 'common.offlineHint')} />
         )}
-        <TypeFilter pins={allPins} type={type} onChange={setType} />
+        {!isList && pinsQuery.isLoading && (
+          <Spinner label={t('spots.map.loading')} color="textPrimary" style={styles.spinner} />
+        )}
         {hasLoadFailed && (
           <RetryNotice error={pinsQuery.error} onRetry={() => void pinsQuery.refetch()} style={styles.notice} />
         )}
@@ -93,5 +97,6 @@ const styles = StyleSheet.create({
   hidden: { opacity: 0, pointerEvents: 'none' },
   top: { gap: spacing.xs, paddingBottom: spacing.xs, pointerEvents: 'box-none' },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: SCRIM_HEIGHT, pointerEvents: 'none' },
+  spinner: { alignSelf: 'center', width: 40, height: 40, borderRadius: radii.full, backgroundColor: colors.surface },
   notice: { marginHorizontal: spacing.screen },
 });

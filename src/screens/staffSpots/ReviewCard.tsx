@@ -6,7 +6,6 @@ import { AnimatedPressable } from '../../components/AnimatedPressable';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Row } from '../../components/Row';
 import { SpotTypeTag } from '../../components/SpotRow';
@@ -15,6 +14,7 @@ import { radii, spacing } from '../../constants/theme';
 import { formatRelativeTime } from '../../i18n/dates';
 import { DuplicateWarning } from '../shared/DuplicateWarning';
 import { PhotoViewer } from '../shared/photos/PhotoViewer';
+import { RejectReasonNotice } from '../shared/RejectReasonNotice';
 import { EditSpotButton } from './EditSpotButton';
 import { PositionRow } from './PositionRow';
 
@@ -71,14 +71,7 @@ export function ReviewCard({ spot, isApproving, onApprove, onReject }: ReviewCar
         <PositionRow spot={spot} />
       </View>
       <DuplicateWarning duplicates={spot.duplicates} />
-      {spot.rejectReason ? (
-        <Notice
-          tone="warning"
-          icon="chatbubble-outline"
-          title={t('spots.mine.rejectReason')}
-          message={spot.rejectReason}
-        />
-      ) : null}
+      <RejectReasonNotice reason={spot.rejectReason} />
       <Row gap={spacing.sm}>
         <EditSpotButton spot={spot} />
         {spot.status === 'pending' && (

@@ -45,6 +45,16 @@ it('rejects with the typed reason', async () => {
   expect(getRequestBodies('post', REVIEW_URL)).toEqual([{ status: 'rejected', rejectReason: 'A school yard' }]);
 });
 
+it('asks before discarding a typed reason', async () => {
+  const { actor } = await renderReview('pending');
+  await pressByRole(actor, 'Reject Falez Bowl');
+  await actor.paste(screen.getByLabelText('Reason'), 'A school yard');
+
+  await pressByRole(actor, 'Close');
+
+  expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+});
+
 it('shows the nearby duplicates of a submission', async () => {
   const duplicates = [{ spot: buildSpot({ id: 'spot-2', name: 'Falez Havuzu' }), distanceMeters: 9 }];
   stubPage('/staff/spots', [{ ...PENDING_SPOT, duplicates }]);

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { cardStyle } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { RemoteImage } from '../../components/RemoteImage';
+import { Row } from '../../components/Row';
 import { Spinner } from '../../components/Spinner';
 import { Tag } from '../../components/Tag';
 import { colors, radii, spacing } from '../../constants/theme';
@@ -29,10 +30,6 @@ export function StaffVideoRow({ video }: { video: StaffVideo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const state = getVideoState(video);
-  const playbackFacts =
-    video.status === 'ready'
-      ? [formatDuration(video.durationMs), t('videos.likeCount', { count: video.likeCount })]
-      : [];
 
   return (
     <AnimatedPressable
@@ -49,9 +46,16 @@ export function StaffVideoRow({ video }: { video: StaffVideo }) {
           {video.title}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {[formatDate(video.createdAt), ...playbackFacts].join(' · ')}
+          {formatDate(video.createdAt)}
         </AppText>
-        <Tag label={t(`staffVideos.states.${state}`)} accent={STATE_ACCENTS[state]} style={styles.tag} />
+        <Row gap={spacing.sm} style={styles.facts}>
+          <Tag label={t(`staffVideos.states.${state}`)} accent={STATE_ACCENTS[state]} />
+          {video.status === 'ready' && (
+            <AppText variant="caption" color="textMuted">
+              {formatDuration(video.durationMs)} · {t('videos.likeCount', { count: video.likeCount })}
+            </AppText>
+          )}
+        </Row>
       </View>
       <Icon name="chevron-forward" size={16} color="textMuted" />
     </AnimatedPressable>
@@ -62,5 +66,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
   poster: { width: 96, height: 76, borderRadius: radii.input, backgroundColor: colors.surfaceRaised },
   texts: { flex: 1, gap: 2 },
-  tag: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  facts: { flexWrap: 'wrap', rowGap: spacing.xs, marginTop: spacing.xs },
 });

@@ -1,8 +1,10 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FieldFrame } from '../../components/FieldFrame';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -15,6 +17,20 @@ import { VideoPicker } from './VideoPicker';
 const FILE_REFUSAL_STATUSES = [400, 413, 415];
 
 const isFileRefusal = (error: Error) => error instanceof ApiError && FILE_REFUSAL_STATUSES.includes(error.status);
+
+/** Keeps the screen on while it is mounted, because locking the phone suspends the app and ends the upload. */
+function UploadProgress({ progress, label }: { progress: number; label: string }) {
+  const { t } = useTranslation();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <>
+      <ProgressBar progress={progress} accent="accentBlue" label={label} />
+      <AppText variant="caption" color="textMuted" style={styles.hint}>
+        {t('staffVideos.keepOpen')}
+      </AppText>
+    </>
+  );
+}
 
 function UploadCard({ upload: { asset, mediaId, progress, cancelUpload } }: { upload: VideoUpload }) {
   const { t } = useTranslation();
@@ -29,15 +45,15 @@ function UploadCard({ upload: { asset, mediaId, progress, cancelUpload } }: { up
         title={mediaId ? t('staffVideos.uploaded') : progressText}
         subtitle={asset?.fileName ?? undefined}
         trailing={
-          <Button
-            isCompact
-            variant="secondary"
+          <IconButton
+            icon="close"
+            variant="raised"
             label={t(mediaId ? 'common.remove' : 'common.cancel')}
             onPress={cancelUpload}
           />
         }
       />
-      {!mediaId && <ProgressBar progress={progress} accent="accentBlue" label={progressText} />}
+      {!mediaId && <UploadProgress progress={progress} label={progressText} />}
     </Card>
   );
 }
@@ -63,4 +79,5 @@ export function VideoUploadField({ upload, fieldError }: { upload: VideoUpload; 
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.md, paddingHorizontal: 14 },
+  hint: { marginTop: spacing.sm },
 });

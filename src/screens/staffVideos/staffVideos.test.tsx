@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { useKeepAwake } from 'expo-keep-awake';
 import { pressByRole } from '../../../test/actions';
 import { buildFieldError } from '../../../test/builders/errors';
 import { buildProductSummary } from '../../../test/builders/products';
@@ -9,6 +10,7 @@ import { api, getRequestBodies, renderScreen } from '../../../test/renderScreen'
 import { buildPage, stubPage } from '../../../test/stubs';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const user = buildStaff();
 
@@ -81,6 +83,15 @@ describe('a new video', () => {
     await chooseVideo();
 
     expect(screen.getByRole('progressbar', { name: 'Uploading 40%' })).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake during the upload', async () => {
+    stubUnfinishedUpload();
+    useKeepAwake.mockClear();
+
+    await chooseVideo();
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('aborts the request on Cancel', async () => {

@@ -28,7 +28,6 @@ export function useVideoUpload() {
   const { mutate, reset, variables, data, error } = useMutation({
     mutationFn(asset: ImagePickerAsset) {
       assertWithinLimits(asset);
-      setProgress(0);
       abortControllerRef.current = new AbortController();
       const file = { uri: asset.uri, name: 'video', mimeType: asset.mimeType ?? 'video/mp4' };
       return uploadMedia(appendFile, file, { onProgress: setProgress, signal: abortControllerRef.current.signal });

@@ -15,7 +15,13 @@ import { formatDuration } from '../../lib/duration';
 import { useShowTag } from './useShowTag';
 import { VideoActions } from './VideoActions';
 
-const MAX_SHOWN_TAG_COUNT = 2;
+const MAX_TAG_PAIR_LENGTH = 18;
+
+/** The first two tags, or only the first when both would be cut short. */
+function selectShownTags(tags: string[]): string[] {
+  const firstTwoTags = tags.slice(0, 2);
+  return firstTwoTags.join('').length <= MAX_TAG_PAIR_LENGTH ? firstTwoTags : tags.slice(0, 1);
+}
 
 /** Includes the gap to the next card, which enlarges the touch targets of the tags. */
 export const VideoCard = memo(function VideoCard({ video }: { video: VideoSummary }) {
@@ -24,7 +30,7 @@ export const VideoCard = memo(function VideoCard({ video }: { video: VideoSummar
   const showTag = useShowTag();
   const openPlayer = () => navigation.navigate('VideoPlayer', { videoId: video.id });
   const duration = formatDuration(video.durationMs);
-  const tags = video.tags.slice(0, MAX_SHOWN_TAG_COUNT);
+  const tags = selectShownTags(video.tags);
 
   return (
     <View>

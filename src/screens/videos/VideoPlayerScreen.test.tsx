@@ -74,6 +74,18 @@ it('plays after a failure and a retry', async () => {
   expect(getPlayer().playing).toBe(true);
 });
 
+it('resumes at the position where playback failed', async () => {
+  const { actor } = await renderPlayer();
+  startPlayback();
+  getPlayer().seekBy(17);
+  emitStatus('error');
+
+  await pressByRole(actor, 'Try again');
+  startPlayback();
+
+  expect(getPlayer().currentTime).toBe(17);
+});
+
 it('pauses when another screen opens', async () => {
   const { actor } = await renderPlayer({ spot });
   startPlayback();

@@ -16,8 +16,8 @@ import { useServices } from '../../services/ServicesContext';
 // A portrait clip leaves room for its title and actions.
 const MAX_WINDOW_HEIGHT_SHARE = 0.52;
 
-/** Starts playback when the video is first ready, and pauses whenever another screen covers this one. */
-function useFocusedPlayer(uri: string) {
+/** Plays from `startSeconds` when the video is first ready, and pauses whenever another screen covers this one. */
+function useFocusedPlayer(uri: string, startSeconds: number) {
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const isFocused = useIsFocused();
@@ -29,9 +29,10 @@ function useFocusedPlayer(uri: string) {
       player.pause();
     } else if (status === 'readyToPlay' && !hasStartedRef.current) {
       hasStartedRef.current = true;
+      if (startSeconds > 0) player.seekBy(startSeconds);
       player.play();
     }
-  }, [player, status, isFocused]);
+  }, [player, status, isFocused, startSeconds]);
 
   return { player, status };
 }
@@ -48,9 +49,15 @@ function PlaybackFailure({ onRetry }: { onRetry: () => void }) {
   );
 }
 
-function Playback({ video, onRetry }: { video: VideoSummary; onRetry: () => void }) {
+interface PlaybackProps {
+  video: VideoSummary;
+  startSeconds: number;
+  onRetry: (startSeconds: number) => void;
+}
+
+function Playback({ video, startSeconds, onRetry }: PlaybackProps) {
   const { t } = useTranslation();
-  const { player, status } = useFocusedPlayer(useServices().apiUrl + video.videoUrl);
+  const { player, status } = useFocusedPlayer(useServices().apiUrl + video.videoUrl, startSeconds);
   const [hasFirstFrame, setHasFirstFrame] = useState(false);
   const hasFailed = status === 'error';
   const isBuffering = !hasFailed && (!hasFirstFrame || status === 'loading');
@@ -77,7 +84,7 @@ function Playback({ video, onRetry }: { video: VideoSummary; onRetry: () => void
           <Spinner label={t('videos.buffering')} color="textPrimary" style={styles.spinner} />
         </View>
       )}
-      {hasFailed && <PlaybackFailure onRetry={onRetry} />}
+      {hasFailed && <PlaybackFailure onRetry={() => onRetry(player.currentTime || startSeconds)} />}
     </>
   );
 }
@@ -86,12 +93,17 @@ function Playback({ video, onRetry }: { video: VideoSummary; onRetry: () => void
 export function VideoSurface({ video }: { video: VideoSummary }) {
   const window = useWindowDimensions();
   // A new key mounts a new player.
-  const [retryCount, setRetryCount] = useState(0);
+  const [attempt, setAttempt] = useState({ key: 0, startSeconds: 0 });
   const height = Math.min((window.width * video.height) / video.width, window.height * MAX_WINDOW_HEIGHT_SHARE);
 
   return (
     <View style={[styles.surface, { height }]}>
-      <Playback key={retryCount} video={video} onRetry={() => setRetryCount(retryCount + 1)} />
+      <Playback
+        key={attempt.key}
+        video={video}
+        startSeconds={attempt.startSeconds}
+        onRetry={(startSeconds) => setAttempt({ key: attempt.key + 1, startSeconds })}
+      />
     </View>
   );
 }

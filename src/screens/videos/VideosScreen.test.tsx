@@ -152,6 +152,17 @@ describe('a like', () => {
     expect(screen.getByText('Too many attempts. Please try again later.')).toBeOnTheScreen();
   });
 
+  it('that the server stored shows although its response was lost', async () => {
+    api.onPut(LIKE_URL).networkError();
+    const { actor } = await renderVideos();
+    stubPage('/videos', [buildVideo({ isLiked: true, likeCount: 8 })]);
+
+    await actor.press(getLikeButton());
+    await advanceTimers();
+
+    expectLike(true, 8);
+  });
+
   it('is not undone by a list response that was read before it', async () => {
     api.onPut(LIKE_URL).reply(200, { isLiked: true, likeCount: 8 });
     const { actor } = await renderVideos();

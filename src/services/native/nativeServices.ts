@@ -8,7 +8,7 @@ import { NativeBankPage } from './NativeBankPage';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeMapServices } from './nativeMapServices';
 import { nativePushServices } from './nativePushServices';
-import { deleteStoredPhotos } from './photoFiles';
+import { assertFileExists, deleteStoredPhotos } from './photoFiles';
 
 const TOKEN_KEY = 'sessionToken';
 
@@ -45,6 +45,7 @@ export function createNativeServices(apiUrl: string): AppServices {
       await shareAsync(file.uri, { mimeType });
     },
     appendFile(formData, fieldName, { uri, name, mimeType }) {
+      assertFileExists(uri);
       // React Native's FormData streams a file from `{ uri, name, type }`, which the DOM types do not describe.
       formData.append(fieldName, { uri, name, type: mimeType } as unknown as Blob);
       return Promise.resolve();

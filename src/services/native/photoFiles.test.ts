@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { deleteStoredPhotos, storeResizedPhoto } from './photoFiles';
+import { assertFileExists, deleteStoredPhotos, storeResizedPhoto } from './photoFiles';
 import { photoLibraryServices } from './photoLibraryServices';
 
 function createCacheFile(name) {
@@ -20,6 +20,19 @@ it('keeps the resized copy and deletes the original', async () => {
   const { original, stored } = await storePhoto();
 
   expect([stored.exists, original.exists]).toEqual([true, false]);
+});
+
+it('accepts a stored photo for upload', async () => {
+  const { stored } = await storePhoto();
+
+  expect(() => assertFileExists(stored.uri)).not.toThrow();
+});
+
+it('refuses a photo that has left the cache with file_missing', async () => {
+  const { stored } = await storePhoto();
+  stored.delete();
+
+  expect(() => assertFileExists(stored.uri)).toThrow(expect.objectContaining({ code: 'file_missing' }));
 });
 
 it('deletes the stored photos', async () => {

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { ApiError } from '../../lib/ApiError';
 import type { PhotoFormat } from '../MapServices';
 import { photoLibraryServices } from './photoLibraryServices';
 
@@ -13,6 +14,11 @@ export async function storeResizedPhoto(uri: string, format: PhotoFormat): Promi
   // The original still has its location metadata. A URI outside the cache is the user's own file, not a copy.
   if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   return resizedFile.uri;
+}
+
+/** The system may empty the cache while a draft waits. React Native would report that as a network failure. */
+export function assertFileExists(uri: string): void {
+  if (uri.startsWith('file:') && !new File(uri).exists) throw new ApiError(0, 'file_missing', `No file at ${uri}`);
 }
 
 export function deleteStoredPhotos(): void {

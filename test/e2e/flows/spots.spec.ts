@@ -5,7 +5,8 @@ const SPOT_NAME = 'Balıklıgöl Rayı';
 const IN_SANLIURFA = { permissions: ['geolocation'], geolocation: { latitude: 37.15, longitude: 38.79 } };
 const PIXELS_TO_EGYPT = 200;
 
-test('acceptance check 7: a rail spot is invisible to others until staff approve it', async ({ openApp }) => {
+test('acceptance check 7: a rail spot is invisible to others until staff approve it', async ({ openApp, shop }) => {
+  const loadGuestPins = async () => (await shop.sendRequest('GET', '/spot-pins')).pins.flat();
   const submitter = await openApp('/spots', { email: SHOPPER_EMAIL, ...IN_SANLIURFA });
   await submitter.getByRole('button', { name: 'Add a spot' }).click();
   await pickScenePhotos(submitter, 'Library', ['rail-sinop-kinked-bar']);
@@ -21,12 +22,14 @@ test('acceptance check 7: a rail spot is invisible to others until staff approve
   await otherUser.getByRole('button', { name: 'Show as a list' }).click();
   await otherUser.getByPlaceholder('Search by name or province').fill(SPOT_NAME);
   await expect(otherUser.getByRole('heading', { name: 'No spots found' })).toBeVisible();
+  expect(await loadGuestPins()).not.toContain(SPOT_NAME);
 
   const staff = await openApp('/staff/spots', { email: STAFF_EMAIL });
   await staff.getByRole('heading', { name: 'Karşıyaka İskele Rayı' }).hover();
   await staff.mouse.wheel(0, 3000);
   await staff.getByRole('button', { name: `Approve ${SPOT_NAME}` }).click();
   await expect(staff.getByText(`“${SPOT_NAME}” is on the map`)).toBeVisible();
+  expect(await loadGuestPins()).toContain(SPOT_NAME);
 
   await otherUser.reload();
   await otherUser.getByRole('radio', { name: /^Rail/ }).click();

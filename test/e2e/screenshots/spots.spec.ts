@@ -1,7 +1,7 @@
 import { pressButton } from '../support/actions.ts';
 import { SHOPPER_EMAIL, STAFF_EMAIL } from '../support/fixtures.ts';
 import { expect, saveScreenshot, test } from '../support/screenshots.ts';
-import { longPressMap, pickScenePhotos, waitForMap } from '../support/spotActions.ts';
+import { dropNextResponse, longPressMap, pickScenePhotos, waitForMap } from '../support/spotActions.ts';
 
 const IN_BESIKTAS = { permissions: ['geolocation'], geolocation: { latitude: 41.04165, longitude: 29.0066 } };
 
@@ -37,6 +37,8 @@ test('the spot map and a spot', async ({ openApp, t }) => {
   await saveScreenshot(page, 'spots-detail-end');
   await pressButton(page, t('spots.detail.report'), { exact: false });
   await saveScreenshot(page, 'spots-report');
+  await page.getByRole('radio', { name: t('spots.report.reasons.dangerous') }).click();
+  await saveScreenshot(page, 'spots-report-note');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('spots.blocks.block'), { exact: false });
   await pressButton(page, t('spots.blocks.block'));
@@ -51,15 +53,20 @@ test('the spot map and a spot', async ({ openApp, t }) => {
   await page.goto('/blocked-users');
   await expect(page.getByRole('button', { name: t('spots.blocks.unblock') })).toBeVisible();
   await saveScreenshot(page, 'spots-blocked-users');
+  await pressButton(page, t('spots.blocks.unblock'), { exact: false });
+  await expect(page.getByText(t('spots.blocks.emptyTitle'))).toBeVisible();
+  await saveScreenshot(page, 'spots-blocked-users-empty');
 });
 
-test('adding a spot', async ({ openApp, t }) => {
+test('adding a spot', async ({ openApp, shop, t }) => {
   const page = await openApp('/add-spot', { email: SHOPPER_EMAIL, ...IN_BESIKTAS });
   await pressButton(page, t('spots.form.submit'));
   await saveScreenshot(page, 'spots-add-errors');
 
   await pressButton(page, t('spots.form.placePin'));
-  await longPressMap(await waitForMap(page, t('spots.form.pickerMap')), 130);
+  const map = await waitForMap(page, t('spots.form.pickerMap'));
+  await saveScreenshot(page, 'spots-add-picker');
+  await longPressMap(map, 130);
   await expect(page.getByText(t('errors.outside_turkiye'))).toBeVisible();
   await saveScreenshot(page, 'spots-add-outside');
   await pressButton(page, t('common.back'));
@@ -84,6 +91,15 @@ test('adding a spot', async ({ openApp, t }) => {
   await page.reload();
   await expect(page.getByText(t('spots.form.draftRestored'))).toBeVisible();
   await saveScreenshot(page, 'spots-add-draft');
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('spots.form.offlineDraft'))).toBeVisible();
+  await saveScreenshot(page, 'spots-add-offline');
+  await page.context().setOffline(false);
+
+  await dropNextResponse(page, `${shop.url}/spots`);
+  await pressButton(page, t('spots.form.submit'));
+  await expect(page.getByText(t('spots.form.connectionLost'))).toBeVisible();
+  await saveScreenshot(page, 'spots-add-connection-lost');
   await pressButton(page, t('spots.form.submit'));
   await expect(page.getByRole('heading', { name: t('spots.form.sentTitle') })).toBeVisible();
   await saveScreenshot(page, 'spots-add-sent');
@@ -94,6 +110,16 @@ test('adding a spot', async ({ openApp, t }) => {
   await pressButton(page, t('spots.mine.fixAndResubmit'));
   await expect(page.getByRole('button', { name: t('spots.form.resubmit') })).toBeVisible();
   await saveScreenshot(page, 'spots-edit');
+  await pressButton(page, t('common.back'));
+  await page.getByText('İskele Bankları').click();
+  await expect(page.getByText(t('spots.detail.pendingHint'))).toBeVisible();
+  await saveScreenshot(page, 'spots-detail-pending');
+});
+
+test('a user without spots', async ({ openApp, t }) => {
+  const page = await openApp('/my-spots', { email: 'ada@rampa.test' });
+  await expect(page.getByText(t('spots.mine.emptyTitle'))).toBeVisible();
+  await saveScreenshot(page, 'spots-mine-empty');
 });
 
 test('spot review', async ({ openApp, t }) => {
@@ -115,9 +141,10 @@ test('spot review', async ({ openApp, t }) => {
   for (const [filter, spotName] of [
     ['reports', 'Batıpark'],
     ['approved', 'Falez Bowl'],
+    ['rejected', 'Karşıyaka İskele Rayı'],
   ]) {
     await page.getByRole('radio', { name: t(`staffSpots.filters.${filter}`) }).click();
-    await expect(page.getByText(spotName)).toBeVisible();
+    await expect(page.getByText(spotName, { exact: true })).toBeVisible();
     await saveScreenshot(page, `staff-spots-${filter}`);
   }
 });

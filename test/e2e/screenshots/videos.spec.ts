@@ -94,6 +94,10 @@ test('staff videos', async ({ openApp, shop, t }) => {
   await saveScreenshot(page, 'staff-videos-edit-end');
 
   await page.goto('/staff/videos/new');
+  await page.getByRole('button', { name: t('staffVideos.addSpot') }).click();
+  await expect(page.getByText('Falez Bowl')).toBeVisible();
+  await saveScreenshot(page, 'staff-videos-spot-picker');
+  await page.getByText('Falez Bowl').click();
   await chooseFile(page, t('staffVideos.chooseVideo'), {
     name: 'notes.mp4',
     mimeType: 'video/mp4',

@@ -24,3 +24,8 @@ export async function pickScenePhotos(page, libraryLabel, sceneNames) {
   await page.getByRole('button', { name: libraryLabel }).click();
   await (await fileChooser).setFiles(sceneNames.map(getScenePath));
 }
+
+/** Lets the server handle the next request to `url`, and fails it in the page as a dropped connection does. */
+export function dropNextResponse(page, url) {
+  return page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+}

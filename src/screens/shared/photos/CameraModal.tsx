@@ -22,6 +22,7 @@ export function CameraModal({ onCapture, onClose }: { onCapture: (uri: string) =
 
   function capturePhoto() {
     setCanCapture(false);
+    setHasFailed(false);
     viewfinderRef.current?.takePhoto().then(onCapture, () => {
       setHasFailed(true);
       setCanCapture(true);
@@ -32,9 +33,11 @@ export function CameraModal({ onCapture, onClose }: { onCapture: (uri: string) =
     <AppModal label={t('media.camera')} animationType="slide" onClose={onClose}>
       <Screen>
         <Header title={t('media.camera')} onBack={onClose} />
-        <View style={styles.viewfinder}>
-          <Viewfinder ref={viewfinderRef} onReady={() => setCanCapture(true)} onError={() => setHasFailed(true)} />
-          {hasFailed && <Notice tone="error" title={t('media.cameraFailed')} style={styles.notice} />}
+        <View style={styles.frame}>
+          <View style={styles.viewfinder}>
+            <Viewfinder ref={viewfinderRef} onReady={() => setCanCapture(true)} onError={() => setHasFailed(true)} />
+            {hasFailed && <Notice tone="error" title={t('media.cameraFailed')} style={styles.notice} />}
+          </View>
         </View>
         <View style={[styles.controls, { paddingBottom }]}>
           <AnimatedPressable
@@ -52,10 +55,13 @@ export function CameraModal({ onCapture, onClose }: { onCapture: (uri: string) =
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: 'center', marginTop: spacing.sm },
+  // The sensor's shape. iOS crops the photo to the viewfinder, and Android keeps what the viewfinder cuts off.
   viewfinder: {
-    flex: 1,
+    width: '100%',
+    maxHeight: '100%',
+    aspectRatio: 3 / 4,
     overflow: 'hidden',
-    marginTop: spacing.sm,
     borderRadius: radii.hero,
     backgroundColor: colors.surface,
   },

@@ -10,12 +10,14 @@ import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Spinner } from '../../../components/Spinner';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { PhotoItem, UploadedImage } from '../../../lib/photoItems';
 import type { PhotoFormat } from '../../../services/MapServices';
 import { useServices } from '../../../services/ServicesContext';
 import { showErrorToast } from '../../../stores/overlays';
 import { CameraModal } from './CameraModal';
 import { PhotoTile, photoTileStyle } from './PhotoTile';
+import { usePhotoUploads } from './usePhotoUploads';
 
 interface PhotoListFieldProps extends FieldProps {
   photos: PhotoItem[];
@@ -87,18 +89,23 @@ export function PhotoListField({ photos, onChange, maxCount, format = 'jpeg', ..
   const setImage = (key: string, image: UploadedImage) =>
     updatePhotos((current) => current.map((photo) => (photo.key === key ? { ...photo, image } : photo)));
 
+  const uploads = usePhotoUploads(photos, format, setImage);
+  const uploadError = uploads.find((upload) => upload.error)?.error;
+
   return (
-    <FieldFrame {...fieldProps} counter={maxCount > 1 ? `${photos.length} / ${maxCount}` : undefined}>
+    <FieldFrame
+      {...fieldProps}
+      error={uploadError ? getErrorMessage(uploadError) : fieldProps.error}
+      counter={maxCount > 1 ? `${photos.length} / ${maxCount}` : undefined}
+    >
       <View role="group" aria-label={fieldProps.label} style={styles.grid}>
-        {photos.map((photo, index) => (
+        {uploads.map((upload, index) => (
           <PhotoTile
-            key={photo.key}
-            photo={photo}
+            key={upload.photo.key}
+            upload={upload}
             number={index + 1}
-            format={format}
             isCover={index === 0 && photos.length > 1}
-            onUploaded={(image) => setImage(photo.key, image)}
-            onRemove={() => updatePhotos((current) => current.filter(({ key }) => key !== photo.key))}
+            onRemove={() => updatePhotos((current) => current.filter(({ key }) => key !== upload.photo.key))}
             onMoveEarlier={index > 0 ? () => updatePhotos((current) => swapWithPrevious(current, index)) : undefined}
           />
         ))}

@@ -8,20 +8,15 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { RemoteImage } from '../../../components/RemoteImage';
 import { Tag } from '../../../components/Tag';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
-import { getErrorMessage } from '../../../i18n/errorMessages';
-import type { PhotoItem, UploadedImage } from '../../../lib/photoItems';
-import type { PhotoFormat } from '../../../services/MapServices';
-import { usePhotoUpload } from './usePhotoUpload';
+import type { PhotoUpload } from './usePhotoUploads';
 
 export const photoTileStyle = { width: '31.5%', aspectRatio: 1, borderRadius: radii.thumbnail } as const;
 
 interface PhotoTileProps {
-  photo: PhotoItem;
+  upload: PhotoUpload;
   /** From 1. */
   number: number;
-  format: PhotoFormat;
   isCover: boolean;
-  onUploaded: (image: UploadedImage) => void;
   onRemove: () => void;
   onMoveEarlier?: () => void;
 }
@@ -40,9 +35,9 @@ function CornerButton(props: { icon: 'close' | 'arrow-back'; label: string; onPr
   );
 }
 
-export function PhotoTile({ photo, number, format, isCover, onUploaded, onRemove, onMoveEarlier }: PhotoTileProps) {
+export function PhotoTile({ upload, number, isCover, onRemove, onMoveEarlier }: PhotoTileProps) {
   const { t } = useTranslation();
-  const { progress, error, retryUpload } = usePhotoUpload(photo, format, onUploaded);
+  const { photo, progress, error, retryUpload } = upload;
   const label = t('media.photoNumber', { number });
 
   return (
@@ -59,8 +54,8 @@ export function PhotoTile({ photo, number, format, isCover, onUploaded, onRemove
           style={[styles.scrim, styles.retry]}
         >
           <Icon name="refresh" color="accentCoral" />
-          <AppText variant="tabLabel" align="center" numberOfLines={3}>
-            {getErrorMessage(error)}
+          <AppText variant="tabLabel" align="center" numberOfLines={2}>
+            {t('common.retry')}
           </AppText>
         </AnimatedPressable>
       )}

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressByRole } from '../../../../test/actions';
 import { buildFieldError } from '../../../../test/builders/errors';
 import { buildPhoto, buildSpot } from '../../../../test/builders/spots';
 import { buildStaff, buildUser } from '../../../../test/builders/users';
+import { createFakeViewfinder } from '../../../../test/fakes/createFakeMapServices';
 import { advanceTimers, api, getRequestBodies, renderScreen } from '../../../../test/renderScreen';
+import { stubPage } from '../../../../test/stubs';
 import { clearSpotDraft } from '../../../stores/spotDraft';
 
 const getButton = (name) => screen.getByRole('button', { name });
@@ -82,6 +84,18 @@ describe('submitting', () => {
     expect(getRequestBodies('post', '/spots')).toHaveLength(2);
   });
 
+  it('asks for another attempt once the connection that dropped has returned', async () => {
+    api.onPost('/spots').networkError();
+    api.onGet('/health').reply(200);
+    const { actor } = await renderForm();
+    await fillForm(actor);
+    await pressByRole(actor, 'Send for review');
+
+    await advanceTimers(5000);
+
+    expect(screen.getByRole('alert')).toHaveTextContent('The connection dropped. Nothing is lost; try again.');
+  });
+
   it('publishes through the staff route on StaffAddSpot', async () => {
     api.onPost('/staff/spots').reply(201, buildSpot());
     const { actor } = await renderScreen('StaffAddSpot', { user: buildStaff(), parentScreen: 'MySpots' });
@@ -120,6 +134,27 @@ describe('the draft', () => {
     expect(secondBody).toEqual({ ...firstBody, idempotencyKey: expect.stringMatching(firstBody.idempotencyKey) });
   });
 
+  it('names the spot that arrived although its response was lost', async () => {
+    await fillForm((await renderForm()).actor);
+    await killApp();
+    stubPage('/me/spots', [buildSpot({ name: 'Moda Rayı', photoIds: ['photo-1'] })]);
+
+    await renderForm();
+
+    expect(screen.getByText('“Moda Rayı” has reached us')).toBeOnTheScreen();
+  });
+
+  it('stays when the server ignores it because its first submission is approved', async () => {
+    api.onPost('/spots').reply(201, buildSpot({ status: 'approved' }));
+    const { actor } = await renderForm();
+    await fillForm(actor);
+
+    await pressByRole(actor, 'Send for review');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/already on the map/);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Moda Rayı');
+  });
+
   it('is empty after a submission', async () => {
     const { actor } = await renderForm();
     await fillForm(actor);
@@ -140,6 +175,47 @@ describe('photos', () => {
     await pressByRole(actor, 'Take photo');
 
     expect(services.appendFile.mock.lastCall[2]).toMatchObject({ uri: 'file:///camera-resized.jpg' });
+  });
+
+  it('takes a photo after a capture that failed', async () => {
+    const takePhoto = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('ImageCaptureFailed'))
+      .mockResolvedValue('file:///a.jpg');
+    const { actor } = await renderForm({ Viewfinder: createFakeViewfinder(takePhoto) });
+    await pressByRole(actor, 'Camera');
+    await pressByRole(actor, 'Take photo');
+    expect(screen.getByText("The camera isn't working right now")).toBeOnTheScreen();
+
+    await pressByRole(actor, 'Take photo');
+
+    expect(getButton('Remove photo 1')).toBeOnTheScreen();
+  });
+
+  it('offers a retry after 2 minutes without progress', async () => {
+    api
+      .onPost('/media')
+      .reply(({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)));
+    const { actor } = await renderForm();
+    await pressByRole(actor, 'Library');
+
+    await advanceTimers(120_000);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^The upload stopped/);
+    expect(getButton('Upload photo 1 again')).toBeOnTheScreen();
+  });
+
+  it('does not stop a slow upload that makes progress', async () => {
+    api.onPost('/media').reply(() => new Promise(() => undefined));
+    const { actor } = await renderForm();
+    await pressByRole(actor, 'Library');
+    const [request] = api.history.post;
+
+    await advanceTimers(100_000);
+    act(() => request.onUploadProgress({ progress: 0.5 }));
+    await advanceTimers(100_000);
+
+    expect(request.signal.aborted).toBe(false);
   });
 
   it('retries only the upload that failed', async () => {

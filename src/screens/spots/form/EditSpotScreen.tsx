@@ -11,7 +11,7 @@ import { showToast } from '../../../stores/overlays';
 import { QueryFallback } from '../../shared/QueryFallback';
 import { useDiscardGuard } from '../../shared/useDiscardGuard';
 import { SpotForm } from './SpotForm';
-import { toSpotFormValues } from './spotFormValues';
+import { hasSpotContent, toSpotFormValues } from './spotFormValues';
 
 function EditForm({ latestSpot }: { latestSpot: Spot }) {
   const { t } = useTranslation();
@@ -25,6 +25,8 @@ function EditForm({ latestSpot }: { latestSpot: Spot }) {
     mutateAsync: editSpot,
     isPending,
     isSuccess,
+    isError,
+    variables: sentContent,
   } = useEditSpotMutation(spot.id, user?.isStaff === true && !isOwnSubmission);
 
   async function saveSpot(content: SpotEdit) {
@@ -38,7 +40,11 @@ function EditForm({ latestSpot }: { latestSpot: Spot }) {
     form.reset(toSpotFormValues(latestSpot));
   }
 
-  const isOutdated = latestSpot.revision !== spot.revision && !isPending && !isSuccess;
+  const hasNewRevision = latestSpot.revision !== spot.revision;
+  // A save whose response was lost is this form's own revision, and not a conflict.
+  if (hasNewRevision && isError && hasSpotContent(latestSpot, sentContent)) setSpot(latestSpot);
+
+  const isOutdated = hasNewRevision && !isPending && !isSuccess;
   const notice = isOutdated ? (
     <Notice
       tone="warning"

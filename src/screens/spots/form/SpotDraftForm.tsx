@@ -3,9 +3,10 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAddSpotMutation, type SpotEdit } from '../../../api/spots';
-import { Notice } from '../../../components/Notice';
+import { ApiError } from '../../../lib/ApiError';
 import { confirmAction } from '../../../stores/overlays';
 import { clearSpotDraft, saveSpotDraft, useSpotDraftStore } from '../../../stores/spotDraft';
+import { DraftNotice } from './DraftNotice';
 import { SpotForm } from './SpotForm';
 import { EMPTY_SPOT_VALUES } from './spotFormValues';
 
@@ -35,7 +36,11 @@ function DraftEditor({ asStaff = false, onSent, onStartOver }: SpotDraftFormProp
   }, [form, idempotencyKey]);
 
   async function submitDraft(content: SpotEdit) {
-    await addSpot({ ...content, idempotencyKey });
+    const spot = await addSpot({ ...content, idempotencyKey });
+    // An earlier submission of this draft has been approved, so the server has ignored these values.
+    if (!asStaff && spot.status === 'approved') {
+      throw new ApiError(409, 'spot_already_approved', `Spot ${spot.id} has this idempotencyKey`);
+    }
     clearSpotDraft();
     onSent();
   }
@@ -48,12 +53,7 @@ function DraftEditor({ asStaff = false, onSent, onStartOver }: SpotDraftFormProp
   }
 
   const draftNotice = storedDraft && (
-    <Notice
-      tone="info"
-      icon="document-text-outline"
-      title={t('spots.form.draftRestored')}
-      action={{ label: t('spots.form.startOver'), onPress: () => void confirmStartOver() }}
-    />
+    <DraftNotice photos={storedDraft.values.photos} onStartOver={() => void confirmStartOver()} />
   );
 
   return (

@@ -12,7 +12,6 @@ import { FormTextField } from '../../../components/TextField';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { hasErrorCode } from '../../../lib/ApiError';
 import type { SpotFormValues } from '../../../stores/spotDraft';
-import { OfflineBanner } from '../../shared/OfflineBanner';
 import { FormPhotoListField } from '../../shared/photos/FormPhotoListField';
 import { PositionField } from './PositionField';
 import { RoughnessField } from './RoughnessField';
@@ -49,14 +48,15 @@ export function SpotForm({ form, spotId, submitLabel, offlineMessage, showsRules
       form.setError('root', { message: t('spots.form.photosExpired') });
       return;
     }
-    form.setError('root', { message: getErrorMessage(error) });
+    // This message is read after the connection has returned, when "You are offline" would be wrong.
+    const message = hasErrorCode(error, 'offline') ? t('spots.form.connectionLost') : getErrorMessage(error);
+    form.setError('root', { message });
   }
 
   const submitForm = form.handleSubmit((values) => onSubmit(toSpotContent(values)).catch(showSubmitError));
 
   return (
     <>
-      <OfflineBanner message={offlineMessage} />
       <ScrollBody>
         {notice}
         <FormPhotoListField
@@ -108,7 +108,14 @@ export function SpotForm({ form, spotId, submitLabel, offlineMessage, showsRules
         )}
       </ScrollBody>
       <ActionBar>
-        <FieldError message={firstError?.message} />
+        {/* A banner above the fields would move them each time that the connection drops. */}
+        {isOffline ? (
+          <AppText role="status" variant="caption" color="accentMustard" align="center">
+            {offlineMessage}
+          </AppText>
+        ) : (
+          <FieldError message={firstError?.message} />
+        )}
         <Button
           label={isOffline ? t('errors.offline') : submitLabel}
           isDisabled={isOffline}

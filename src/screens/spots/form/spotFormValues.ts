@@ -23,6 +23,17 @@ export function toSpotContent({ photos, type, position, ...values }: SpotFormVal
   return { ...values, ...position, type, photoIds: getImageIds(photos) };
 }
 
+/** The server trims and normalizes each text. */
+export function hasSpotContent(spot: Spot, content: SpotEdit): boolean {
+  const textKeys = ['name', 'description', 'surfaceNotes'] as const;
+  const valueKeys = ['type', 'roughness', 'lat', 'lng'] as const;
+  return (
+    textKeys.every((key) => spot[key] === content[key]?.trim().normalize()) &&
+    valueKeys.every((key) => spot[key] === content[key]) &&
+    spot.photoIds.join() === content.photoIds.join()
+  );
+}
+
 /** The server deletes an unattached upload after a day. A new key without an image uploads the local file again. */
 export function resetExpiredPhotos(photos: PhotoItem[], expiredIds: string[]): PhotoItem[] {
   return photos.flatMap((photo) => {

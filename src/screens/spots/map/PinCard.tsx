@@ -13,6 +13,7 @@ import { SpotTypeTag } from '../../../components/SpotRow';
 import { radii, spacing } from '../../../constants/theme';
 import { formatDistanceAway } from '../../../i18n/distance';
 import { calculateDistanceMeters, type Position } from '../../../lib/geography';
+import { useIsLargeText } from '../../../lib/useIsLargeText';
 import { useBackButton } from '../../shared/useBackButton';
 
 interface PinCardProps {
@@ -27,6 +28,7 @@ export function PinCard({ pin, userPosition, onHeightChange, onClose }: PinCardP
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: spot } = useSpotQuery(pin.id);
+  const isLargeText = useIsLargeText();
   useBackButton(onClose);
 
   const distance = userPosition && formatDistanceAway(calculateDistanceMeters(userPosition, pin));
@@ -52,7 +54,7 @@ export function PinCard({ pin, userPosition, onHeightChange, onClose }: PinCardP
             onPress={() => navigation.navigate('SpotDetail', { spotId: pin.id })}
             style={[cardStyle, styles.card]}
           >
-            <RemoteImage image={pin.thumbnail} size="small" style={styles.image} />
+            <RemoteImage image={pin.thumbnail} size="small" style={[styles.image, isLargeText && styles.smallImage]} />
             <View style={styles.texts}>
               <Row>
                 <SpotTypeTag type={pin.type} />
@@ -60,10 +62,8 @@ export function PinCard({ pin, userPosition, onHeightChange, onClose }: PinCardP
               <AppText variant="title3" numberOfLines={2}>
                 {pin.name}
               </AppText>
-              <AppText color="textSecondary" numberOfLines={1}>
-                {[pin.province, distance].filter(Boolean).join(' · ')}
-              </AppText>
-              <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.facts}>
+              <AppText color="textSecondary">{[pin.province, distance].filter(Boolean).join(' · ')}</AppText>
+              <AppText variant="caption" color="textMuted" style={styles.facts}>
                 {facts?.filter(Boolean).join(' · ')}
               </AppText>
             </View>
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   frame: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: spacing.md, borderRadius: radii.hero },
   image: { width: 97, height: 97, borderRadius: radii.thumbnail },
+  smallImage: { width: 56, height: 56 },
   texts: { flex: 1, gap: 2 },
   facts: { minHeight: 16 },
 });
