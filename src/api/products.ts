@@ -14,6 +14,7 @@ export type ProductSort = NonNullable<ProductCriteria['sort']>;
 export type ProductFilters = Omit<ProductCriteria, 'query' | 'category' | 'sort'>;
 
 export const PRODUCTS_KEY = ['products'];
+export const PRODUCT_LISTS_KEY = [...PRODUCTS_KEY, 'list'];
 const FACET_STALE_TIME_MS = 5 * 60_000;
 
 /** Refetches everything that shows a price or a stock, Home included. Call it after an order or a staff edit. */
@@ -34,7 +35,7 @@ export function useProductsQuery(criteria: ProductCriteria) {
   const { category, sort, ...filters } = criteria;
   return useInfiniteQuery({
     ...cursorPaging,
-    queryKey: [...PRODUCTS_KEY, 'list', criteria],
+    queryKey: [...PRODUCT_LISTS_KEY, criteria],
     queryFn: ({ pageParam, signal }) =>
       sendRequest('get', '/products', { query: { ...criteria, cursor: pageParam }, signal }),
     placeholderData: keepPreviousData,

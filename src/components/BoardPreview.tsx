@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     width: '100%',
     aspectRatio: 1,
     backgroundColor: 'transparent',
-    transform: [{ rotate: '90deg' }],
+    transform: [{ rotate: '-90deg' }],
   },
   photos: { justifyContent: 'center', paddingVertical: spacing.sm },
   photo: { flexShrink: 1, aspectRatio: 1, borderRadius: radii.thumbnail },

@@ -2,7 +2,7 @@ const en = {
   title: 'Size guide',
   helpMeChoose: 'Help me choose',
   deckWidthMils: {
-    hint: 'Choose by shoe size. A narrow deck flips more easily; a wide one feels steadier.',
+    hint: 'Choose by the rider’s EU shoe size. A narrow deck flips more easily; a wide one feels steadier.',
     rows: [
       { size: '6.5–6.75"', use: 'Shoe size up to 29 (to age 5)' },
       { size: '7.0–7.25"', use: 'Shoe size 30–34 (ages 6–8)' },
@@ -19,6 +19,7 @@ const en = {
       { size: '8.0"', use: 'Decks of 7.75–8.25"' },
       { size: '8.25"', use: 'Decks of 8.0–8.5"' },
       { size: '8.5"', use: 'Decks of 8.25–8.75"' },
+      { size: '8.75"', use: 'Decks of 8.5–9.0"' },
     ],
   },
   wheelDiameterMm: {
@@ -27,7 +28,7 @@ const en = {
       { size: '50–53 mm', use: 'Flip tricks and ledges' },
       { size: '54–56 mm', use: 'Both street and park' },
       { size: '57–59 mm', use: 'Ramps and rough ground; add 1/8" risers' },
-      { size: '60 mm +', use: 'Bowls and cruising; add 1/4" risers' },
+      { size: '60 mm +', use: 'Bowls and cruising; add risers of 1/4" or more' },
     ],
   },
   wheelHardnessA: {
@@ -52,6 +53,7 @@ const en = {
       { size: '7/8–1"', use: 'No risers' },
       { size: '1 1/8"', use: 'With 1/8" (3 mm) risers' },
       { size: '1 1/4"', use: 'With 1/4" (6 mm) risers' },
+      { size: '1 1/2" +', use: 'With thicker risers' },
     ],
   },
   riserHeightMils: {
@@ -67,7 +69,7 @@ const tr: typeof en = {
   title: 'Ölçü rehberi',
   helpMeChoose: 'Seçmeme yardım et',
   deckWidthMils: {
-    hint: 'Ayakkabı numarana göre seç. Dar tahta daha kolay döner, geniş tahta daha dengelidir.',
+    hint: 'Kayacak kişinin ayak numarasına göre seç. Dar tahta daha kolay döner, geniş tahta daha dengelidir.',
     rows: [
       { size: '6.5–6.75"', use: '29 ve altı (5 yaşa kadar)' },
       { size: '7.0–7.25"', use: '30–34 numara (6–8 yaş)' },
@@ -77,13 +79,14 @@ const tr: typeof en = {
     ],
   },
   axleWidthMils: {
-    hint: 'Aks, tahtayla hemen hemen aynı genişlikte olmalı: fark çeyrek inçi geçmesin.',
+    hint: 'Tekerlerin takıldığı aks, tahtayla hemen hemen aynı genişlikte olmalı: fark çeyrek inçi geçmesin.',
     rows: [
       { size: '7.0"', use: '6.75–7.25" tahtalar' },
       { size: '7.6"', use: '7.35–7.85" tahtalar' },
       { size: '8.0"', use: '7.75–8.25" tahtalar' },
       { size: '8.25"', use: '8.0–8.5" tahtalar' },
       { size: '8.5"', use: '8.25–8.75" tahtalar' },
+      { size: '8.75"', use: '8.5–9.0" tahtalar' },
     ],
   },
   wheelDiameterMm: {
@@ -91,8 +94,8 @@ const tr: typeof en = {
     rows: [
       { size: '50–53 mm', use: 'Flip hareketleri ve banklar' },
       { size: '54–56 mm', use: 'Hem sokak hem park' },
-      { size: '57–59 mm', use: 'Rampa ve bozuk zemin; 1/8" ped ekle' },
-      { size: '60 mm +', use: 'Bowl ve gezinti; 1/4" ped ekle' },
+      { size: '57–59 mm', use: 'Rampa ve bozuk zemin; 1/8" yükseltici ekle' },
+      { size: '60 mm +', use: 'Bowl ve gezinti; en az 1/4" yükseltici ekle' },
     ],
   },
   wheelHardnessA: {
@@ -112,15 +115,16 @@ const tr: typeof en = {
     ],
   },
   boltLengthMils: {
-    hint: 'Ped kalınlaştıkça vida uzar.',
+    hint: 'Yükseltici kalınlaştıkça vida uzar.',
     rows: [
-      { size: '7/8–1"', use: 'Pedsiz' },
-      { size: '1 1/8"', use: '1/8" (3 mm) pedle' },
-      { size: '1 1/4"', use: '1/4" (6 mm) pedle' },
+      { size: '7/8–1"', use: 'Yükselticisiz' },
+      { size: '1 1/8"', use: '1/8" (3 mm) yükselticiyle' },
+      { size: '1 1/4"', use: '1/4" (6 mm) yükselticiyle' },
+      { size: '1 1/2" +', use: 'Daha kalın yükselticiyle' },
     ],
   },
   riserHeightMils: {
-    hint: 'Ped, büyük tekerlerin dönüşte tahtaya sürtmesini önler.',
+    hint: 'Yükseltici, büyük tekerlerin dönüşte tahtaya sürtmesini önler.',
     rows: [
       { size: '1/8" (3 mm)', use: '57–59 mm tekerler' },
       { size: '1/4" (6 mm)', use: '60 mm ve üzeri tekerler' },

@@ -6,8 +6,8 @@ import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { triggerHaptic } from '../../lib/haptics';
 import { openStep, SLOTS, useBuilderDraftStore } from '../../stores/builderDraft';
-import { addToCart } from '../../stores/cart';
-import { showErrorToast } from '../../stores/overlays';
+import { addToCart, findLine, useCartStore } from '../../stores/cart';
+import { confirmAction, showErrorToast } from '../../stores/overlays';
 import { SetupTotal } from './SetupTotal';
 
 /** Returns false when the cart already held the whole stock, or the quantity limit, of some part. */
@@ -27,14 +27,27 @@ interface BuilderActionBarProps {
   setup: Setup;
   /** `setup` describes the draft before its last change. */
   isOutdated: boolean;
+  /** The request that would replace the outdated `setup` failed. */
+  hasError: boolean;
 }
 
-export function BuilderActionBar({ setup, isOutdated }: BuilderActionBarProps) {
+export function BuilderActionBar({ setup, isOutdated, hasError }: BuilderActionBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { selection, step } = useBuilderDraftStore();
+  const cartLines = useCartStore((state) => state.lines);
+  const idsInCart = setup.cartVariantIds.filter((variantId) => findLine(cartLines, variantId));
+  const isInCart = !isOutdated && idsInCart.length > 0 && idsInCart.length === setup.cartVariantIds.length;
 
-  function handleAddToCart() {
+  const confirmDuplicates = () =>
+    confirmAction({
+      title: t('builder.duplicatesTitle'),
+      message: t('builder.duplicatesBody'),
+      confirmLabel: t('builder.addAnyway'),
+    });
+
+  async function handleAddToCart() {
+    if (idsInCart.length > 0 && !(await confirmDuplicates())) return;
     if (addSetupToCart(setup)) triggerHaptic('success');
     else showErrorToast(t('builder.cartLimitReached'));
     navigation.navigate('Cart');
@@ -43,13 +56,12 @@ export function BuilderActionBar({ setup, isOutdated }: BuilderActionBarProps) {
   if (step === 'review') {
     return (
       <ActionBar isRow>
-        <SetupTotal setup={setup} />
+        <SetupTotal setup={setup} isOutdated={isOutdated} />
         <Button
-          label={t('builder.addToCart')}
-          icon="bag-handle"
-          isDisabled={setup.cartVariantIds.length === 0}
-          isLoading={isOutdated}
-          onPress={handleAddToCart}
+          label={t(isInCart ? 'builder.viewCart' : 'builder.addToCart')}
+          isDisabled={setup.cartVariantIds.length === 0 || hasError}
+          isLoading={isOutdated && !hasError}
+          onPress={() => (isInCart ? navigation.navigate('Cart') : void handleAddToCart())}
           style={styles.button}
         />
       </ActionBar>
@@ -60,7 +72,7 @@ export function BuilderActionBar({ setup, isOutdated }: BuilderActionBarProps) {
   const isChosen = selection[step] !== undefined;
   return (
     <ActionBar isRow>
-      <SetupTotal setup={setup} />
+      <SetupTotal setup={setup} isOutdated={isOutdated} />
       <Button
         label={isChosen ? t(`builder.next.${nextStep}`) : t('builder.skip')}
         variant={isChosen ? 'primary' : 'secondary'}

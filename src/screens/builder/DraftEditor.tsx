@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSetupQuery } from '../../api/builder';
+import { useIsOffline } from '../../api/connectivity';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Screen } from '../../components/Screen';
+import { spacing } from '../../constants/theme';
+import { useLastDefinedValue } from '../../lib/useLastDefinedValue';
 import { clearDraft, joinVariantIds, useBuilderDraftStore } from '../../stores/builderDraft';
 import { confirmAction } from '../../stores/overlays';
+import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useShareText } from '../shared/useShareText';
 import { BuilderActionBar } from './BuilderActionBar';
@@ -18,7 +24,10 @@ export function DraftEditor() {
   const { selection, omittedHardware, step } = useBuilderDraftStore();
   const variantIds = joinVariantIds(selection);
   const setupQuery = useSetupQuery({ variantIds, omittedHardware: omittedHardware.join(',') });
-  const { data: setup, isPlaceholderData: isOutdated } = setupQuery;
+  const setup = useLastDefinedValue(setupQuery.data);
+  const isOutdated = !setupQuery.data || setupQuery.isPlaceholderData;
+  const setupError = setupQuery.data ? null : setupQuery.error;
+  const isOffline = useIsOffline();
 
   async function confirmRestart() {
     const isConfirmed = await confirmAction({
@@ -50,8 +59,12 @@ export function DraftEditor() {
       </Header>
       {setup ? (
         <>
+          <OfflineBanner message={t('builder.offlineBody')} />
+          {setupError && !isOffline && (
+            <RetryNotice error={setupError} onRetry={() => void setupQuery.refetch()} style={styles.notice} />
+          )}
           {step === 'review' ? <ReviewStep setup={setup} /> : <PartStep slot={step} setup={setup} />}
-          <BuilderActionBar setup={setup} isOutdated={isOutdated} />
+          <BuilderActionBar setup={setup} isOutdated={isOutdated} hasError={setupError !== null} />
         </>
       ) : (
         <QueryFallback query={setupQuery} skeleton={<BuilderSkeleton />} />
@@ -59,3 +72,7 @@ export function DraftEditor() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.screen, marginVertical: spacing.xs },
+});

@@ -18,11 +18,14 @@ import { SetupPreview } from './SetupPreview';
 import { StepIndicator } from './StepIndicator';
 
 const MIN_HEIGHT_FOR_SIDE_VIEW = 780;
+// Below this, large text leaves the options less than one row under the preview.
+const MIN_HEIGHT_FOR_PREVIEW = 560;
 
 /** The preview stays above the options. It collapses its side view on a short screen, and once the user scrolls. */
 export function PartStep({ slot, setup }: { slot: Slot; setup: Setup }) {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
+  const scaledHeight = height / fontScale;
   const [scrolledSlot, setScrolledSlot] = useState<Slot>();
   const otherVariantIds = useBuilderDraftStore(({ selection }) => joinVariantIds({ ...selection, [slot]: undefined }));
   const optionsQuery = useBuilderOptionsQuery(slot, otherVariantIds);
@@ -35,16 +38,18 @@ export function PartStep({ slot, setup }: { slot: Slot; setup: Setup }) {
           {t('builder.stepCount', { step: SLOTS.indexOf(slot) + 1, stepCount: SLOTS.length })}
         </AppText>
       </SectionHeader>
+      <AppText variant="caption" color="textSecondary" style={styles.purpose}>
+        {t(`builder.purposes.${slot}`)}
+      </AppText>
     </View>
   );
 
   return (
     <>
       <View style={styles.overview}>
-        <SetupPreview
-          setup={setup}
-          isCompact={scrolledSlot === slot || height / fontScale < MIN_HEIGHT_FOR_SIDE_VIEW}
-        />
+        {scaledHeight >= MIN_HEIGHT_FOR_PREVIEW && (
+          <SetupPreview setup={setup} isCompact={scrolledSlot === slot || scaledHeight < MIN_HEIGHT_FOR_SIDE_VIEW} />
+        )}
         <StepIndicator step={slot} setup={setup} />
       </View>
       <View style={styles.options}>
@@ -106,6 +111,7 @@ const styles = StyleSheet.create({
   options: { flex: 1 },
   list: { paddingTop: 0, paddingBottom: spacing.md },
   optionGap: { height: spacing.sm },
+  purpose: { marginTop: -spacing.sm, marginBottom: 10 },
   helpLink: { marginTop: spacing.sm },
   hardwareNote: { paddingVertical: 6, paddingHorizontal: spacing.screen },
 });

@@ -4,6 +4,7 @@ import type { BoardPart, Setup, Slot } from '../../api/builder';
 import type { Schemas } from '../../api/client';
 import { AnimatedPressable } from '../../components/AnimatedPressable';
 import { RowGroup } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { IconButton } from '../../components/IconButton';
 import { ListRow, rowStyle } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -48,6 +49,7 @@ export function ReviewStep({ setup }: { setup: Setup }) {
           </RowGroup>
         </View>
       )}
+      <Footnote icon="construct-outline" text={t('builder.separateParts')} />
     </ScrollBody>
   );
 }

@@ -45,7 +45,7 @@ export function StepIndicator({ step, setup }: { step: BuilderStep; setup: Setup
                   color={part || isCurrent ? 'textPrimary' : 'textMuted'}
                   align="center"
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={1.1}
                 >
                   {name}
                 </AppText>

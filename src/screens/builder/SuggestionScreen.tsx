@@ -7,11 +7,12 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { rowStyle } from '../../components/ListRow';
+import { ListRow, rowStyle } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
+import { CATEGORY_STYLES } from '../../constants/categories';
 import { spacing } from '../../constants/theme';
 import { formatKurus } from '../../lib/money';
 import { useStackNavigation, type ScreenProps } from '../../lib/navigation';
@@ -46,13 +47,7 @@ function SuggestionResult({ answers }: { answers: RiderAnswers }) {
   if (!suggestionQuery.data) return <QueryFallback query={suggestionQuery} skeleton={<BuilderSkeleton />} />;
 
   const { suggestion } = suggestionQuery.data;
-  const completesButton = (
-    <Button
-      label={t('builder.browseCompletes')}
-      variant="secondary"
-      onPress={() => openCatalog({ category: 'complete' })}
-    />
-  );
+  const openCompletes = () => openCatalog({ category: 'complete' });
   if (!suggestion) {
     return (
       <EmptyState
@@ -60,12 +55,12 @@ function SuggestionResult({ answers }: { answers: RiderAnswers }) {
         title={t('builder.noSuggestionTitle')}
         message={t('builder.noSuggestionBody')}
       >
-        {completesButton}
+        <Button label={t('builder.browseCompletes')} onPress={openCompletes} />
       </EmptyState>
     );
   }
 
-  const { setup, terrain, isDeckIdeal, areWheelsIdeal, overBudgetKurus } = suggestion;
+  const { setup, terrain, isDeckIdeal, areWheelsIdeal } = suggestion;
   function getReason({ slot, fit }: BoardPart): string {
     if (slot === 'deck')
       return t(`builder.deckReasons.${isDeckIdeal ? 'ideal' : 'nearest'}`, { shoeSize: answers.shoeSize });
@@ -73,7 +68,7 @@ function SuggestionResult({ answers }: { answers: RiderAnswers }) {
     return t(`builder.fitReasons.${fit.reason}`);
   }
   const explainedParts = [
-    ...setup.parts.map((part) => ({ part, reason: getReason(part) })),
+    ...setup.parts.map((part) => ({ part, reason: `${t(`builder.purposes.${part.slot}`)} ${getReason(part)}` })),
     ...setup.hardware.flatMap(({ kind, part }) => (part ? { part, reason: t(`builder.hardwareReasons.${kind}`) } : [])),
   ];
 
@@ -82,7 +77,14 @@ function SuggestionResult({ answers }: { answers: RiderAnswers }) {
       <ScrollBody contentStyle={styles.content}>
         <SetupPreview setup={setup} />
         <BudgetNotice suggestion={suggestion} budgetKurus={answers.budgetKurus} />
-        {overBudgetKurus > 0 && completesButton}
+        <RowGroup>
+          <ListRow
+            {...CATEGORY_STYLES.complete}
+            title={t('builder.browseCompletes')}
+            subtitle={t('builder.separateParts')}
+            onPress={openCompletes}
+          />
+        </RowGroup>
         <View>
           <SectionHeader title={t('builder.reasonsTitle')} />
           <RowGroup>

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressByRole } from '../../../test/actions';
+import { buildCartLine } from '../../../test/builders/carts';
 import {
   buildBoardPart,
   buildBolts,
@@ -7,7 +8,7 @@ import {
   buildSuggestion,
   buildTrucksPart,
 } from '../../../test/builders/setups';
-import { api, renderScreen } from '../../../test/renderScreen';
+import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
 import { isSwitchOn, setSwitch } from '../../../test/switches';
 import { selectPart, useBuilderDraftStore } from '../../stores/builderDraft';
 import { useCartStore } from '../../stores/cart';
@@ -73,6 +74,45 @@ describe('Builder', () => {
     await pressByRole(actor, 'Add to cart');
 
     expect(getCartVariantIds()).toEqual(['deck-800', 'trucks-800', 'bolts-100']);
+  });
+
+  it('does not add a board again that is already in the cart', async () => {
+    const { actor } = await renderScreen('Builder', { params: LINK });
+    await pressByRole(actor, 'Add to cart');
+    await pressByRole(actor, 'Back');
+
+    await pressByRole(actor, 'View cart');
+
+    expect(useCartStore.getState().lines.map((line) => line.qty)).toEqual([1, 1, 1]);
+  });
+
+  it('asks before adding a part that is already in the cart', async () => {
+    useCartStore.setState({ lines: [buildCartLine({ variantId: 'trucks-800' })] });
+    const { actor } = await renderScreen('Builder', { params: LINK });
+
+    await pressByRole(actor, 'Add to cart');
+    await pressByRole(actor, 'Cancel');
+
+    expect(getCartVariantIds()).toEqual(['trucks-800']);
+  });
+
+  it('keeps the options on screen when the connection drops', async () => {
+    const { actor } = await renderScreen('Builder');
+    api.onGet('/builder/setup').networkError();
+
+    await pressByRole(actor, /Kilim Tahta/, 'radio');
+
+    expect(screen.getByRole('radio', { name: /Kilim Tahta/ })).toBeChecked();
+  });
+
+  it('cannot add a set-up whose last change was not priced', async () => {
+    const { actor } = await renderScreen('Builder', { params: LINK });
+    await advanceTimers();
+    api.onGet('/builder/setup').networkError();
+
+    await pressByRole(actor, 'Remove: Trucks');
+
+    expect(screen.getByRole('button', { name: 'Add to cart' })).toBeDisabled();
   });
 
   it('leaves removed bolts out of the cart', async () => {
@@ -155,6 +195,12 @@ describe('Help me choose', () => {
     await submitAnswers(buildSuggestion({ overBudgetKurus: 24_000 }));
 
     expect(await screen.findByText('This is the closest: ₺240 over your budget.')).toBeOnTheScreen();
+  });
+
+  it('says that the parts come unassembled, and offers ready-made boards', async () => {
+    await submitAnswers(buildSuggestion());
+
+    expect(await screen.findByRole('button', { name: /See ready-made boards/ })).toHaveTextContent(/come separately/);
   });
 
   it('says when the deck is only the nearest width', async () => {

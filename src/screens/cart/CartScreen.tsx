@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { spacing } from '../../constants/theme';
@@ -40,7 +41,7 @@ function CartContent() {
   const isOffline = useIsOffline();
   const lines = useCartStore((state) => state.lines);
   const quoteQuery = useQuoteQuery();
-  const quote = quoteQuery.data;
+  const { data: quote, error, refetch } = quoteQuery;
 
   function openCheckout() {
     acceptPrices(quote?.lines ?? []);
@@ -50,7 +51,7 @@ function CartContent() {
   return (
     <>
       <OfflineBanner message={t('cart.offlineBody')} />
-      <ScrollBody onRefresh={quoteQuery.refetch} contentStyle={styles.content}>
+      <ScrollBody onRefresh={refetch} contentStyle={styles.content}>
         {quote && hasCartChanged(lines, quote) && <Notice tone="warning" title={t('errors.cart_changed')} />}
         {quote && <ShippingProgress {...quote.freeShipping} />}
         {quoteQuery.isLoading && <ShippingProgressSkeleton />}
@@ -72,6 +73,7 @@ function CartContent() {
         <CartSummary quoteQuery={quoteQuery} />
       </ScrollBody>
       <ActionBar>
+        {!quote && error && !isOffline && <RetryNotice error={error} onRetry={() => void refetch()} />}
         <Button
           label={t('cart.checkout')}
           trailingIcon="arrow-forward"

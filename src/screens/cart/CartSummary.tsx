@@ -4,18 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import type { Quote } from '../../api/cart';
 import { Footnote } from '../../components/Footnote';
 import { OrderTotals } from '../../components/OrderTotals';
-import { RetryNotice } from '../../components/RetryNotice';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { radii, spacing } from '../../constants/theme';
-import { hasErrorCode } from '../../lib/ApiError';
 import { CouponPicker } from './CouponPicker';
 
 /** The coupon and the totals, which only the server's quote can provide. */
 export function CartSummary({ quoteQuery }: { quoteQuery: UseQueryResult<Quote> }) {
   const { t } = useTranslation();
-  const { data: quote, error, isPlaceholderData, refetch } = quoteQuery;
-  if (!quote && hasErrorCode(error, 'offline')) return null;
-  if (!quote && error) return <RetryNotice error={error} onRetry={() => void refetch()} />;
+  const { data: quote, error, isPlaceholderData } = quoteQuery;
+  if (!quote && error) return null;
   if (!quote) {
     return (
       <SkeletonGroup style={styles.summary}>

@@ -77,6 +77,6 @@ export function AddToCartBar({ product, selection, onMissingSelection }: AddToCa
 }
 
 const styles = StyleSheet.create({
-  summary: { minWidth: 110, maxWidth: '44%' },
+  summary: { minWidth: 110, maxWidth: '38%' },
   button: { flex: 1, paddingHorizontal: spacing.md },
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressByRole } from '../../../test/actions';
 import { buildProductSummary } from '../../../test/builders/products';
 import { advanceTimers, api, renderScreen } from '../../../test/renderScreen';
@@ -85,6 +86,73 @@ it('does not show a failed load as an empty list', async () => {
   await renderScreen('Catalog');
 
   expect(screen.getByRole('heading', { name: 'You are offline' })).toBeOnTheScreen();
+});
+
+describe('offline', () => {
+  const WHEELS = buildProductSummary({ id: 'product-2', brand: 'Misket', title: 'Sokak Teker', category: 'wheels' });
+  const getCards = () => screen.queryAllByRole('button', { name: /, ₺/ });
+
+  async function renderThenDisconnect() {
+    const { actor } = await renderCatalog([buildProductSummary(), WHEELS]);
+    for (const url of ['/products', '/catalog/counts', '/catalog/filters']) api.onGet(url).networkError();
+    return actor;
+  }
+
+  async function searchFor(text) {
+    fireEvent.changeText(screen.getByRole('searchbox'), text);
+    await advanceTimers(DEBOUNCE_MS);
+    await advanceTimers();
+    await advanceTimers();
+  }
+
+  it('searches the saved products, and says so', async () => {
+    await renderThenDisconnect();
+
+    await searchFor('iznik');
+
+    expect(getCards()).toEqual([screen.getByRole('button', { name: /İznik Lale/ })]);
+    expect(screen.getByText('Searching only 2 saved products')).toBeOnTheScreen();
+  });
+
+  it('does not claim that the shop lacks a product that is not saved', async () => {
+    await renderThenDisconnect();
+
+    await searchFor('rulman');
+
+    expect(screen.getByText(/^No saved product matches/)).toBeOnTheScreen();
+  });
+
+  it('filters the saved products by brand', async () => {
+    const actor = await renderThenDisconnect();
+
+    await pressByRole(actor, 'Filters');
+    await pressByRole(actor, 'Misket', 'checkbox');
+    await pressByRole(actor, 'Show 1 product');
+
+    expect(getCards()).toEqual([screen.getByRole('button', { name: /Sokak Teker/ })]);
+  });
+
+  it('says that a size filter is not applied', async () => {
+    const { actor } = await renderCatalog();
+    await pressByRole(actor, 'Filters');
+    await pressByRole(actor, '8.25"', 'checkbox');
+    api.onGet('/products').networkError();
+
+    await pressByRole(actor, 'Show 16 products');
+
+    expect(screen.getByText(/size filters need a connection/)).toBeOnTheScreen();
+  });
+
+  it("shows the server's results after reconnecting", async () => {
+    await renderThenDisconnect();
+    await searchFor('rulman');
+    api.onGet('/products').reply(200, { items: [buildProductSummary({ title: 'ABEC 7 Rulman' })], nextCursor: null });
+
+    act(() => onlineManager.setOnline(true));
+    await advanceTimers();
+
+    expect(screen.getByRole('button', { name: /ABEC 7 Rulman/ })).toBeOnTheScreen();
+  });
 });
 
 describe('filters', () => {

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
+import { useCachedProducts } from '../../api/cachedProducts';
 import { useProductCountsQuery, useProductsQuery } from '../../api/products';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -20,7 +21,8 @@ import { BuilderButton } from './BuilderButton';
 import { CategoryChips } from './CategoryChips';
 import { listActiveFilters } from './filters';
 import { FilterSheet } from './FilterSheet';
-import { ProductGrid } from './ProductGrid';
+import { hasVariantFilter, searchProducts } from './offlineSearch';
+import { CachedProductGrid, ProductGrid } from './ProductGrid';
 import { SortButton } from './SortButton';
 import { useCatalogCriteria } from './useCatalogCriteria';
 
@@ -33,6 +35,9 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
   const criteria = { ...filters, query, category, sort };
   const productsQuery = useProductsQuery(criteria);
   const countsQuery = useProductCountsQuery({ ...filters, query });
+  const cachedProducts = useCachedProducts();
+  const hasServerResults = productsQuery.data !== undefined && !productsQuery.isPlaceholderData;
+  const offlineMatches = cachedProducts && !hasServerResults ? searchProducts(cachedProducts, criteria) : undefined;
   const activeFilters = listActiveFilters(t, filters);
   const isNarrowed = Boolean(query ?? category) || activeFilters.length > 0;
 
@@ -43,6 +48,13 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
     return () => cancelAnimationFrame(frame);
   }, [params]);
 
+  function getOfflineMessage() {
+    if (!cachedProducts || !offlineMatches) return t('catalog.offlineCached');
+    return t(hasVariantFilter(filters) ? 'catalog.offlineSearchWithoutSizes' : 'catalog.offlineSearch', {
+      count: cachedProducts.length,
+    });
+  }
+
   const noMatchesState = (
     <EmptyState illustration="emptySearch" title={t('catalog.noProducts')} message={t('catalog.noProductsHint')}>
       {query && countsQuery.data?.total ? (
@@ -52,6 +64,20 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
       )}
     </EmptyState>
   );
+
+  function renderResults() {
+    const criteriaKey = JSON.stringify(criteria);
+    if (!offlineMatches) {
+      const emptyState = isNarrowed ? noMatchesState : <EmptyShopState />;
+      return <ProductGrid criteriaKey={criteriaKey} query={productsQuery} emptyState={emptyState} />;
+    }
+    if (offlineMatches.length > 0) return <CachedProductGrid key={criteriaKey} products={offlineMatches} />;
+    return (
+      <EmptyState illustration="offline" title={t('errors.offline')} message={t('catalog.noOfflineMatchesHint')}>
+        <Button label={t('catalog.showAllProducts')} onPress={resetState} />
+      </EmptyState>
+    );
+  }
 
   return (
     <Screen>
@@ -83,10 +109,12 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
           onPress={() => setIsFilterSheetOpen(true)}
         />
       </Row>
-      {productsQuery.data && <OfflineBanner message={t('catalog.offlineCached')} />}
+      {offlineMatches?.length !== 0 && (offlineMatches ?? productsQuery.data) && (
+        <OfflineBanner message={getOfflineMessage()} />
+      )}
       <CategoryChips
-        counts={countsQuery.data}
-        isLoading={countsQuery.isPending}
+        counts={cachedProducts && countsQuery.isPlaceholderData ? undefined : countsQuery.data}
+        isLoading={countsQuery.isPending && !cachedProducts}
         selectedCategory={category}
         onSelect={(nextCategory) => updateState({ category: nextCategory })}
       />
@@ -94,16 +122,13 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
         activeFilters={activeFilters}
         onChange={(nextFilters) => updateState({ filters: nextFilters })}
       />
-      <ProductGrid
-        criteriaKey={JSON.stringify(criteria)}
-        query={productsQuery}
-        emptyState={isNarrowed ? noMatchesState : <EmptyShopState />}
-      />
+      {renderResults()}
       {isFilterSheetOpen && (
         <FilterSheet
           query={query}
           category={category}
           initialFilters={filters}
+          cachedProducts={cachedProducts}
           onApply={(nextFilters) => updateState({ filters: nextFilters })}
           onClose={() => setIsFilterSheetOpen(false)}
         />

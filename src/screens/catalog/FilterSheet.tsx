@@ -1,9 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { countProducts, useFilterOptionsQuery, useProductCountsQuery, type ProductFilters } from '../../api/products';
+import {
+  countProducts,
+  useFilterOptionsQuery,
+  useProductCountsQuery,
+  type ProductFilters,
+  type ProductSummary,
+} from '../../api/products';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { Footnote } from '../../components/Footnote';
 import { Row } from '../../components/Row';
 import type { Category } from '../../constants/categories';
 import { spacing } from '../../constants/theme';
@@ -12,6 +19,7 @@ import { SectionFallback } from '../shared/SectionFallback';
 import { Sheet } from '../shared/Sheet';
 import { FilterGroups } from './FilterGroups';
 import { FLAG_FILTERS } from './filters';
+import { listFilterOptions, searchProducts } from './offlineSearch';
 import { PriceRangeFields } from './PriceRangeFields';
 import { usePriceRange } from './usePriceRange';
 
@@ -19,20 +27,26 @@ interface FilterSheetProps {
   query: string | undefined;
   category: Category | undefined;
   initialFilters: ProductFilters;
+  /** Set while offline; the options and the count then come from these. */
+  cachedProducts: ProductSummary[] | undefined;
   onApply: (filters: ProductFilters) => void;
   onClose: () => void;
 }
 
 /** Edits a copy of the filters, and counts the products that applying it would list. */
-export function FilterSheet({ query, category, initialFilters, onApply, onClose }: FilterSheetProps) {
+export function FilterSheet({ query, category, initialFilters, cachedProducts, onApply, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
   const [choices, setChoices] = useState(initialFilters);
   const priceRange = usePriceRange(initialFilters);
   const optionsQuery = useFilterOptionsQuery(category);
   const minPriceKurus = useDebouncedValue(priceRange.bounds.minPriceKurus);
   const maxPriceKurus = useDebouncedValue(priceRange.bounds.maxPriceKurus);
-  const counts = useProductCountsQuery({ ...choices, minPriceKurus, maxPriceKurus, query }).data;
-  const matchCount = counts && countProducts(counts, category);
+  const criteria = { ...choices, minPriceKurus, maxPriceKurus, query };
+  const counts = useProductCountsQuery(criteria).data;
+  const matchCount = cachedProducts
+    ? searchProducts(cachedProducts, { ...criteria, category }).length
+    : counts && countProducts(counts, category);
+  const options = cachedProducts ? listFilterOptions(searchProducts(cachedProducts, { category })) : optionsQuery.data;
 
   function clearFilters() {
     setChoices({});
@@ -72,12 +86,13 @@ export function FilterSheet({ query, category, initialFilters, onApply, onClose 
           />
         ))}
       </Row>
-      <PriceRangeFields priceRange={priceRange} options={optionsQuery.data} />
-      {optionsQuery.data ? (
-        <FilterGroups options={optionsQuery.data} filters={choices} onChange={setChoices} />
+      <PriceRangeFields priceRange={priceRange} options={options} />
+      {options ? (
+        <FilterGroups options={options} filters={choices} onChange={setChoices} />
       ) : (
         <SectionFallback query={optionsQuery} height={180} />
       )}
+      {cachedProducts && <Footnote icon="cloud-offline-outline" text={t('catalog.filters.offlineHint')} />}
     </Sheet>
   );
 }

@@ -113,6 +113,14 @@ it("opens the size guide of the product's dimension", async () => {
   expect(screen.getByText('Shoe size 39–42')).toBeOnTheScreen();
 });
 
+it('offers the size guide beside the sizes until one is chosen', async () => {
+  const { actor } = await renderProduct();
+
+  await actor.press(screen.getByRole('button', { name: 'Which size?' }));
+
+  expect(screen.getByText('Shoe size 39–42')).toBeOnTheScreen();
+});
+
 it('shares the public link', async () => {
   const shareText = jest.fn().mockResolvedValue(undefined);
   const { actor } = await renderProduct({}, { shareText });

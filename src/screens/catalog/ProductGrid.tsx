@@ -1,6 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { useProductsQuery } from '../../api/products';
+import type { ProductSummary, useProductsQuery } from '../../api/products';
 import { Icon } from '../../components/Icon';
 import { ProductCard } from '../../components/ProductCard';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
@@ -36,6 +37,23 @@ export function ProductGrid({ criteriaKey, query, emptyState }: ProductGridProps
         emptyState={query.isPlaceholderData ? <GridSkeleton /> : emptyState}
       />
     </View>
+  );
+}
+
+/** The same grid for products that are already on the phone. */
+export function CachedProductGrid({ products }: { products: ProductSummary[] }) {
+  const openProduct = useOpenProduct();
+  return (
+    <FlashList
+      data={products}
+      keyExtractor={(product) => product.id}
+      numColumns={2}
+      renderItem={({ item }) => <ProductCard product={item} onPress={openProduct} style={styles.cell} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 

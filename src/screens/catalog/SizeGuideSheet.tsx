@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.xs, marginBottom: spacing.xs },
   table: { marginTop: spacing.sm },
   row: { paddingVertical: 11 },
-  size: { width: '30%' },
+  size: { width: '34%' },
   use: { flex: 1 },
 });

@@ -6,8 +6,9 @@ import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldFrame';
 import { LOW_STOCK_COUNT } from '../../components/ProductCard';
 import { Row } from '../../components/Row';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import { triggerHaptic } from '../../lib/haptics';
+import { SizeGuideLink } from './SizeGuideLink';
 import type { VariantSelection } from './useVariantSelection';
 
 function getTitleKey({ category, variants }: ProductDetail) {
@@ -24,7 +25,11 @@ export function VariantPicker({ product, selection }: { product: ProductDetail; 
     <View style={styles.picker}>
       <Row style={styles.titleRow}>
         <AppText variant="label">{title}</AppText>
-        {(selectedVariant ?? isSoldOut) && <StockStatus stock={selectedVariant?.stock ?? 0} />}
+        {selectedVariant || isSoldOut ? (
+          <StockStatus stock={selectedVariant?.stock ?? 0} />
+        ) : (
+          <SizeGuideLink variants={product.variants} />
+        )}
       </Row>
       <Row role="radiogroup" aria-label={title} gap={spacing.sm} style={styles.options}>
         {product.variants.map((variant) => (
@@ -106,7 +111,8 @@ function VariantOption({ variant, isSelected, onSelect }: VariantOptionProps) {
 
 const styles = StyleSheet.create({
   picker: { gap: 10 },
-  titleRow: { justifyContent: 'space-between' },
+  // As tall as the link, so that the options stay in place when the stock replaces it.
+  titleRow: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'space-between', marginTop: -spacing.md, marginBottom: -10 },
   options: { flexWrap: 'wrap' },
   option: {
     minWidth: '23%',

@@ -11,7 +11,8 @@ export const DIMENSION_FILTERS = [
   'wheelHardnessA',
   'gripWidthMils',
 ] as const;
-const LIST_FILTERS = [...DIMENSION_FILTERS, 'size', 'brand'] as const;
+export const VARIANT_FILTERS = [...DIMENSION_FILTERS, 'size'] as const;
+const LIST_FILTERS = [...VARIANT_FILTERS, 'brand'] as const;
 
 export type ListFilterName = (typeof LIST_FILTERS)[number];
 export type FilterValue = string | number;

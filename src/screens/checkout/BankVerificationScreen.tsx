@@ -132,7 +132,7 @@ function FailureState({ isCallbackFailure }: { isCallbackFailure: boolean }) {
       title={t(`checkout.bank.${failure}Title`)}
       message={t(`checkout.bank.${failure}Body`)}
     >
-      <Button label={t('common.retry')} onPress={() => navigation.goBack()} />
+      <Button label={t('checkout.bank.backToPayment')} onPress={() => navigation.goBack()} />
     </EmptyState>
   );
 }

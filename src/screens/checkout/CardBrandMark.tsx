@@ -14,7 +14,7 @@ export function CardBrandMark({ brand }: { brand: CardBrand | undefined }) {
   return (
     <View accessible role="img" aria-label={BRAND_NAMES[brand]} style={styles.mark}>
       {brand === 'mastercard' ? (
-        <Svg width={28} height={18}>
+        <Svg width={24} height={16} viewBox="0 0 28 18">
           <Circle cx={9} cy={9} r={9} fill={colors.accentCoral} />
           <Circle cx={19} cy={9} r={9} fill={colors.accentMustard} fillOpacity={0.85} />
         </Svg>
@@ -29,10 +29,10 @@ export function CardBrandMark({ brand }: { brand: CardBrand | undefined }) {
 
 const styles = StyleSheet.create({
   mark: {
-    width: 44,
-    height: 28,
+    height: 26,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: 4,
     borderRadius: 6,
     backgroundColor: colors.track,
   },

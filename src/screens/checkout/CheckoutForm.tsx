@@ -11,6 +11,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { ScrollBody } from '../../components/ScrollBody';
 import { spacing } from '../../constants/theme';
 import { hasErrorCode } from '../../lib/ApiError';
@@ -26,7 +27,7 @@ import { OrderSummaryCard } from './OrderSummaryCard';
 import { PaymentMethodSection } from './PaymentMethodSection';
 import { SubmissionNotice } from './SubmissionNotice';
 import { TermsSection } from './TermsSection';
-import { usePayment } from './usePayment';
+import type { Payment } from './usePayment';
 import { useSelectedAddress } from './useSelectedAddress';
 import { useTermsAcceptance } from './useTermsAcceptance';
 
@@ -34,9 +35,12 @@ interface CheckoutFormProps {
   addresses: Address[];
   offeredMethods: PaymentMethod[];
   paymentMethod: PaymentMethod | undefined;
+  payment: Payment;
   quote: Quote;
   /** `quote` is still that of the previous payment method. */
   isQuoteOutdated: boolean;
+  /** Why the outdated `quote` could not be replaced. */
+  quoteError: Error | null;
 }
 
 function buildOrderRequest(quote: Quote, address: Address, paymentMethod: PaymentMethod): OrderRequest {
@@ -50,7 +54,8 @@ function buildOrderRequest(quote: Quote, address: Address, paymentMethod: Paymen
   };
 }
 
-export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, isQuoteOutdated }: CheckoutFormProps) {
+export function CheckoutForm(props: CheckoutFormProps) {
+  const { addresses, offeredMethods, paymentMethod, payment, quote, isQuoteOutdated, quoteError } = props;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isOffline = useIsOffline();
@@ -58,7 +63,7 @@ export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, 
   const isCartChanged = useCartStore((state) => hasCartChanged(state.lines, quote));
   const address = useSelectedAddress(addresses);
   const order = useCheckoutOrder();
-  const { cardForm, mutation } = usePayment();
+  const { cardForm, mutation } = payment;
   const request = address && paymentMethod && buildOrderRequest(quote, address, paymentMethod);
   const { scrollRef, ...terms } = useTermsAcceptance([request, address]);
   const isCard = paymentMethod === 'card';
@@ -89,6 +94,8 @@ export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, 
     mutation.mutate(() => placeOrder(request, address), { onError: handleRefusal });
   }
 
+  const total = formatKurus(quote.totalKurus);
+  const submitLabel = isCard ? t('checkout.pay', { total }) : t('checkout.placeOrder', { total });
   const isRetry = isCard && order?.totalKurus === quote.totalKurus;
   return (
     <>
@@ -102,7 +109,11 @@ export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, 
           onSelect={selectPaymentMethod}
         />
         {isCard && <CardFields form={cardForm} lastPayment={order?.lastPayment} />}
-        <OrderSummaryCard lines={quote.lines.map((line) => ({ ...line, titleSnapshot: line.title }))} totals={quote} />
+        <OrderSummaryCard
+          lines={quote.lines.map((line) => ({ ...line, titleSnapshot: line.title }))}
+          totals={quote}
+          isOutdated={isQuoteOutdated}
+        />
         {isCard && <Footnote isCentered icon="shield-checkmark-outline" text={t('checkout.processor')} />}
         {request && (
           <TermsSection
@@ -120,15 +131,19 @@ export function CheckoutForm({ addresses, offeredMethods, paymentMethod, quote, 
         </ActionBar>
       ) : (
         <ActionBar>
-          <SubmissionNotice submission={mutation} order={isRetry || isAuthorizing ? order : undefined} />
+          {quoteError && !isOffline ? (
+            <RetryNotice error={quoteError} onRetry={() => void invalidateQuote()} />
+          ) : (
+            <SubmissionNotice submission={mutation} order={isRetry || isAuthorizing ? order : undefined} />
+          )}
           <AppText variant="chipLabel" color="textSecondary" align="center">
             {t('checkout.paymentObligation')}
           </AppText>
           <Button
-            label={t(isCard ? 'checkout.pay' : 'checkout.placeOrder', { total: formatKurus(quote.totalKurus) })}
-            icon={isCard ? 'lock-closed' : undefined}
-            isDisabled={isOffline || isAuthorizing}
-            isLoading={mutation.isPending || isQuoteOutdated}
+            label={isQuoteOutdated ? t('checkout.totalPending') : submitLabel}
+            icon={isCard && !isQuoteOutdated ? 'lock-closed' : undefined}
+            isDisabled={isOffline || isAuthorizing || quoteError !== null}
+            isLoading={mutation.isPending || (isQuoteOutdated && !quoteError)}
             onPress={isCard && address ? () => void cardForm.handleSubmit(submitOrder)() : submitOrder}
           />
         </ActionBar>

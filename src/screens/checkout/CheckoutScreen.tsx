@@ -7,11 +7,14 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { CardsSkeleton } from '../../components/Skeleton';
 import { ThumbnailStack } from '../../components/ThumbnailStack';
+import { useLastDefinedValue } from '../../lib/useLastDefinedValue';
 import { useCartStore } from '../../stores/cart';
 import { useCheckoutStore } from '../../stores/checkout';
+import { BrowseCatalogButton } from '../shared/BrowseCatalogButton';
 import { EmptyCart } from '../shared/EmptyCart';
 import { QueryFallback } from '../shared/QueryFallback';
 import { CheckoutForm } from './CheckoutForm';
+import { usePayment } from './usePayment';
 
 const SKELETON_HEIGHTS = [140, 68, 68, 68, 150];
 
@@ -42,24 +45,31 @@ function CheckoutContent() {
   const offeredMethods = configQuery.data?.paymentMethods ?? [];
   const paymentMethod = resolvePaymentMethod(offeredMethods, chosenMethod);
   const quoteQuery = useQuoteQuery(paymentMethod);
+  const quote = useLastDefinedValue(quoteQuery.data);
+  // Held above the early returns, so that no change of a query discards the typed card.
+  const payment = usePayment();
   const skeleton = <CardsSkeleton heights={SKELETON_HEIGHTS} />;
 
   if (!configQuery.data) return <QueryFallback query={configQuery} skeleton={skeleton} />;
   if (!configQuery.data.seller || offeredMethods.length === 0) {
     return (
-      <EmptyState illustration="emptyOrders" title={t('checkout.closedTitle')} message={t('checkout.closedBody')} />
+      <EmptyState illustration="emptyOrders" title={t('checkout.closedTitle')} message={t('checkout.closedBody')}>
+        <BrowseCatalogButton />
+      </EmptyState>
     );
   }
   if (!addressesQuery.data) return <QueryFallback query={addressesQuery} skeleton={skeleton} />;
-  if (!quoteQuery.data) return <QueryFallback query={quoteQuery} skeleton={skeleton} />;
+  if (!quote) return <QueryFallback query={quoteQuery} skeleton={skeleton} />;
 
   return (
     <CheckoutForm
       addresses={addressesQuery.data}
       offeredMethods={offeredMethods}
       paymentMethod={paymentMethod}
-      quote={quoteQuery.data}
-      isQuoteOutdated={quoteQuery.isPlaceholderData}
+      payment={payment}
+      quote={quote}
+      isQuoteOutdated={!quoteQuery.data || quoteQuery.isPlaceholderData}
+      quoteError={quoteQuery.data ? null : quoteQuery.error}
     />
   );
 }

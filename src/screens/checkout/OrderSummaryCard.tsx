@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, Divider } from '../../components/Card';
 import { OrderLineRow } from '../../components/OrderLineRow';
 import { OrderTotals } from '../../components/OrderTotals';
@@ -9,9 +9,11 @@ import { SectionHeader } from '../../components/SectionHeader';
 interface OrderSummaryCardProps {
   lines: (ComponentProps<typeof OrderLineRow>['line'] & { variantId: string })[];
   totals: ComponentProps<typeof OrderTotals>['totals'];
+  /** Dims `totals`, which are those of the previous payment method. */
+  isOutdated?: boolean;
 }
 
-export function OrderSummaryCard({ lines, totals }: OrderSummaryCardProps) {
+export function OrderSummaryCard({ lines, totals, isOutdated }: OrderSummaryCardProps) {
   const { t } = useTranslation();
   return (
     <View>
@@ -21,8 +23,14 @@ export function OrderSummaryCard({ lines, totals }: OrderSummaryCardProps) {
           <OrderLineRow key={line.variantId} line={line} />
         ))}
         <Divider />
-        <OrderTotals totals={totals} />
+        <View aria-busy={isOutdated} style={isOutdated && styles.outdated}>
+          <OrderTotals totals={totals} />
+        </View>
       </Card>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  outdated: { opacity: 0.7 },
+});

@@ -14,6 +14,7 @@ import { spacing } from '../../constants/theme';
 import { hasErrorCode } from '../../lib/ApiError';
 import { formatKurus } from '../../lib/money';
 import type { ScreenProps } from '../../lib/navigation';
+import { BrowseCatalogButton } from '../shared/BrowseCatalogButton';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryFallback } from '../shared/QueryFallback';
 import { CardFields } from './CardFields';
@@ -49,7 +50,9 @@ function PayOrderForm({ order }: { order: Order }) {
         illustration="emptyOrders"
         title={t('orders.headline.cancelled')}
         message={t('checkout.failureReason.order_not_payable')}
-      />
+      >
+        <BrowseCatalogButton />
+      </EmptyState>
     );
   }
 

@@ -8,6 +8,8 @@ import { setFieldErrors } from '../../i18n/errorMessages';
 import { useChallengeStore } from '../../stores/checkout';
 import { EMPTY_CARD_VALUES, toCardDetails } from './cardValues';
 
+export type Payment = ReturnType<typeof usePayment>;
+
 /**
  * The card form, and the mutation that takes a function resolving to an order and opens the bank's page if that order
  * is payable by card. The card fields exist only in the form's memory.

@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { PriceText } from '../../components/PriceText';
 import { Tag } from '../../components/Tag';
 import { spacing } from '../../constants/theme';
+import { BrowseCatalogButton } from '../shared/BrowseCatalogButton';
 import { PagedList } from '../shared/PagedList';
 import { PushPermissionNotice } from '../shared/PushPermissionNotice';
 import { SavedItemCard } from './SavedItemCard';
@@ -26,7 +27,9 @@ export function RestockAlertList() {
           illustration="emptyInbox"
           title={t('favourites.noAlertsTitle')}
           message={t('favourites.noAlertsBody')}
-        />
+        >
+          <BrowseCatalogButton />
+        </EmptyState>
       }
     />
   );
@@ -46,7 +49,6 @@ function RestockAlertCard({ alert }: { alert: Schemas['RestockAlert'] }) {
           icon="notifications-off-outline"
           variant="plain"
           label={t('favourites.cancelAlert')}
-
           onPress={() => setFavourite({ list: 'restockVariantIds', id: alert.id, isSaved: false })}
         />
       }

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     minHeight: 36,
     marginTop: 6,
+    paddingVertical: 6,
     paddingHorizontal: 14,
     borderRadius: radii.full,
     backgroundColor: colors.onAccent,
