@@ -59,7 +59,7 @@ export function DraftEditor() {
       </Header>
       {setup ? (
         <>
-          <OfflineBanner message={t('builder.offlineBody')} />
+          {setupError && <OfflineBanner message={t('builder.offlineBody')} />}
           {setupError && !isOffline && (
             <RetryNotice error={setupError} onRetry={() => void setupQuery.refetch()} style={styles.notice} />
           )}

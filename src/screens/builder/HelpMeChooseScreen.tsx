@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { RiderAnswers } from '../../api/builder';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
@@ -14,7 +16,6 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { spacing } from '../../constants/theme';
 import { parseKurus } from '../../lib/parseKurus';
-import { showErrorToast } from '../../stores/overlays';
 import { FormAmountField } from '../shared/FormAmountField';
 
 interface RiderFormValues {
@@ -35,6 +36,7 @@ const TERRAINS = [
 export function HelpMeChooseScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control, handleSubmit } = useForm<RiderFormValues>({
     defaultValues: { shoeSize: null, terrain: 'mixed', budget: '' },
   });
@@ -52,13 +54,13 @@ export function HelpMeChooseScreen() {
   const submitAnswers = handleSubmit(
     openSuggestion,
     // The sizes can be scrolled out of view, and take no focus.
-    (errors) => errors.shoeSize && showErrorToast(t('builder.shoeSizeRequired')),
+    (errors) => errors.shoeSize && scrollRef.current?.scrollTo({ y: 0 }),
   );
 
   return (
     <Screen>
       <Header title={t('builder.helpTitle')} />
-      <ScrollBody contentStyle={styles.content}>
+      <ScrollBody ref={scrollRef} contentStyle={styles.content}>
         <AppText color="textSecondary">{t('builder.helpIntroduction')}</AppText>
         <View style={styles.question}>
           <QuestionTitle position={1} title={t('builder.shoeSizeQuestion')} />

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { CardsSkeleton } from '../../components/Skeleton';
 import { spacing } from '../../constants/theme';
@@ -53,19 +54,23 @@ export function PartStep({ slot, setup }: { slot: Slot; setup: Setup }) {
         <StepIndicator step={slot} setup={setup} />
       </View>
       <View style={styles.options}>
-        <PagedList
-          key={slot}
-          query={optionsQuery}
-          renderItem={({ item }) => <PartOption option={item} />}
-          skeleton={<CardsSkeleton heights={[32, 74, 74, 74]} />}
-          ItemSeparatorComponent={OptionGap}
-          ListHeaderComponent={header}
-          ListEmptyComponent={
-            <Notice tone="info" title={t('builder.noOptionsTitle')} message={t('builder.noOptionsBody')} />
-          }
-          onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledSlot(slot)}
-          contentContainerStyle={styles.list}
-        />
+        {!optionsQuery.data && optionsQuery.error ? (
+          <RetryNotice error={optionsQuery.error} onRetry={() => void optionsQuery.refetch()} style={styles.retry} />
+        ) : (
+          <PagedList
+            key={slot}
+            query={optionsQuery}
+            renderItem={({ item }) => <PartOption option={item} />}
+            skeleton={<CardsSkeleton heights={[32, 74, 74, 74]} />}
+            ItemSeparatorComponent={OptionGap}
+            ListHeaderComponent={header}
+            ListEmptyComponent={
+              <Notice tone="info" title={t('builder.noOptionsTitle')} message={t('builder.noOptionsBody')} />
+            }
+            onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledSlot(slot)}
+            contentContainerStyle={styles.list}
+          />
+        )}
       </View>
       <IncludedHardwareNote setup={setup} />
     </>
@@ -109,6 +114,7 @@ function IncludedHardwareNote({ setup }: { setup: Setup }) {
 const styles = StyleSheet.create({
   overview: { gap: 14, paddingTop: spacing.xs, paddingBottom: spacing.xs, paddingHorizontal: spacing.screen },
   options: { flex: 1 },
+  retry: { marginTop: spacing.md, marginHorizontal: spacing.screen },
   list: { paddingTop: 0, paddingBottom: spacing.md },
   optionGap: { height: spacing.sm },
   purpose: { marginTop: -spacing.sm, marginBottom: 10 },

@@ -105,6 +105,15 @@ describe('Builder', () => {
     expect(screen.getByRole('radio', { name: /Kilim Tahta/ })).toBeChecked();
   });
 
+  it('offers a retry in place of options that cannot be loaded', async () => {
+    const { actor } = await renderScreen('Builder');
+    api.onGet('/builder/options').networkError();
+
+    await pressByRole(actor, 'Wheels', 'tab');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Try again/);
+  });
+
   it('cannot add a set-up whose last change was not priced', async () => {
     const { actor } = await renderScreen('Builder', { params: LINK });
     await advanceTimers();
@@ -228,6 +237,6 @@ describe('Help me choose', () => {
 
     await pressByRole(actor, 'Show my board');
 
-    expect(screen.getAllByText('Choose a shoe size.')[0]).toBeOnTheScreen();
+    expect(screen.getByRole('alert', { name: 'Choose a shoe size.' })).toBeOnTheScreen();
   });
 });

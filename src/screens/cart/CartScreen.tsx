@@ -9,9 +9,11 @@ import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { RetryNotice } from '../../components/RetryNotice';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { spacing } from '../../constants/theme';
+import { formatKurus } from '../../lib/money';
 import { acceptPrices, findLine, useCartItemCount, useCartStore } from '../../stores/cart';
 import { EmptyCart } from '../shared/EmptyCart';
 import { OfflineBanner } from '../shared/OfflineBanner';
@@ -74,12 +76,29 @@ function CartContent() {
       </ScrollBody>
       <ActionBar>
         {!quote && error && !isOffline && <RetryNotice error={error} onRetry={() => void refetch()} />}
-        <Button
-          label={t('cart.checkout')}
-          trailingIcon="arrow-forward"
-          isDisabled={isOffline || !quote?.isOrderable}
-          onPress={openCheckout}
-        />
+        <Row>
+          {quote && (
+            <View accessible>
+              <AppText variant="caption" color="textMuted">
+                {t('orders.total')}
+              </AppText>
+              <AppText
+                variant="priceLarge"
+                color={quoteQuery.isPlaceholderData ? 'textMuted' : 'textPrimary'}
+                maxFontSizeMultiplier={1}
+              >
+                {formatKurus(quote.totalKurus)}
+              </AppText>
+            </View>
+          )}
+          <Button
+            label={t('cart.checkout')}
+            trailingIcon="arrow-forward"
+            isDisabled={isOffline || !quote?.isOrderable}
+            onPress={openCheckout}
+            style={styles.button}
+          />
+        </Row>
       </ActionBar>
     </>
   );
@@ -87,4 +106,5 @@ function CartContent() {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingBottom: spacing.lg },
+  button: { flex: 1, paddingHorizontal: spacing.md },
 });

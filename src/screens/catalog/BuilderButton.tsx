@@ -10,7 +10,8 @@ const MIN_LABELLED_SCREEN_WIDTH = 375;
 export function BuilderButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasLabel = useWindowDimensions().width >= MIN_LABELLED_SCREEN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const hasLabel = width / fontScale >= MIN_LABELLED_SCREEN_WIDTH;
   const label = t('catalog.buildBoard');
   const openBuilder = () => navigation.navigate('Builder');
 

@@ -13,6 +13,7 @@ import { SearchField } from '../../components/SearchField';
 import { spacing } from '../../constants/theme';
 import type { TabScreenProps } from '../../lib/navigation';
 import { useDebouncedValue } from '../../lib/useDebouncedValue';
+import { useIsLargeText } from '../../lib/useIsLargeText';
 import { EmptyShopState } from '../shared/EmptyShopState';
 import { HeaderActions } from '../shared/HeaderActions';
 import { OfflineBanner } from '../shared/OfflineBanner';
@@ -28,6 +29,7 @@ import { useCatalogCriteria } from './useCatalogCriteria';
 
 export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const searchRef = useRef<TextInput>(null);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const { searchText, category, sort, filters, updateState, resetState } = useCatalogCriteria(params);
@@ -95,7 +97,7 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
         />
         <SortButton
           sort={sort}
-          isCompact={searchText !== ''}
+          isCompact={searchText !== '' || isLargeText}
           onChange={(nextSort) => updateState({ sort: nextSort })}
         />
         <IconButton

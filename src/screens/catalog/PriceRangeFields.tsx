@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { FilterOptions } from '../../api/products';
 import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Row';
+import { FieldRow } from '../../components/FieldRow';
 import { TextField } from '../../components/TextField';
 import { AMOUNT_INPUT_PROPS } from '../../constants/inputProps';
-import { spacing } from '../../constants/theme';
 import { formatKurusInput } from '../../lib/parseKurus';
 import { PRICE_BOUNDS, type PriceRange } from './usePriceRange';
 
@@ -13,7 +11,7 @@ import { PRICE_BOUNDS, type PriceRange } from './usePriceRange';
 export function PriceRangeFields({ priceRange, options }: { priceRange: PriceRange; options?: FilterOptions }) {
   const { t } = useTranslation();
   return (
-    <Row gap={spacing.sm} style={styles.row}>
+    <FieldRow>
       {PRICE_BOUNDS.map((bound) => (
         <TextField
           key={bound}
@@ -29,14 +27,8 @@ export function PriceRangeFields({ priceRange, options }: { priceRange: PriceRan
             </AppText>
           }
           onChangeText={(text) => priceRange.setText(bound, text)}
-          containerStyle={styles.field}
         />
       ))}
-    </Row>
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', marginTop: spacing.xs },
-  field: { flex: 1 },
-});

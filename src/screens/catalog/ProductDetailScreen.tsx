@@ -1,5 +1,7 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsOffline } from '../../api/connectivity';
 import { useCachedProductSummary, useProductQuery } from '../../api/products';
 import { Header } from '../../components/Header';
 import { RetryNotice } from '../../components/RetryNotice';
@@ -8,6 +10,7 @@ import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { radii, spacing } from '../../constants/theme';
 import { hasErrorCode } from '../../lib/ApiError';
 import type { ScreenProps } from '../../lib/navigation';
+import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryFallback } from '../shared/QueryFallback';
 import { AddToCartBar } from './AddToCartBar';
 import { ProductHeading } from './ProductHeading';
@@ -21,6 +24,8 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>) {
 }
 
 function ProductContent({ productId }: { productId: string }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const layoutRef = useRef<ProductLayoutHandle>(null);
   const productQuery = useProductQuery(productId);
   const summary = useCachedProductSummary(productId);
@@ -58,7 +63,13 @@ function ProductContent({ productId }: { productId: string }) {
     >
       {overview && price && <ProductHeading product={overview} price={price} />}
       {product && <ProductSections product={product} selection={selection} />}
-      {!product && error && <RetryNotice error={error} onRetry={() => void productQuery.refetch()} />}
+      {!product &&
+        error &&
+        (isOffline ? (
+          <OfflineBanner message={t('catalog.product.offlineBody')} style={styles.offlineBanner} />
+        ) : (
+          <RetryNotice error={error} onRetry={() => void productQuery.refetch()} />
+        ))}
       {!product && !error && <SectionsSkeleton hasHeading={!overview} />}
     </ProductLayout>
   );
@@ -78,6 +89,7 @@ function SectionsSkeleton({ hasHeading }: { hasHeading: boolean }) {
 }
 
 const styles = StyleSheet.create({
+  offlineBanner: { marginHorizontal: 0 },
   skeleton: { gap: spacing.md },
   skeletonOptions: { marginTop: spacing.xl },
 });

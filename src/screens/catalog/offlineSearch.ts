@@ -36,7 +36,9 @@ export const hasVariantFilter = (filters: ProductFilters) => VARIANT_FILTERS.som
 /** The offline counterpart of `GET /catalog/filters`. */
 export function listFilterOptions(products: ProductSummary[]): FilterOptions {
   return {
-    brands: [...new Set(products.map((product) => product.brand))].sort(),
+    brands: [...new Set(products.map((product) => product.brand))].sort((first, second) =>
+      first.localeCompare(second, 'tr'),
+    ),
     minPriceKurus: null,
     maxPriceKurus: null,
     sizes: [],

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Order } from '../../api/orders';
 import { useCurrentUser } from '../../api/session';
 import { Card } from '../../components/Card';
+import { FieldRow } from '../../components/FieldRow';
 import { Footnote } from '../../components/Footnote';
-import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
 import { FormTextField } from '../../components/TextField';
 import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../../constants/inputProps';
@@ -13,6 +13,7 @@ import { detectCardBrand, formatCardNumber, formatExpiry } from '../../lib/payme
 import { extractDigits } from '../../lib/text';
 import { CardBrandMark } from './CardBrandMark';
 import { CARD_RULES, type CardValues } from './cardValues';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface CardFieldsProps {
   form: UseFormReturn<CardValues>;
@@ -24,6 +25,7 @@ export function CardFields({ form: { control, setFocus }, lastPayment }: CardFie
   const [cardNumber, email] = useWatch({ control, name: ['cardNumber', 'email'] });
   const hasNoEmail = useCurrentUser()?.email === null;
   const isEmailShown = hasNoEmail || email !== '' || lastPayment?.failureReason === 'invalid_email';
+  useLeaveGuard(cardNumber !== '', t('checkout.card.leaveBody'));
 
   return (
     <View>
@@ -38,11 +40,12 @@ export function CardFields({ form: { control, setFocus }, lastPayment }: CardFie
           formatText={formatCardNumber}
           inputMode="numeric"
           autoComplete="cc-number"
+          maxFontSizeMultiplier={1.2}
           {...NEXT_FIELD_PROPS}
           onSubmitEditing={() => setFocus('expiry')}
           trailing={<CardBrandMark brand={detectCardBrand(cardNumber)} />}
         />
-        <Row style={styles.columns}>
+        <FieldRow>
           <FormTextField
             control={control}
             name="expiry"
@@ -54,7 +57,6 @@ export function CardFields({ form: { control, setFocus }, lastPayment }: CardFie
             autoComplete="cc-exp"
             {...NEXT_FIELD_PROPS}
             onSubmitEditing={() => setFocus('cvc')}
-            containerStyle={styles.column}
           />
           <FormTextField
             control={control}
@@ -68,9 +70,8 @@ export function CardFields({ form: { control, setFocus }, lastPayment }: CardFie
             autoComplete="cc-csc"
             {...NEXT_FIELD_PROPS}
             onSubmitEditing={() => setFocus('cardHolderName')}
-            containerStyle={styles.column}
           />
-        </Row>
+        </FieldRow>
         <FormTextField
           control={control}
           name="cardHolderName"
@@ -99,6 +100,4 @@ export function CardFields({ form: { control, setFocus }, lastPayment }: CardFie
 
 const styles = StyleSheet.create({
   card: { padding: 14 },
-  columns: { alignItems: 'flex-start' },
-  column: { flex: 1 },
 });

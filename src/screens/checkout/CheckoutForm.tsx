@@ -94,8 +94,12 @@ export function CheckoutForm(props: CheckoutFormProps) {
     mutation.mutate(() => placeOrder(request, address), { onError: handleRefusal });
   }
 
-  const total = formatKurus(quote.totalKurus);
-  const submitLabel = isCard ? t('checkout.pay', { total }) : t('checkout.placeOrder', { total });
+  function getSubmitLabel() {
+    if (isQuoteOutdated) return t('checkout.totalPending');
+    if (!address) return t('checkout.addAddressFirst');
+    return t(isCard ? 'checkout.pay' : 'checkout.placeOrder', { total: formatKurus(quote.totalKurus) });
+  }
+
   const isRetry = isCard && order?.totalKurus === quote.totalKurus;
   return (
     <>
@@ -140,8 +144,8 @@ export function CheckoutForm(props: CheckoutFormProps) {
             {t('checkout.paymentObligation')}
           </AppText>
           <Button
-            label={isQuoteOutdated ? t('checkout.totalPending') : submitLabel}
-            icon={isCard && !isQuoteOutdated ? 'lock-closed' : undefined}
+            label={getSubmitLabel()}
+            icon={isCard && address && !isQuoteOutdated ? 'lock-closed' : undefined}
             isDisabled={isOffline || isAuthorizing || quoteError !== null}
             isLoading={mutation.isPending || (isQuoteOutdated && !quoteError)}
             onPress={isCard && address ? () => void cardForm.handleSubmit(submitOrder)() : submitOrder}

@@ -48,14 +48,17 @@ describe('options', () => {
     expect(screen.getByRole('heading', { name: "We aren't taking orders yet" })).toBeOnTheScreen();
   });
 
-  it('opens the address form for a shopper without an address', async () => {
-    api.onGet('/provinces').reply(200, { items: [], nextCursor: null });
-    const { actor } = await renderCheckout({ addresses: [] });
+  it.each([/Add an address/, 'Enter your address'])(
+    'opens the address form through %s without an address',
+    async (name) => {
+      api.onGet('/provinces').reply(200, { items: [], nextCursor: null });
+      const { actor } = await renderCheckout({ addresses: [] });
 
-    await pressByRole(actor, /Add an address/);
+      await pressByRole(actor, name);
 
-    expect(screen.getByLabelText('Full name')).toBeOnTheScreen();
-  });
+      expect(screen.getByLabelText('Full name')).toBeOnTheScreen();
+    },
+  );
 
   it('orders to the address chosen in the sheet', async () => {
     const addresses = [
@@ -127,6 +130,16 @@ describe('when a later request fails', () => {
 
     expect(screen.getByRole('button', { name: 'Confirm order · ₺1.005' })).toBeEnabled();
   });
+});
+
+it('asks before going back from a typed card', async () => {
+  const { actor } = await renderCheckout();
+  await fillCard();
+
+  await pressByRole(actor, 'Back');
+  await pressByRole(actor, 'Continue paying');
+
+  expect(screen.getByLabelText('Card number')).toHaveDisplayValue('5528 7900 0000 0008');
 });
 
 describe('terms', () => {

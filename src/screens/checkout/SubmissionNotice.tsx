@@ -24,7 +24,7 @@ export function SubmissionNotice({ submission: { error, isPending }, order }: Su
 
   // The request may have reached the server although its response was lost.
   if (error instanceof ApiError && error.code === 'offline') {
-    return <Notice tone="error" title={t('errors.offline')} message={t('checkout.safeToRetry')} />;
+    return <Notice tone="error" title={t('checkout.connectionLost')} message={t('checkout.safeToRetry')} />;
   }
 
   const reason = hasErrorCode(error, 'payment_failed') ? (error.details.reason as FailureReason) : undefined;

@@ -2,11 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { useCartItemCount } from '../../stores/cart';
+import { dismissToast } from '../../stores/overlays';
 
 export function CartButton({ variant }: { variant?: 'overlay' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const itemCount = useCartItemCount();
+
+  function openCart() {
+    // The toast of an added product offers to open Cart.
+    dismissToast();
+    navigation.navigate('Cart');
+  }
 
   return (
     <IconButton
@@ -14,7 +21,7 @@ export function CartButton({ variant }: { variant?: 'overlay' }) {
       label={t('cart.openCart', { count: itemCount })}
       variant={variant}
       badgeCount={itemCount}
-      onPress={() => navigation.navigate('Cart')}
+      onPress={openCart}
     />
   );
 }

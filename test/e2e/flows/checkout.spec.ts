@@ -10,6 +10,8 @@ import {
 } from '../support/checkoutActions.ts';
 import { expect, test } from '../support/fixtures.ts';
 
+const SLOW_NETWORK = { latency: 400, downloadThroughput: 50_000, uploadThroughput: 20_000 };
+
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
@@ -52,6 +54,7 @@ test('acceptance check 1: a guest is asked to sign in at checkout and keeps the 
 });
 
 test('acceptance check 2: shipping is free at 1,600 TRY and 75 TRY at 900 TRY', async ({ shop, openApp }) => {
+  await createAddress(shop, BUYER_EMAIL);
   const page = await openApp('about:blank', { email: BUYER_EMAIL });
   await addToCart(page, await createDeck(shop, { priceKurus: 90000 }));
   await addToCart(page, await createDeck(shop, { title: 'İkinci Tahta', priceKurus: 70000 }));
@@ -89,6 +92,7 @@ test('acceptance check 4: failing 3D Secure returns to Checkout and loses no sto
 
   await expect(page.getByRole('alert')).toContainText('3D Secure verification failed');
   await expect(getHeading(page, 'Checkout')).toBeVisible();
+  expect(await getStock(shop, deck)).toBe(4);
   await shop.advanceMinutes(31);
   expect(await listOrders(shop, BUYER_EMAIL)).toMatchObject([{ status: 'pending_payment', paymentStatus: 'failed' }]);
   expect(await getStock(shop, deck)).toBe(5);
@@ -141,4 +145,29 @@ test('a lost order response and an app restart give one order for the last unit'
   await expect(getHeading(page, 'Order confirmed')).toBeVisible();
   expect(await listOrders(shop, BUYER_EMAIL)).toHaveLength(1);
   expect(await getStock(shop, deck)).toBe(0);
+});
+
+test('a card typed before the connection drops pays one order on a slow network', async ({ shop, openApp }) => {
+  const page = await openCheckout({ shop, openApp }, await createDeck(shop));
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  const setOffline = (offline) => session.send('Network.emulateNetworkConditions', { ...SLOW_NETWORK, offline });
+  await fillCard(page);
+
+  await setOffline(true);
+  await page.getByRole('radio', { name: 'Cash on delivery' }).click();
+  await expect(getButton(page, 'Waiting for the total')).toBeDisabled();
+  await page.getByRole('radio', { name: 'Credit or debit card' }).click();
+  await setOffline(false);
+  await page.getByRole('checkbox').click();
+
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/payments', dropResponse, { times: 1 });
+  await getButton(page, 'Pay ₺975').click();
+  await expect(page.getByRole('alert')).toContainText('The connection dropped');
+  await getButton(page, 'Pay ₺975').click();
+  await getBankButton(page, 'Pass').click();
+
+  await expect(getHeading(page, 'Order confirmed')).toBeVisible();
+  expect(await listOrders(shop, BUYER_EMAIL)).toMatchObject([{ paymentStatus: 'paid' }]);
 });

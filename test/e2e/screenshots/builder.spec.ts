@@ -26,6 +26,19 @@ test('the builder, step by step', async ({ openApp, t }) => {
   await saveScreenshot(page, 'builder-5-review');
   await page.getByRole('switch').last().scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'builder-6-hardware');
+
+  await pressButton(page, t('builder.addToCart'));
+  await pressButton(page, t('common.back'));
+  await page.getByRole('tab', { name: t('builder.parts.grip') }).click();
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByRole('radio').first().click();
+  await expect(page.getByText(t('builder.offlineBody'))).toBeVisible();
+  await saveScreenshot(page, 'builder-7-offline');
+  await page.context().setOffline(false);
+  await pressButton(page, t('builder.next.review'));
+  await pressButton(page, t('builder.addToCart'));
+  await saveScreenshot(page, 'builder-8-duplicates');
 });
 
 test('help me choose, and the shared page', async ({ openApp, shop, t }) => {

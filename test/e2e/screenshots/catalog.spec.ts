@@ -13,7 +13,7 @@ test('home', async ({ openApp, t }) => {
   await saveScreenshot(page, 'home-end');
 });
 
-test('catalog', async ({ openApp, t }) => {
+test('catalog', async ({ openApp, shop, t }) => {
   const page = await openApp('/catalog');
   await expect(getButton(page, /İznik Lale/)).toBeVisible();
   await saveScreenshot(page, 'catalog');
@@ -38,7 +38,22 @@ test('catalog', async ({ openApp, t }) => {
 
   await getButton(page, t('catalog.showAllProducts')).click();
   await expect(getButton(page, /İznik Lale/)).toBeVisible();
-  await page.context().setOffline(true);
+  await page.route(`${shop.url}/**`, (route) => route.abort());
+  await page.getByRole('searchbox').fill('lodos');
+  await expect(page.getByText(t('errors.offline'))).toBeVisible();
+  await saveScreenshot(page, 'catalog-offline-search');
+  await getButton(page, t('catalog.filters.title')).click();
+  await page.getByText(t('catalog.filters.offlineHint')).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'catalog-offline-filters');
+  await getButton(page, t('common.close')).click();
+  await getButton(page, /İznik Lale/).click();
+  await expect(page.getByText(t('catalog.product.offlineBody'))).toBeVisible();
+  await saveScreenshot(page, 'product-offline');
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await page.getByRole('searchbox').fill('kask');
+  await expect(page.getByText(t('catalog.noOfflineMatchesHint'))).toBeVisible();
+  await saveScreenshot(page, 'catalog-offline-no-matches');
+  await getButton(page, t('catalog.showAllProducts')).click();
   await expect(page.getByText(t('catalog.offlineCached'))).toBeVisible();
   await saveScreenshot(page, 'catalog-offline');
 });

@@ -104,6 +104,15 @@ test('checkout by card', async ({ shop, openApp, t }) => {
 
   await getSubmitButton(page).click();
   await expect(getBankButton(page, 'Pass')).toBeVisible();
+  await page.route(`${shop.url}/**`, (route) => route.abort());
+  await getBankButton(page, 'Pass').click();
+  await expect(page.getByRole('heading', { name: t('checkout.bank.loadFailedTitle') })).toBeVisible();
+  await saveScreenshot(page, 'checkout-bank-page-failed');
+  await page.unrouteAll();
+  await getButton(page, t('checkout.bank.backToPayment')).click();
+
+  await getSubmitButton(page).click();
+  await expect(getBankButton(page, 'Pass')).toBeVisible();
   await page.route(`${shop.url}/orders/*`, async (route) => {
     const order = await (await route.fetch()).json();
     await route.fulfill({ json: { ...order, lastPayment: { ...order.lastPayment, status: 'authorizing' } } });
@@ -136,6 +145,35 @@ test('checkout by transfer', async ({ shop, openApp, t }) => {
   await getSubmitButton(page).click();
   await expect(page.getByRole('heading', { name: t('orders.confirmed.transferTitle') })).toBeVisible();
   await saveScreenshot(page, 'order-confirmed-transfer');
+});
+
+test('checkout of a phone-only account on a failing connection', async ({ shop, openApp, t }) => {
+  await createAddress(shop, BUYER_EMAIL);
+  const page = await openWithCart({ shop, openApp }, '/cart', { email: BUYER_EMAIL });
+  const user = await shop.sendRequest('GET', '/me', { email: BUYER_EMAIL });
+  await page.route('**/me', (route) => route.fulfill({ json: { ...user, email: null, phone: '+905320001234' } }));
+  await page.goto('/checkout');
+  await fillCard(page, t('checkout.card', { returnObjects: true }));
+  const emailField = page.getByRole('textbox', { name: t('checkout.card.email') });
+  await emailField.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await saveScreenshot(page, 'checkout-email');
+
+  await getButton(page, t('common.back')).click();
+  await saveScreenshot(page, 'checkout-leave');
+  await getButton(page, t('checkout.bank.stay')).click();
+
+  await emailField.fill('ada@example.com');
+  await page.getByRole('checkbox').click();
+  await page.route(`${shop.url}/orders`, (route) => route.abort());
+  await getSubmitButton(page).click();
+  await expect(page.getByText(t('checkout.connectionLost'))).toBeVisible();
+  await expect(getSubmitButton(page)).toBeEnabled();
+  await saveScreenshot(page, 'checkout-connection-lost');
+
+  await page.route('**/cart/quote', (route) => route.fulfill({ status: 503, json: {} }));
+  await page.getByRole('radio', { name: t('orders.paymentMethod.cod') }).click();
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await saveScreenshot(page, 'checkout-quote-error');
 });
 
 test('checkout in a shop without seller details', async ({ shop, openApp, t }) => {
