@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -16,8 +16,9 @@ import { colors, radii, spacing } from '../../constants/theme';
 import type { ScreenProps } from '../../lib/navigation';
 import { useServices } from '../../services/ServicesContext';
 import { useChallengeStore } from '../../stores/checkout';
-import { confirmAction, showErrorToast } from '../../stores/overlays';
+import { showErrorToast } from '../../stores/overlays';
 import { OfflineBanner } from '../shared/OfflineBanner';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useOrderConfirmation } from './useOrderConfirmation';
 
 const hasPath = (url: string, path: string) => url.split('?')[0]?.endsWith(path);
@@ -49,17 +50,7 @@ export function BankVerificationScreen({ route }: ScreenProps<'BankVerification'
     if (shouldClose && isFocused) navigation.goBack();
   }, [shouldClose, isFocused, navigation]);
 
-  usePreventRemove(pageState === 'open' && !isConfirming && !shouldClose, ({ data }) => {
-    // A reset is the move to Order Confirmed, which can precede this screen's next render.
-    if (data.action.type === 'RESET') return navigation.dispatch(data.action);
-    void confirmAction({
-      title: t('checkout.bank.leaveTitle'),
-      message: t('checkout.bank.leaveBody'),
-      confirmLabel: t('checkout.bank.leave'),
-      cancelLabel: t('checkout.bank.stay'),
-      isDestructive: true,
-    }).then((isLeaving) => isLeaving && navigation.isFocused() && navigation.dispatch(data.action));
-  });
+  useLeaveGuard(pageState === 'open' && !isConfirming && !shouldClose, t('checkout.bank.leaveBody'));
 
   function handleNavigate(url: string) {
     if (!challenge || !hasPath(url, challenge.resultPath)) return;

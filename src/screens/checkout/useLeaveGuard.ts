@@ -2,9 +2,10 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../stores/overlays';
 
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+// The checkout's own moves: to Order Confirmed, and back to Cart after a change of price or stock.
+const UNGUARDED_ACTION_TYPES = ['RESET', 'POP_TO'];
 
-/** Asks before the user goes back from a payment. The app's own moves, to Order Confirmed or to Cart, pass. */
+/** Asks before the user leaves a payment screen, while `isActive`. */
 export function useLeaveGuard(isActive: boolean, message: string): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -19,7 +20,7 @@ export function useLeaveGuard(isActive: boolean, message: string): void {
     });
 
   usePreventRemove(isActive, ({ data: { action } }) => {
-    if (!BACK_ACTION_TYPES.includes(action.type)) return navigation.dispatch(action);
+    if (UNGUARDED_ACTION_TYPES.includes(action.type)) return navigation.dispatch(action);
     void confirmLeaving().then((isLeaving) => isLeaving && navigation.isFocused() && navigation.dispatch(action));
   });
 }
