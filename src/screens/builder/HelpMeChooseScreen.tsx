@@ -51,11 +51,10 @@ export function HelpMeChooseScreen() {
     });
   }
 
-  const submitAnswers = handleSubmit(
-    openSuggestion,
+  function submitAnswers() {
     // The sizes can be scrolled out of view, and take no focus.
-    (errors) => errors.shoeSize && scrollRef.current?.scrollTo({ y: 0 }),
-  );
+    void handleSubmit(openSuggestion, (errors) => errors.shoeSize && scrollRef.current?.scrollTo({ y: 0 }))();
+  }
 
   return (
     <Screen>
@@ -106,7 +105,7 @@ export function HelpMeChooseScreen() {
         </View>
       </ScrollBody>
       <ActionBar>
-        <Button label={t('builder.suggest')} icon="sparkles" onPress={() => void submitAnswers()} />
+        <Button label={t('builder.suggest')} icon="sparkles" onPress={submitAnswers} />
       </ActionBar>
     </Screen>
   );

@@ -81,7 +81,7 @@ function SuggestionResult({ answers }: { answers: RiderAnswers }) {
           <ListRow
             {...CATEGORY_STYLES.complete}
             title={t('builder.browseCompletes')}
-            subtitle={t('builder.separateParts')}
+            subtitle={t('builder.completesHint')}
             onPress={openCompletes}
           />
         </RowGroup>

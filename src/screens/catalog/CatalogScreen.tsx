@@ -22,8 +22,8 @@ import { BuilderButton } from './BuilderButton';
 import { CategoryChips } from './CategoryChips';
 import { listActiveFilters } from './filters';
 import { FilterSheet } from './FilterSheet';
-import { hasVariantFilter, searchProducts } from './offlineSearch';
-import { CachedProductGrid, ProductGrid } from './ProductGrid';
+import { OfflineResults } from './OfflineResults';
+import { ProductGrid } from './ProductGrid';
 import { SortButton } from './SortButton';
 import { useCatalogCriteria } from './useCatalogCriteria';
 
@@ -39,7 +39,6 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
   const countsQuery = useProductCountsQuery({ ...filters, query });
   const cachedProducts = useCachedProducts();
   const hasServerResults = productsQuery.data !== undefined && !productsQuery.isPlaceholderData;
-  const offlineMatches = cachedProducts && !hasServerResults ? searchProducts(cachedProducts, criteria) : undefined;
   const activeFilters = listActiveFilters(t, filters);
   const isNarrowed = Boolean(query ?? category) || activeFilters.length > 0;
 
@@ -50,13 +49,6 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
     return () => cancelAnimationFrame(frame);
   }, [params]);
 
-  function getOfflineMessage() {
-    if (!cachedProducts || !offlineMatches) return t('catalog.offlineCached');
-    return t(hasVariantFilter(filters) ? 'catalog.offlineSearchWithoutSizes' : 'catalog.offlineSearch', {
-      count: cachedProducts.length,
-    });
-  }
-
   const noMatchesState = (
     <EmptyState illustration="emptySearch" title={t('catalog.noProducts')} message={t('catalog.noProductsHint')}>
       {query && countsQuery.data?.total ? (
@@ -66,20 +58,6 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
       )}
     </EmptyState>
   );
-
-  function renderResults() {
-    const criteriaKey = JSON.stringify(criteria);
-    if (!offlineMatches) {
-      const emptyState = isNarrowed ? noMatchesState : <EmptyShopState />;
-      return <ProductGrid criteriaKey={criteriaKey} query={productsQuery} emptyState={emptyState} />;
-    }
-    if (offlineMatches.length > 0) return <CachedProductGrid key={criteriaKey} products={offlineMatches} />;
-    return (
-      <EmptyState illustration="offline" title={t('errors.offline')} message={t('catalog.noOfflineMatchesHint')}>
-        <Button label={t('catalog.showAllProducts')} onPress={resetState} />
-      </EmptyState>
-    );
-  }
 
   return (
     <Screen>
@@ -111,9 +89,6 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
           onPress={() => setIsFilterSheetOpen(true)}
         />
       </Row>
-      {offlineMatches?.length !== 0 && (offlineMatches ?? productsQuery.data) && (
-        <OfflineBanner message={getOfflineMessage()} />
-      )}
       <CategoryChips
         counts={cachedProducts && countsQuery.isPlaceholderData ? undefined : countsQuery.data}
         isLoading={countsQuery.isPending && !cachedProducts}
@@ -124,7 +99,18 @@ export function CatalogScreen({ route: { params } }: TabScreenProps<'Catalog'>) 
         activeFilters={activeFilters}
         onChange={(nextFilters) => updateState({ filters: nextFilters })}
       />
-      {renderResults()}
+      {cachedProducts && !hasServerResults ? (
+        <OfflineResults cachedProducts={cachedProducts} criteria={criteria} onReset={resetState} />
+      ) : (
+        <>
+          {productsQuery.data && <OfflineBanner message={t('catalog.offlineCached')} />}
+          <ProductGrid
+            criteriaKey={JSON.stringify(criteria)}
+            query={productsQuery}
+            emptyState={isNarrowed ? noMatchesState : <EmptyShopState />}
+          />
+        </>
+      )}
       {isFilterSheetOpen && (
         <FilterSheet
           query={query}

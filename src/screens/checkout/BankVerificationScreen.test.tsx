@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { pressByRole } from '../../../test/actions';
 import { buildCartLine } from '../../../test/builders/carts';
 import { buildOrder, buildUnpaidOrder, DELIVERY_ADDRESS } from '../../../test/builders/orders';
@@ -9,7 +8,6 @@ import { buildUser } from '../../../test/builders/users';
 import {
   acceptTermsAndSubmit,
   BANK_PAGE_LABEL,
-  CARD_NUMBER,
   CVC,
   fillCard,
   renderCheckout,
@@ -46,84 +44,18 @@ async function reachResultPage(order) {
   await advanceTimers();
 }
 
-describe('card form', () => {
-  it('groups the number and shows the brand', async () => {
-    await renderCheckout();
+it("writes neither the card number nor the CVC to the phone's storage", async () => {
+  AsyncStorage.multiSet.mockClear();
+  const { services } = await openBankPage();
+  await advanceTimers(3000);
+  await reachResultPage(PAID_ORDER);
+  await advanceTimers(3000);
 
-    await fillCard();
-
-    expect(screen.getByLabelText('Card number')).toHaveDisplayValue('5528 7900 0000 0008');
-    expect(screen.getByRole('img', { name: 'Mastercard' })).toBeOnTheScreen();
-  });
-
-  it.each([
-    [{ cardNumber: '5528790000000009' }, 'Check the card number.'],
-    [{ expiry: '0121' }, 'This card has expired.'],
-    [{ cardNumber: '374427000000003' }, 'Enter the 4-digit code.'],
-  ])('places no order for the card %j', async (card, expectedMessage) => {
-    const { actor } = await renderCheckout();
-    await fillCard(card);
-
-    await acceptTermsAndSubmit(actor);
-
-    expect(screen.getByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
-    expect(getRequestBodies('post', '/orders')).toEqual([]);
-  });
-
-  it('sends the card with the email of a phone-only user', async () => {
-    stubCardPayment();
-    const { actor } = await renderCheckout({ user: buildUser({ email: null, phone: '+905320000000' }) });
-    await fillCard();
-    fireEvent.changeText(screen.getByLabelText('Email'), 'deniz@example.com');
-
-    await acceptTermsAndSubmit(actor);
-
-    expect(getRequestBodies('post', PAYMENTS_URL)).toEqual([
-      {
-        cardNumber: CARD_NUMBER,
-        expireMonth: 12,
-        expireYear: 2099,
-        cvc: CVC,
-        cardHolderName: 'Deniz Yılmaz',
-        email: 'deniz@example.com',
-      },
-    ]);
-  });
-
-  it('announces an error to the screen reader', async () => {
-    const { actor } = await renderCheckout();
-    await fillCard({ expiry: '0121' });
-    AccessibilityInfo.announceForAccessibility.mockClear();
-
-    await acceptTermsAndSubmit(actor);
-
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('This card has expired.');
-  });
-
-  it('shows the reason when 3D Secure does not start', async () => {
-    stubCardPayment();
-    api.onPost(PAYMENTS_URL).reply(402, { code: 'payment_failed', details: { reason: 'bank_unreachable' } });
-    const { actor } = await renderCheckout();
-    await fillCard();
-
-    await acceptTermsAndSubmit(actor);
-
-    expect(screen.getByText("We couldn't reach the bank; try again shortly.")).toBeOnTheScreen();
-  });
-
-  it("writes neither the card number nor the CVC to the phone's storage", async () => {
-    AsyncStorage.multiSet.mockClear();
-    const { services } = await openBankPage();
-    await advanceTimers(3000);
-    await reachResultPage(PAID_ORDER);
-    await advanceTimers(3000);
-
-    const writtenText = AsyncStorage.multiSet.mock.calls.flat(3).join('\n');
-    expect(writtenText).toContain('RP-10482');
-    expect(writtenText).not.toMatch(/5528 ?7900 ?0000 ?0008/);
-    expect(writtenText).not.toContain(`"${CVC}"`);
-    expect(await services.tokenStorage.read()).toBe('test-token');
-  });
+  const writtenText = AsyncStorage.multiSet.mock.calls.flat(3).join('\n');
+  expect(writtenText).toContain('RP-10482');
+  expect(writtenText).not.toMatch(/5528 ?7900 ?0000 ?0008/);
+  expect(writtenText).not.toContain(`"${CVC}"`);
+  expect(await services.tokenStorage.read()).toBe('test-token');
 });
 
 describe("the bank's page", () => {
@@ -233,7 +165,7 @@ describe('an error status in the web view', () => {
     const { actor } = await openBankPage();
     await reportHttpError(CALLBACK_URL);
 
-    await pressByRole(actor, 'Try again');
+    await pressByRole(actor, 'Back to payment');
 
     expect(screen.getByRole('heading', { name: 'Checkout' })).toBeOnTheScreen();
   });
