@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useClientId } from '../lib/useClientId';
 import { sendRequest, type RequestBody, type ResponseBody, type Schemas } from './client';
 import { HOME_KEY } from './home';
 import { queryClient } from './queryClient';
@@ -23,12 +24,15 @@ export function useStaffBannersQuery() {
 
 /** Creates a banner, or replaces the one with `bannerId`. */
 export function useSaveBannerMutation(bannerId: string | undefined) {
+  const newBannerId = useClientId();
   return useMutation({
     mutationFn: (body: BannerBody) =>
       bannerId
         ? sendRequest('put', '/staff/banners/{id}', { path: { id: bannerId }, body })
-        : sendRequest('post', '/staff/banners', { body }),
+        : sendRequest('post', '/staff/banners', { body: { ...body, id: newBannerId } }),
     onSuccess: storeBanners,
+    // A request that failed on the way back may have been applied.
+    onError: () => void queryClient.invalidateQueries({ queryKey: STAFF_BANNERS_KEY }),
     meta: { hasInlineError: true },
   });
 }

@@ -1,4 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { useClientId } from '../lib/useClientId';
 import { sendRequest, type RequestBody, type Schemas } from './client';
 import { cursorPaging, queryClient, type Page } from './queryClient';
 
@@ -13,6 +14,8 @@ export type ProductFilter = (typeof PRODUCT_FILTERS)[number];
 
 const STAFF_PRODUCTS_KEY = ['staffProducts'];
 const getProductKey = (productId: string) => [...STAFF_PRODUCTS_KEY, 'detail', productId];
+
+export const refreshStaffProducts = () => queryClient.invalidateQueries({ queryKey: STAFF_PRODUCTS_KEY });
 
 export function useStaffProductsQuery(criteria: { query?: string; status?: ProductFilter }) {
   return useInfiniteQuery({
@@ -69,10 +72,13 @@ export function usePriceHistoryQuery(variantId: string) {
   });
 }
 
-function getChangedFields(initialBody: ProductBody, body: ProductBody): Partial<ProductBody> {
+/** Only the fields that differ from `initialBody`, so that saving keeps what a colleague changed in the others. */
+function toProductChanges(initialBody: ProductBody, body: ProductBody): RequestBody<'patch', '/staff/products/{id}'> {
   const isChanged = ([name, value]: [string, unknown]) =>
     JSON.stringify(value) !== JSON.stringify(initialBody[name as keyof ProductBody]);
-  return Object.fromEntries(Object.entries(body).filter(isChanged));
+  const changes: Partial<ProductBody> = Object.fromEntries(Object.entries(body).filter(isChanged));
+  if (!changes.variants) return changes;
+  return { ...changes, loadedVariantIds: initialBody.variants.flatMap((variant) => variant.id ?? []) };
 }
 
 function useProductMutation<Variables = void>(mutationFn: (variables: Variables) => Promise<StaffProduct>) {
@@ -85,13 +91,14 @@ function useProductMutation<Variables = void>(mutationFn: (variables: Variables)
   });
 }
 
-export const useCreateProductMutation = () =>
-  useProductMutation((body: ProductBody) => sendRequest('post', '/staff/products', { body }));
+export function useCreateProductMutation() {
+  const id = useClientId();
+  return useProductMutation((body: ProductBody) => sendRequest('post', '/staff/products', { body: { ...body, id } }));
+}
 
-/** Sends only the fields that differ from `initialBody`, so that saving keeps what a colleague changed in the others. */
 export const useUpdateProductMutation = (id: string, initialBody: ProductBody) =>
   useProductMutation((body: ProductBody) =>
-    sendRequest('patch', '/staff/products/{id}', { path: { id }, body: getChangedFields(initialBody, body) }),
+    sendRequest('patch', '/staff/products/{id}', { path: { id }, body: toProductChanges(initialBody, body) }),
   );
 
 export const useSaveSaleMutation = (id: string) =>
@@ -100,7 +107,12 @@ export const useSaveSaleMutation = (id: string) =>
 export const useEndSaleMutation = (id: string) =>
   useProductMutation(() => sendRequest('delete', '/staff/products/{id}/sale', { path: { id } }));
 
-export const useChangeStockMutation = (variantId: string) =>
-  useProductMutation((body: StockChangeBody) =>
-    sendRequest('post', '/staff/variants/{id}/stock-changes', { path: { id: variantId }, body }),
+export function useChangeStockMutation(variantId: string) {
+  const idempotencyKey = useClientId();
+  return useProductMutation((body: StockChangeBody) =>
+    sendRequest('post', '/staff/variants/{id}/stock-changes', {
+      path: { id: variantId },
+      body: { ...body, idempotencyKey },
+    }),
   );
+}

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useClientId } from '../lib/useClientId';
 import { sendRequest, type RequestBody, type Schemas } from './client';
 import { queryClient } from './queryClient';
 import { CURRENT_USER_KEY } from './session';
@@ -20,11 +21,10 @@ export function useShopSettingsQuery() {
 function useSettingsMutation<Input = void>(mutationFn: (input: Input) => Promise<ShopSettings>) {
   return useMutation({
     mutationFn,
-    onSuccess(settings) {
-      queryClient.setQueryData(SETTINGS_KEY, settings);
-      // The settings reach the public configuration, quotes, orders and the staff overview.
-      void queryClient.invalidateQueries();
-    },
+    onSuccess: (settings) => queryClient.setQueryData(SETTINGS_KEY, settings),
+    // The settings reach the public configuration, quotes, orders and the staff overview. A request that failed on the
+    // way back may also have been applied.
+    onSettled: () => void queryClient.invalidateQueries(),
     meta: { hasInlineError: true },
   });
 }
@@ -43,12 +43,14 @@ export const useRemoveBankAccountMutation = () =>
   useSettingsMutation(() => sendRequest('delete', '/staff/settings/bank-account', {}));
 
 /** Creates a carrier, or replaces the one with `carrierId`. */
-export const useSaveCarrierMutation = (carrierId?: string) =>
-  useSettingsMutation((body: RequestBody<'post', '/staff/settings/carriers'>) =>
+export function useSaveCarrierMutation(carrierId?: string) {
+  const newCarrierId = useClientId();
+  return useSettingsMutation((body: RequestBody<'post', '/staff/settings/carriers'>) =>
     carrierId
       ? sendRequest('put', '/staff/settings/carriers/{id}', { path: { id: carrierId }, body })
-      : sendRequest('post', '/staff/settings/carriers', { body }),
+      : sendRequest('post', '/staff/settings/carriers', { body: { ...body, id: newCarrierId } }),
   );
+}
 
 export function useStaffMembersQuery() {
   return useQuery({

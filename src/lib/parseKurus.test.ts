@@ -8,6 +8,8 @@ it.each([
   [' 1299,9 TL ', 129_990],
   ['1 299,90', 129_990],
   ['0,05', 5],
+  ['749.90', 74_990],
+  ['1299.9', 129_990],
 ])('parses "%s" as %i kuruş', (text, kurus) => {
   expect(parseKurus(text)).toEqual({ kurus });
 });

@@ -33,6 +33,13 @@ export function buildStaffProduct(overrides = {}) {
 
 export function buildStaffProductSummary(overrides = {}) {
   const { id, title, brand, category, status } = buildStaffProduct();
-  const figures = { priceKurus: 129_990, stock: 10, variantCount: 1, hasLowStock: false, hasSale: false };
+  const figures = {
+    priceKurus: 129_990,
+    stock: 10,
+    variantCount: 1,
+    hasLowStock: false,
+    hasSale: false,
+    isSaleRunning: false,
+  };
   return { id, title, brand, category, status, image: null, ...figures, ...overrides };
 }

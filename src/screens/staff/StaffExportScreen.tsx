@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { downloadOrdersCsv, useOrderCountQuery, type DayRange } from '../../api/reports';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
@@ -10,10 +9,10 @@ import { RowGroup } from '../../components/Card';
 import { Chip, ChipRow } from '../../components/Chip';
 import { DateField } from '../../components/DateField';
 import { FieldError } from '../../components/FieldFrame';
+import { FieldRow } from '../../components/FieldRow';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { RetryNotice } from '../../components/RetryNotice';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { formatDate, getShopDayStart, toShopDay } from '../../i18n/dates';
@@ -53,20 +52,10 @@ export function StaffExportScreen() {
         ))}
       </ChipRow>
       <ScrollBody>
-        <Row>
-          <DateField
-            label={t('staff.firstDay')}
-            day={range.from}
-            onChange={(from) => setRange({ ...range, from })}
-            containerStyle={styles.dateField}
-          />
-          <DateField
-            label={t('staff.lastDay')}
-            day={range.to}
-            onChange={(to) => setRange({ ...range, to })}
-            containerStyle={styles.dateField}
-          />
-        </Row>
+        <FieldRow>
+          <DateField label={t('staff.firstDay')} day={range.from} onChange={(from) => setRange({ ...range, from })} />
+          <DateField label={t('staff.lastDay')} day={range.to} onChange={(to) => setRange({ ...range, to })} />
+        </FieldRow>
         {rangeProblem && <FieldError message={t(`errors.${rangeProblem}`)} />}
         {countQuery.isLoadingError && (
           <RetryNotice error={countQuery.error} onRetry={() => void countQuery.refetch()} />
@@ -95,7 +84,3 @@ export function StaffExportScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  dateField: { flex: 1 },
-});

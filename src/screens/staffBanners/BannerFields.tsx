@@ -1,10 +1,9 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateField';
+import { FieldRow } from '../../components/FieldRow';
 import { FormSectionHeader } from '../../components/FormSectionHeader';
-import { Row } from '../../components/Row';
 import { FormTextField } from '../../components/TextField';
 import { createRequiredRules } from '../../i18n/textRules';
 import { FormDateField } from '../shared/FormDateField';
@@ -84,23 +83,16 @@ export function BannerDateFields({ control }: FieldGroupProps) {
   return (
     <>
       <FormSectionHeader title={t('staffBanners.dates')} />
-      <Row style={styles.days}>
-        <FormDateField
-          control={control}
-          name="startDay"
-          rules={{ deps: 'endDay' }}
-          label={t('staff.firstDay')}
-          containerStyle={styles.day}
-        />
+      <FieldRow>
+        <FormDateField control={control} name="startDay" rules={{ deps: 'endDay' }} label={t('staff.firstDay')} />
         <DateField
           label={t('staff.lastDay')}
           placeholder={t('staffBanners.noEnd')}
           day={field.value}
           error={fieldState.error?.message}
           onChange={field.onChange}
-          containerStyle={styles.day}
         />
-      </Row>
+      </FieldRow>
       {field.value && (
         <Button
           isCompact
@@ -112,8 +104,3 @@ export function BannerDateFields({ control }: FieldGroupProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  days: { alignItems: 'flex-start' },
-  day: { flex: 1 },
-});

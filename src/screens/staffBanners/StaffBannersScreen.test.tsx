@@ -54,6 +54,21 @@ it('creates a banner that opens a product, and lists it', async () => {
   expect(screen.getByRole('button', { name: 'Edit Seri' })).toBeOnTheScreen();
 });
 
+it("repeats a new banner's id after a lost response", async () => {
+  api.onPost('/media').reply(201, FIRST.image);
+  api.onPost('/staff/banners').networkError();
+  const { actor } = await renderBanners([]);
+  await pressByRole(actor, 'Add a banner');
+  await pressByRole(actor, 'Library');
+  await actor.type(screen.getByLabelText('Title'), 'Seri');
+
+  await pressByRole(actor, 'Save');
+  await pressByRole(actor, 'Save');
+
+  const [firstId, secondId] = getRequestBodies('post', '/staff/banners').map((body) => body.id);
+  expect(secondId).toEqual(expect.stringMatching(firstId));
+});
+
 it('saves the dates of an unchanged banner unchanged', async () => {
   const dates = { startsAt: '2027-01-09T21:00:00.000Z', endsAt: '2027-01-31T20:59:59.999Z' };
   api.onPut('/staff/banners/first').reply(200, { items: [FIRST] });

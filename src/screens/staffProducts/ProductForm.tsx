@@ -10,8 +10,9 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { confirmAction } from '../../stores/overlays';
 import { FormSwitchRow } from '../shared/FormSwitchRow';
 import { useFormSubmit } from '../shared/useFormSubmit';
+import { confirmPriceCuts } from './confirmPriceCuts';
 import { ProductDetailsFields } from './ProductDetailsFields';
-import { toProductBody, toProductFormValues, type ProductFormValues } from './productFormValues';
+import { listPriceChanges, toProductBody, toProductFormValues, type ProductFormValues } from './productFormValues';
 import { VariantListField } from './VariantListField';
 
 interface ProductFormProps {
@@ -28,9 +29,11 @@ export function ProductForm({ product, saveMutation, children }: ProductFormProp
   const { control } = form;
   const isActive = useWatch({ control, name: 'active' });
   const isNeverPublished = !product || product.status === 'draft';
+  const isPublishing = isActive && isNeverPublished;
 
-  async function confirmArchiving({ active }: ProductFormValues) {
-    if (active || !product?.active) return true;
+  async function confirmChanges(values: ProductFormValues) {
+    if (!product || isNeverPublished) return true;
+    if (values.active || !product.active) return confirmPriceCuts(listPriceChanges(product, values));
     return confirmAction({
       title: t('staffProducts.archiveTitle'),
       message: t('staffProducts.archiveBody'),
@@ -39,7 +42,10 @@ export function ProductForm({ product, saveMutation, children }: ProductFormProp
     });
   }
 
-  const { submitForm } = useFormSubmit(form, saveMutation, toProductBody, { shouldSave: confirmArchiving });
+  const { submitForm } = useFormSubmit(form, saveMutation, toProductBody, {
+    savedMessage: isPublishing ? t('staffProducts.published') : undefined,
+    shouldSave: confirmChanges,
+  });
 
   return (
     <>
@@ -56,7 +62,7 @@ export function ProductForm({ product, saveMutation, children }: ProductFormProp
             title={t('staffProducts.statuses.published')}
             subtitle={t(isNeverPublished ? 'staffProducts.draftHint' : 'staffProducts.archiveHint')}
           />
-          {isActive && isNeverPublished && (
+          {isPublishing && (
             <FormSwitchRow
               control={control}
               name="notify"
@@ -70,7 +76,7 @@ export function ProductForm({ product, saveMutation, children }: ProductFormProp
       </ScrollBody>
       <ActionBar>
         <Button
-          label={t(isActive && isNeverPublished ? 'staffProducts.publish' : 'common.save')}
+          label={t(isPublishing ? 'staffProducts.publish' : 'common.save')}
           isLoading={saveMutation.isPending}
           onPress={submitForm}
         />

@@ -1,12 +1,11 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useEndSaleMutation, useSaveSaleMutation, type StaffProduct } from '../../api/staffProducts';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { FieldRow } from '../../components/FieldRow';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { ScrollBody } from '../../components/ScrollBody';
 import { formatDateTime, toShopDay } from '../../i18n/dates';
 import { showErrorToast } from '../../stores/overlays';
@@ -14,8 +13,9 @@ import { DestructiveButton } from '../shared/DestructiveButton';
 import { FormDateField } from '../shared/FormDateField';
 import { FormSwitchRow } from '../shared/FormSwitchRow';
 import { useFormSubmit } from '../shared/useFormSubmit';
+import { confirmPriceCuts } from './confirmPriceCuts';
 import { ProductHeading } from './ProductHeading';
-import { toSaleBody, toSaleFormValues, type SaleFormValues } from './saleFormValues';
+import { listNewSalePrices, toSaleBody, toSaleFormValues, type SaleFormValues } from './saleFormValues';
 import { SalePriceFields } from './SalePriceFields';
 
 export function SaleForm({ product }: { product: StaffProduct }) {
@@ -26,10 +26,14 @@ export function SaleForm({ product }: { product: StaffProduct }) {
   const saveMutation = useSaveSaleMutation(id);
   const endMutation = useEndSaleMutation(id);
 
-  function checkPrices(values: SaleFormValues): boolean {
-    const hasPrice = toSaleBody(values).prices.length > 0;
-    if (!hasPrice) showErrorToast(t('staffProducts.sale.priceRequired'));
-    return hasPrice;
+  const prices = useWatch({ control, name: 'prices' });
+  // The server announces a sale when it starts, and a running one only starts again with a new price.
+  const canNotify = !sale?.isRunning || listNewSalePrices(variants, prices).length > 0;
+
+  async function checkPrices(values: SaleFormValues): Promise<boolean> {
+    if (toSaleBody(values).prices.length > 0) return confirmPriceCuts(listNewSalePrices(variants, values.prices));
+    showErrorToast(t('staffProducts.sale.priceRequired'));
+    return false;
   }
 
   const { submitForm, leaveWithToast } = useFormSubmit(form, saveMutation, toSaleBody, { shouldSave: checkPrices });
@@ -49,32 +53,27 @@ export function SaleForm({ product }: { product: StaffProduct }) {
           />
         )}
         <SalePriceFields form={form} variants={variants} />
-        <Row style={styles.days}>
-          <FormDateField
-            control={control}
-            name="startDay"
-            rules={{ deps: 'endDay' }}
-            label={t('staff.firstDay')}
-            containerStyle={styles.day}
-          />
+        <FieldRow>
+          <FormDateField control={control} name="startDay" rules={{ deps: 'endDay' }} label={t('staff.firstDay')} />
           <FormDateField
             control={control}
             name="endDay"
             rules={{ validate: validateEndDay }}
             label={t('staff.lastDay')}
-            containerStyle={styles.day}
           />
-        </Row>
-        <RowGroup>
-          <FormSwitchRow
-            control={control}
-            name="notify"
-            icon="notifications"
-            accent="accentMustard"
-            title={t('staffProducts.notify')}
-            subtitle={t('staffProducts.sale.notifyHint')}
-          />
-        </RowGroup>
+        </FieldRow>
+        {canNotify && (
+          <RowGroup>
+            <FormSwitchRow
+              control={control}
+              name="notify"
+              icon="notifications"
+              accent="accentMustard"
+              title={t('staffProducts.notify')}
+              subtitle={t('staffProducts.sale.notifyHint')}
+            />
+          </RowGroup>
+        )}
         {sale && (
           <DestructiveButton
             label={t('staffProducts.sale.end')}
@@ -99,8 +98,3 @@ export function SaleForm({ product }: { product: StaffProduct }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  days: { alignItems: 'flex-start' },
-  day: { flex: 1 },
-});

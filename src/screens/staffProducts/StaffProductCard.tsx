@@ -16,14 +16,30 @@ import { formatInteger, formatKurus } from '../../lib/money';
 
 const STATUS_ACCENTS = { published: 'accentLime', draft: 'accentViolet', archived: 'textSecondary' } as const;
 
-export const StaffProductCard = memo(function StaffProductCard({
-  product,
-}: {
+interface ProductProps {
   product: Schemas['StaffProductSummary'];
-}) {
+}
+
+function ProductTags({ product: { status, stock, hasLowStock, hasSale, isSaleRunning } }: ProductProps) {
+  const { t } = useTranslation();
+  const isPublished = status === 'published';
+  return (
+    <>
+      <Tag label={t(`staffProducts.statuses.${status}`)} accent={STATUS_ACCENTS[status]} />
+      {isPublished && stock === 0 && <Tag label={t('catalog.soldOut')} accent="accentCoral" />}
+      {isPublished && stock > 0 && hasLowStock && (
+        <Tag label={t('staffProducts.statuses.low_stock')} accent="accentMustard" />
+      )}
+      {isSaleRunning && <Tag label={t('staffProducts.statuses.on_sale')} accent="accentCoral" />}
+      {hasSale && !isSaleRunning && <Tag label={t('staffProducts.sale.planned')} accent="accentBlue" />}
+    </>
+  );
+}
+
+export const StaffProductCard = memo(function StaffProductCard({ product }: ProductProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: productId, title, brand, status, stock } = product;
+  const { id: productId, title, brand, stock } = product;
   const stockLabel = t('staffProducts.stockCount', { stock: formatInteger(stock) });
 
   return (
@@ -34,20 +50,14 @@ export const StaffProductCard = memo(function StaffProductCard({
           <AppText variant="rowLabel" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {[
-              brand,
-              t('staffProducts.variantCount', { count: product.variantCount }),
-              formatKurus(product.priceKurus),
-            ].join(' · ')}
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {`${brand} · ${t('staffProducts.variantCount', { count: product.variantCount })}`}
           </AppText>
           <Row gap={spacing.xs} style={styles.tags}>
-            <Tag label={t(`staffProducts.statuses.${status}`)} accent={STATUS_ACCENTS[status]} />
-            {stock === 0 && <Tag label={t('catalog.soldOut')} accent="accentCoral" />}
-            {stock > 0 && product.hasLowStock && (
-              <Tag label={t('staffProducts.statuses.low_stock')} accent="accentMustard" />
-            )}
-            {product.hasSale && <Tag label={t('staffProducts.statuses.on_sale')} accent="accentCoral" />}
+            <AppText variant="price" style={styles.price}>
+              {formatKurus(product.priceKurus)}
+            </AppText>
+            <ProductTags product={product} />
           </Row>
         </View>
         <Icon name="chevron-forward" size={16} color="textMuted" />
@@ -82,5 +92,6 @@ const styles = StyleSheet.create({
   image: { width: 68, height: 68, borderRadius: radii.input },
   texts: { flex: 1, gap: 2 },
   tags: { flexWrap: 'wrap', marginTop: spacing.xs },
+  price: { marginRight: spacing.xs },
   action: { flex: 1 },
 });

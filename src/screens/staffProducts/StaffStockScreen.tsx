@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStaffProductQuery, type StaffProduct } from '../../api/staffProducts';
+import { refreshStaffProducts, useStaffProductQuery, type StaffProduct } from '../../api/staffProducts';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { spacing } from '../../constants/theme';
 import { formatInteger } from '../../lib/money';
 import type { ScreenProps } from '../../lib/navigation';
+import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryFallback } from '../shared/QueryFallback';
 import { ProductHeading } from './ProductHeading';
 import { StockChangeSheet, type StockDirection } from './StockChangeSheet';
@@ -34,6 +35,12 @@ function VariantStock({ product }: { product: StaffProduct }) {
   const [direction, setDirection] = useState<StockDirection | null>(null);
   const variant = product.variants.find(({ id }) => id === variantId) ?? product.variants[0];
   if (!variant) return null;
+
+  function openSheet(nextDirection: StockDirection) {
+    setDirection(nextDirection);
+    // Orders may have changed the stock since the screen loaded.
+    void refreshStaffProducts();
+  }
 
   return (
     <>
@@ -63,6 +70,7 @@ function VariantStock({ product }: { product: StaffProduct }) {
           onChange={setHistory}
         />
       </View>
+      <OfflineBanner />
       <View style={styles.history}>
         {history === 'stock' ? <StockHistory variantId={variant.id} /> : <PriceHistory variantId={variant.id} />}
       </View>
@@ -71,15 +79,10 @@ function VariantStock({ product }: { product: StaffProduct }) {
           label={t('staffProducts.stock.remove')}
           variant="secondary"
           isDisabled={variant.stock === 0}
-          onPress={() => setDirection('remove')}
+          onPress={() => openSheet('remove')}
           style={styles.action}
         />
-        <Button
-          label={t('staffProducts.stock.add')}
-
-          onPress={() => setDirection('add')}
-          style={styles.action}
-        />
+        <Button label={t('staffProducts.stock.add')} onPress={() => openSheet('add')} style={styles.action} />
       </ActionBar>
       {direction && <StockChangeSheet variant={variant} direction={direction} onClose={() => setDirection(null)} />}
     </>

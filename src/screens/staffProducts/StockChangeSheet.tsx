@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useChangeStockMutation, type StaffVariant, type StockChangeBody } from '../../api/staffProducts';
@@ -10,6 +8,7 @@ import { FieldFrame } from '../../components/FieldFrame';
 import { Notice } from '../../components/Notice';
 import { FormTextField } from '../../components/TextField';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { formatInteger } from '../../lib/money';
 import { showToast } from '../../stores/overlays';
 import { Sheet } from '../shared/Sheet';
 
@@ -32,14 +31,13 @@ export function StockChangeSheet({ variant, direction, onClose }: StockChangeShe
   const { t } = useTranslation();
   const { sign, reasons } = DIRECTIONS[direction];
   const changeMutation = useChangeStockMutation(variant.id);
-  // One key for the sheet, so that saving again after a lost response does not change the stock twice.
-  const [idempotencyKey] = useState(() => randomUUID());
   const { control, handleSubmit } = useForm<{ amount: string; reason: StockChangeBody['reason']; note: string }>({
     defaultValues: { amount: '', reason: reasons[0], note: '' },
   });
   const { field: reasonField } = useController({ control, name: 'reason' });
   const amountText = useWatch({ control, name: 'amount' });
-  const resultingStock = variant.stock + (POSITIVE_INTEGER.test(amountText) ? sign * Number(amountText) : 0);
+  const resultingStock = variant.stock + sign * Number(amountText);
+  const hasPreview = POSITIVE_INTEGER.test(amountText) && resultingStock >= 0;
 
   function handleSaved() {
     onClose();
@@ -47,7 +45,7 @@ export function StockChangeSheet({ variant, direction, onClose }: StockChangeShe
   }
 
   const submitChange = handleSubmit(({ amount, reason, note }) =>
-    changeMutation.mutate({ delta: sign * Number(amount), reason, note, idempotencyKey }, { onSuccess: handleSaved }),
+    changeMutation.mutate({ delta: sign * Number(amount), reason, note }, { onSuccess: handleSaved }),
   );
 
   return (
@@ -65,7 +63,10 @@ export function StockChangeSheet({ variant, direction, onClose }: StockChangeShe
         name="amount"
         rules={{ validate: (text) => POSITIVE_INTEGER.test(text) || t('staffProducts.stock.amountInvalid') }}
         label={t('staffProducts.stock.amount')}
-        hint={t('staffProducts.stock.preview', { stock: variant.stock, resultingStock })}
+        hint={t(hasPreview ? 'staffProducts.stock.preview' : 'staffProducts.stock.current', {
+          stock: formatInteger(variant.stock),
+          resultingStock: formatInteger(resultingStock),
+        })}
         keyboardType="number-pad"
         maxLength={6}
         autoFocus

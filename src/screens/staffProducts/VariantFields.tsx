@@ -6,6 +6,7 @@ import { FormTextField } from '../../components/TextField';
 import { spacing } from '../../constants/theme';
 import { createRequiredRules } from '../../i18n/textRules';
 import type { DimensionName } from '../../lib/dimensions';
+import { useIsLargeText } from '../../lib/useIsLargeText';
 import { FormAmountField } from '../shared/FormAmountField';
 import { CATEGORY_DIMENSIONS, DIMENSION_FIELDS, parseDimension } from './dimensionInput';
 import { MAX_PRICE_KURUS, type ProductFormValues } from './productFormValues';
@@ -18,6 +19,7 @@ interface VariantFieldsProps {
 
 export function VariantFields({ control, index, isNew }: VariantFieldsProps) {
   const { t } = useTranslation();
+  const fieldStyle = useIsLargeText() ? styles.wideField : styles.field;
   const category = useWatch({ control, name: 'category' });
 
   function validateDimension(name: DimensionName, text: string) {
@@ -34,7 +36,7 @@ export function VariantFields({ control, index, isNew }: VariantFieldsProps) {
         label={t('staffProducts.variants.label')}
         maxLength={40}
         autoCorrect={false}
-        containerStyle={styles.field}
+        containerStyle={fieldStyle}
       />
       <FormAmountField
         control={control}
@@ -42,7 +44,7 @@ export function VariantFields({ control, index, isNew }: VariantFieldsProps) {
         label={t('staffProducts.variants.price')}
         placeholder="0,00"
         maxKurus={MAX_PRICE_KURUS}
-        containerStyle={styles.field}
+        containerStyle={fieldStyle}
       />
       {isNew && (
         <FormTextField
@@ -53,7 +55,7 @@ export function VariantFields({ control, index, isNew }: VariantFieldsProps) {
           placeholder="0"
           keyboardType="number-pad"
           maxLength={6}
-          containerStyle={styles.field}
+          containerStyle={fieldStyle}
         />
       )}
       {CATEGORY_DIMENSIONS[category].map((name) => (
@@ -66,7 +68,7 @@ export function VariantFields({ control, index, isNew }: VariantFieldsProps) {
           placeholder={t('staffProducts.variants.example', { example: DIMENSION_FIELDS[name].example })}
           keyboardType="decimal-pad"
           trailing={<AppText color="textMuted">{t(`staffProducts.units.${DIMENSION_FIELDS[name].unit}`)}</AppText>}
-          containerStyle={styles.field}
+          containerStyle={fieldStyle}
         />
       ))}
     </View>
@@ -76,4 +78,5 @@ export function VariantFields({ control, index, isNew }: VariantFieldsProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   field: { flexGrow: 1, flexBasis: '40%' },
+  wideField: { flexBasis: '100%' },
 });

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/client';
-import { usePriceHistoryQuery, useStockHistoryQuery } from '../../api/staffProducts';
+import { refreshStaffProducts, usePriceHistoryQuery, useStockHistoryQuery } from '../../api/staffProducts';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { CardsSkeleton } from '../../components/Skeleton';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { formatDateTime } from '../../i18n/dates';
 import { formatInteger, formatKurus } from '../../lib/money';
 import { PagedList } from '../shared/PagedList';
@@ -30,6 +31,7 @@ export function StockHistory({ variantId }: { variantId: string }) {
   return (
     <PagedList
       query={useStockHistoryQuery(variantId)}
+      refreshControl={useRefreshControl(refreshStaffProducts)}
       renderItem={({ item }) => <StockChangeRow change={item} />}
       ItemSeparatorComponent={Divider}
       skeleton={HISTORY_SKELETON}

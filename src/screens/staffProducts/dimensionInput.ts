@@ -23,7 +23,7 @@ export const DIMENSION_FIELDS = {
 } as const;
 
 const UNITS = {
-  inch: { pattern: /^(\d{1,2}(?:[.,]\d{1,3})?)\s*["”]?$/, scale: 1000 },
+  inch: { pattern: /^(\d{1,2}|\d{0,2}[.,]\d{1,3})\s*(?:["”″]|''|inç?)?$/, scale: 1000 },
   mm: { pattern: /^(\d{1,3})\s*(?:mm)?$/i, scale: 1 },
   shoreA: { pattern: /^(\d{1,3})\s*a?$/i, scale: 1 },
 };

@@ -3,6 +3,7 @@ import type { Category } from '../../constants/categories';
 import { DIMENSION_NAMES, type DimensionName } from '../../lib/dimensions';
 import { formatKurusInput, parseKurus } from '../../lib/parseKurus';
 import { getImageIds, toPhotoItems, type PhotoItem } from '../../lib/photoItems';
+import type { PriceChange } from './confirmPriceCuts';
 import { CATEGORY_DIMENSIONS, formatDimensionInput, parseDimension } from './dimensionInput';
 
 export const MAX_PRICE_KURUS = 10_000_000;
@@ -75,4 +76,12 @@ export function toProductBody({ photos, undersidePhotos, variants, ...fields }: 
       ),
     })),
   };
+}
+
+/** `values` must be valid. */
+export function listPriceChanges(product: StaffProduct, values: ProductFormValues): PriceChange[] {
+  return toProductBody(values).variants.flatMap(({ id, label, priceKurus }) => {
+    const savedVariant = product.variants.find((variant) => variant.id === id);
+    return savedVariant ? { label, fromKurus: savedVariant.priceKurus, toKurus: priceKurus } : [];
+  });
 }

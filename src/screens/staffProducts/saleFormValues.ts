@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
-import type { SaleBody, StaffProduct } from '../../api/staffProducts';
+import type { SaleBody, StaffProduct, StaffVariant } from '../../api/staffProducts';
 import { getShopDayEnd, getShopDayStart, toShopDay } from '../../i18n/dates';
 import { formatKurusInput, parseKurus } from '../../lib/parseKurus';
+import type { PriceChange } from './confirmPriceCuts';
 
 const DEFAULT_DURATION_DAYS = 7;
 
@@ -40,3 +41,17 @@ export function toSaleBody({ prices, startDay, endDay, notify }: SaleFormValues)
 
 /** Rounds down, so that the discount is at least `percent`. */
 export const applyDiscount = (priceKurus: number, percent: number) => Math.floor((priceKurus * (100 - percent)) / 100);
+
+/** The sale prices that differ from the saved ones, each against its regular price. */
+export function listNewSalePrices(variants: StaffVariant[], prices: SaleFormValues['prices']): PriceChange[] {
+  return variants.flatMap(({ id, label, priceKurus, salePriceKurus }) => {
+    const toKurus = parseKurus(prices[id] ?? '').kurus;
+    return toKurus && toKurus !== salePriceKurus ? { label, fromKurus: priceKurus, toKurus } : [];
+  });
+}
+
+/** The price that `salePriceKurus` is measured against. A changed price starts a new sale, which counts the running one. */
+export function getReferencePriceKurus(variant: StaffVariant, salePriceKurus: number): number {
+  if (salePriceKurus === variant.salePriceKurus) return variant.lowestRecentPriceKurus;
+  return Math.min(variant.lowestRecentPriceKurus, variant.currentPriceKurus);
+}

@@ -29,6 +29,14 @@ it('lists the products of the filter in the link', async () => {
   expect(screen.getByRole('button', { name: 'Stock 10, Kilim Tahta' })).toBeOnTheScreen();
 });
 
+it('marks a scheduled sale as planned', async () => {
+  stubPage('/staff/products', [buildStaffProductSummary({ hasSale: true, isSaleRunning: false })]);
+
+  await renderScreen('StaffProducts', { user: buildStaff() });
+
+  expect(screen.getByText('Sale planned')).toBeOnTheScreen();
+});
+
 describe('a new product', () => {
   async function publishProduct(overrides) {
     const { actor } = await renderScreen('StaffNewProduct', { user: buildStaff(), parentScreen: 'StaffProducts' });
@@ -40,6 +48,7 @@ describe('a new product', () => {
       ...overrides,
     });
     await pressByRole(actor, 'Publish');
+    return actor;
   }
 
   it('sends the price in kuruş, the opening stock and the width in mils', async () => {
@@ -48,6 +57,16 @@ describe('a new product', () => {
     expect(getRequestBodies('post', '/staff/products')).toMatchObject([
       { active: true, variants: [{ priceKurus: 129_990, stock: 7, dimensions: { deckWidthMils: 8250 } }] },
     ]);
+  });
+
+  it('repeats its id after a lost response', async () => {
+    api.onPost('/staff/products').networkError();
+    const actor = await publishProduct();
+
+    await pressByRole(actor, 'Publish');
+
+    const [firstId, secondId] = getRequestBodies('post', '/staff/products').map((body) => body.id);
+    expect(secondId).toEqual(expect.stringMatching(firstId));
   });
 
   it('refuses an ambiguous price with the reason', async () => {
@@ -84,6 +103,25 @@ describe('the editor', () => {
 
     const [{ variants }] = getRequestBodies('patch', PRODUCT_PATH);
     expect(variants).toEqual([{ id: 'variant-1', label: '8.25"', priceKurus: 129_900, dimensions: expect.anything() }]);
+  });
+
+  it('names the loaded variants when it sends the variant list', async () => {
+    const { actor } = await renderProductScreen('StaffEditProduct');
+
+    await fillFields(actor, { Price: '1.299' });
+    await pressByRole(actor, 'Save');
+
+    expect(getRequestBodies('patch', PRODUCT_PATH)).toMatchObject([{ loadedVariantIds: ['variant-1'] }]);
+  });
+
+  it('asks before it cuts a price by more than half', async () => {
+    const { actor } = await renderProductScreen('StaffEditProduct');
+
+    await fillFields(actor, { Price: '129,90' });
+    await pressByRole(actor, 'Save');
+
+    expect(screen.getByRole('heading', { name: 'Sell it for ₺129,90?' })).toBeOnTheScreen();
+    expect(getRequestBodies('patch', PRODUCT_PATH)).toEqual([]);
   });
 
   it('sends the photos in their new order', async () => {
@@ -148,6 +186,15 @@ describe('stock', () => {
     expect(getRequestBodies('post', STOCK_PATH)).toMatchObject([{ delta: -2, reason: 'damage', note: '' }]);
   });
 
+  it('shows the stock that orders have left when the sheet opens', async () => {
+    const { actor } = await renderProductScreen('StaffStock');
+    api.onGet(PRODUCT_PATH).reply(200, buildStaffProduct({ variants: [buildStaffVariant({ stock: 7 })] }));
+
+    await pressByRole(actor, 'Add stock');
+
+    expect(screen.getByText('In stock now: 7')).toBeOnTheScreen();
+  });
+
   it('repeats its idempotencyKey after a lost response', async () => {
     api.onPost(STOCK_PATH).networkError();
     const actor = await removeDamagedStock('2');
@@ -197,6 +244,16 @@ describe('a sale', () => {
     expect(screen.getByText('The end must be after the start, and in the future.')).toBeOnTheScreen();
   });
 
+  it('asks before it saves a discount of more than half', async () => {
+    const { actor } = await renderProductScreen('StaffSale');
+
+    await fillFields(actor, { 'Sale price: 8.25"': '99' });
+    await pressByRole(actor, 'Save the sale');
+
+    expect(screen.getByRole('heading', { name: 'Sell it for ₺99?' })).toBeOnTheScreen();
+    expect(getRequestBodies('put', `${PRODUCT_PATH}/sale`)).toEqual([]);
+  });
+
   it('refuses a sale price equal to the regular price', async () => {
     const { actor } = await renderProductScreen('StaffSale');
 
@@ -204,5 +261,39 @@ describe('a sale', () => {
     await pressByRole(actor, 'Save the sale');
 
     expect(screen.getByText('Enter at most ₺1.299,89.')).toBeOnTheScreen();
+  });
+});
+
+describe('a running sale at ₺1.000', () => {
+  const product = buildStaffProduct({
+    variants: [buildStaffVariant({ salePriceKurus: 100_000, currentPriceKurus: 100_000 })],
+    sale: { startsAt: '2027-01-01T00:00:00Z', endsAt: '2099-01-01T00:00:00Z', isRunning: true, notify: false },
+  });
+
+  async function typeSalePrice(text) {
+    const { actor } = await renderProductScreen('StaffSale', product);
+    await fillFields(actor, { 'Sale price: 8.25"': text });
+  }
+
+  it.each([
+    ['1.000', 'Shoppers see ₺1.299,90 crossed out.'],
+    ['900', 'Shoppers see ₺1.000 crossed out.'],
+    ['1.100', 'No discount is shown: it was ₺1.000 in the last 10 days.'],
+  ])('previews the price %s as "%s"', async (text, expectedPreview) => {
+    await typeSalePrice(text);
+
+    expect(screen.getByText(expectedPreview)).toBeOnTheScreen();
+  });
+
+  it('offers no notification while the price is unchanged', async () => {
+    await typeSalePrice('1.000');
+
+    expect(screen.queryByText('Send a notification')).toBeNull();
+  });
+
+  it('offers a notification for a new price', async () => {
+    await typeSalePrice('900');
+
+    expect(screen.getByText('Send a notification')).toBeOnTheScreen();
   });
 });

@@ -11,7 +11,7 @@ import { SettingsFrame } from './SettingsFrame';
 function CarrierRow({ carrier }: { carrier: Carrier }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hostname = carrier.trackingUrlTemplate.split(/[/?]/)[2];
+  const hostname = carrier.trackingUrlTemplate.split(/[/?]/)[2]?.replace(/^www\./, '');
   return (
     <ListRow
       icon="cube-outline"

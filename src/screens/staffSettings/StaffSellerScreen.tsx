@@ -58,7 +58,6 @@ function SellerForm({ settings }: { settings: ShopSettings }) {
           rules={createRequiredRules()}
           label={t('staffSettings.seller.returnCarrier')}
           hint={t('staffSettings.seller.returnCarrierHint')}
-
           options={carrierOptions}
         />
       </ScrollBody>

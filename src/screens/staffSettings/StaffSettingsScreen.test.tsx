@@ -81,7 +81,7 @@ describe('carriers', () => {
     await pressByRole(actor, 'Save');
 
     expect(getRequestBodies('post', '/staff/settings/carriers')).toEqual([
-      { name: 'Moda Kurye', trackingUrlTemplate: 'https://kurye.test/{n}', isActive: true },
+      { id: expect.any(String), name: 'Moda Kurye', trackingUrlTemplate: 'https://kurye.test/{n}', isActive: true },
     ]);
   });
 });

@@ -27,7 +27,9 @@ function SettingsRows({ settings: { seller, bankAccount, carriers } }: { setting
           accent="accentLime"
           title={t('staffSettings.bank.title')}
           subtitle={
-            bankAccount ? `${bankAccount.bankName} · ${bankAccount.iban.slice(-4)}` : t('staffSettings.bank.missing')
+            bankAccount
+              ? `${bankAccount.bankName} · •••• ${bankAccount.iban.slice(-4)}`
+              : t('staffSettings.bank.missing')
           }
           trailing={!bankAccount && missingTag}
           onPress={() => navigation.navigate('StaffBankAccount')}
