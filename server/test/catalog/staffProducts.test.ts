@@ -39,7 +39,7 @@ describe('POST /staff/products', () => {
 
   it.each([
     [{ variants: [] }, ['variants', 'too_small']],
-    [{ variants: [VARIANT, VARIANT] }, ['variants', 'duplicate_label']],
+    [{ variants: [VARIANT, VARIANT] }, ['variants.1.label', 'duplicate_label']],
     [{ variants: [{ ...VARIANT, priceKurus: 0 }] }, ['variants.0.priceKurus', 'too_small']],
     [
       { variants: [{ ...VARIANT, dimensions: { deckWidthMils: 8 } }] },

@@ -100,7 +100,8 @@ const en = {
     discountHidden: 'No discount is shown: it was {{price}} in the last {{previousPriceDays}} days.',
     notInSale: 'Not in the sale',
     priceRequired: 'Enter a sale price for at least one variant.',
-    previousPriceRule: 'By law, the crossed-out price is the lowest price of the {{previousPriceDays}} days before the sale.',
+    previousPriceRule:
+      'By law, the crossed-out price is the lowest price of the {{previousPriceDays}} days before the sale.',
     endDayInvalid: 'It cannot be before the first day or today.',
     notifyHint: 'When the sale starts, to everyone with discount notifications on.',
     save: 'Save the sale',
@@ -111,7 +112,7 @@ const en = {
     ended: 'Sale ended',
   },
   errors: {
-    duplicate_label: 'Two variants have the same size or colour.',
+    duplicate_label: 'Another variant has this name.',
     unknown_variant: 'A variant was removed while you were editing. Open the product again.',
     variant_added: 'A variant was added while you were editing. Open the product again.',
     price_not_above_sale: 'It must be above the sale price. End the sale first to go lower.',
@@ -218,7 +219,8 @@ const tr: typeof en = {
     discountHidden: 'İndirim görünmez: son {{previousPriceDays}} günde fiyat {{price}} oldu.',
     notInSale: 'İndirim dışında',
     priceRequired: 'En az bir seçeneğe indirimli fiyat gir.',
-    previousPriceRule: 'Mevzuat gereği üstü çizili fiyat, indirimden önceki {{previousPriceDays}} günün en düşük fiyatıdır.',
+    previousPriceRule:
+      'Mevzuat gereği üstü çizili fiyat, indirimden önceki {{previousPriceDays}} günün en düşük fiyatıdır.',
     endDayInvalid: 'İlk günden ya da bugünden önce olamaz.',
     notifyHint: 'İndirim başlarken, indirim bildirimleri açık olan herkese.',
     save: 'İndirimi kaydet',
@@ -229,7 +231,7 @@ const tr: typeof en = {
     ended: 'İndirim bitti',
   },
   errors: {
-    duplicate_label: 'İki seçeneğin ölçüsü ya da rengi aynı.',
+    duplicate_label: 'Bu adla başka bir seçenek var.',
     unknown_variant: 'Sen düzenlerken bir seçenek kaldırılmış. Ürünü yeniden aç.',
     variant_added: 'Sen düzenlerken bir seçenek eklenmiş. Ürünü yeniden aç.',
     price_not_above_sale: 'İndirimli fiyatın üstünde olmalı. Daha düşüğü için önce indirimi bitir.',

@@ -158,7 +158,7 @@ describe('the editor', () => {
   });
 
   it('can be saved again after the server refuses the variant list', async () => {
-    api.onPatch(PRODUCT_PATH).reply(400, buildFieldError('variants', 'duplicate_label'));
+    api.onPatch(PRODUCT_PATH).reply(400, buildFieldError('variants.0.id', 'unknown_variant'));
     const { actor } = await renderProductScreen('StaffEditProduct');
 
     await pressByRole(actor, 'Save');

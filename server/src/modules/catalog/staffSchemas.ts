@@ -23,6 +23,16 @@ const variantInputSchema = z.object({
   dimensions: dimensionsSchema.partial().optional(),
 });
 
+/** Reports each repeated label at its own variant, so that a form can mark the field. */
+function reportDuplicateLabels(inputs: { label: string }[], context: z.RefinementCtx): void {
+  const labels = inputs.map(({ label }) => label.toLocaleLowerCase('tr'));
+  labels.forEach((label, index) => {
+    if (labels.indexOf(label) === index) return;
+    const params = { reason: 'duplicate_label' };
+    context.addIssue({ code: 'custom', path: [index, 'label'], message: 'must be unique', params });
+  });
+}
+
 const productFieldsSchema = z.object({
   title: createTextField(2, 120),
   category: categorySchema,
@@ -34,10 +44,7 @@ const productFieldsSchema = z.object({
     .array(variantInputSchema)
     .min(1)
     .max(MAX_VARIANT_COUNT)
-    .refine(
-      (inputs) => isUnique(inputs.map((input) => input.label.toLocaleLowerCase('tr'))),
-      createDuplicateIssue('duplicate_label'),
-    )
+    .superRefine(reportDuplicateLabels)
     .refine((inputs) => isUnique(inputs.flatMap((input) => input.id ?? [])), createDuplicateIssue('duplicate_variant'))
     .meta({ description: 'The whole list in display order; an omitted variant is removed' }),
   active: z.boolean().meta({ description: 'True publishes (the default for a new product); false drafts or archives' }),
