@@ -18,6 +18,12 @@ const UNREAD_COUNT_POLL_INTERVAL_MS = 60_000;
 /** A notification reports a change on the server: to an order, a spot, a price or stock. */
 export const refreshNotifiedData = () => queryClient.invalidateQueries();
 
+/** Cancels first, because invalidation alone lets a first fetch that is in flight finish with its outdated result. */
+export async function refreshInbox(): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: INBOX_KEY });
+  await queryClient.invalidateQueries({ queryKey: INBOX_KEY });
+}
+
 export function useInboxQuery() {
   return useInfiniteQuery({
     ...cursorPaging,

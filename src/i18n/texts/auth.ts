@@ -16,7 +16,7 @@ const en = {
   displayName: 'Display name',
   displayNameHint: 'Others see it on the spots you share.',
   addIntroduction: "We'll send a code to check that it's yours. After that, you can sign in with it too.",
-  reauthenticationIntroduction: "First, let's check that it's you. We'll send a code to:",
+  reauthenticationIntroduction: "First, we'll send a code to check that it's you.",
   useOtherRecipient: 'Try another way',
   replacementIntroduction:
     "We'll send a code to check that it's yours. The change signs you out on your other devices.",
@@ -62,8 +62,8 @@ const en = {
     identifier_unchanged: 'Your account already uses this. Enter the new one.',
     identifier_not_current: 'Your account no longer uses this. Go back and try again.',
     identifier_too_new:
-      'This was added recently, so for your safety it can’t approve this change yet. Use the other one, or wait. Days left: {{remainingDayCount}}',
-    reauthentication_required: 'That took a while. Please confirm that it’s you again.',
+      "This was added recently, so for your safety it can't approve this change yet. Use the other one, or wait. Days left: {{remainingDayCount}}",
+    reauthentication_required: "That took a while. Please confirm that it's you again.",
   },
 };
 
@@ -85,7 +85,7 @@ const tr: typeof en = {
   displayName: 'Görünen ad',
   displayNameHint: 'Paylaştığın spotlarda herkes bu adı görür.',
   addIntroduction: 'Sana ait olduğunu doğrulamak için bir kod göndereceğiz. Sonra bununla da giriş yapabilirsin.',
-  reauthenticationIntroduction: 'Önce sen olduğunu doğrulayalım. Kodu şuraya göndereceğiz:',
+  reauthenticationIntroduction: 'Önce sen olduğunu doğrulamak için bir kod göndereceğiz.',
   useOtherRecipient: 'Başka yol dene',
   replacementIntroduction:
     'Sana ait olduğunu doğrulamak için bir kod göndereceğiz. Değişiklikten sonra diğer cihazlardaki oturumların kapanır.',

@@ -7,7 +7,7 @@ const en = {
     'Sign in with the code that we send you.',
     'Choose a delivery address and a payment method.',
     'Read and accept the pre-information form and the distance sales contract, then place the order.',
-    'If you pay by card, confirm the payment on your bank’s page.',
+    "If you pay by card, confirm the payment on your bank's page.",
   ],
   sections: [
     {

@@ -20,7 +20,9 @@ import { ResendButton } from './ResendButton';
 import { StepHeading } from './StepHeading';
 import { TextButton } from './TextButton';
 
-const UNUSABLE_CODE_ERRORS = ['code_incorrect', 'code_expired', 'too_many_attempts'];
+const CODE_REFUSALS = ['code_incorrect', 'code_expired', 'too_many_attempts'];
+
+const isCodeRefusal = (error: unknown) => CODE_REFUSALS.some((errorCode) => hasErrorCode(error, errorCode));
 
 interface CodeStepProps {
   sentCode: SentCode;
@@ -44,7 +46,7 @@ export function CodeStep({ sentCode, sendCode, submitLabel, backLabel, onVerify,
     mutationFn: (enteredCode: string) => onVerify({ [kind]: recipient, code: enteredCode }),
     onError(error) {
       triggerHaptic('error');
-      if (UNUSABLE_CODE_ERRORS.some((errorCode) => hasErrorCode(error, errorCode))) setCode('');
+      if (isCodeRefusal(error)) setCode('');
       // A request whose response was lost has used the code, and a used code has no resend interval.
       if (hasErrorCode(error, 'code_expired')) setResendAt(0);
     },
@@ -75,7 +77,7 @@ export function CodeStep({ sentCode, sendCode, submitLabel, backLabel, onVerify,
         {t(`auth.${kind}.codeSentSuffix`, { replace: rules })}
       </StepHeading>
       <View style={styles.code}>
-        <CodeInput code={code} hasError={verify.isError} onChange={changeCode} />
+        <CodeInput code={code} hasError={isCodeRefusal(verify.error)} onChange={changeCode} />
         {verify.error && <FieldError message={getErrorMessage(verify.error)} />}
         <Row style={styles.actions}>
           <ResendButton

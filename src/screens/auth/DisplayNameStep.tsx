@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfileMutation } from '../../api/account';
 import { Button } from '../../components/Button';
+import { dismissToast } from '../../stores/overlays';
 import { DisplayNameField } from '../shared/DisplayNameField';
 import { showFormError } from '../shared/showFormError';
 import { StepHeading } from './StepHeading';
@@ -10,10 +11,14 @@ export function DisplayNameStep({ onSaved }: { onSaved: () => void }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { displayName: '' } });
   const updateProfile = useUpdateProfileMutation();
-  const submitForm = () =>
-    void form.handleSubmit((values) =>
-      updateProfile.mutate(values, { onSuccess: onSaved, onError: (error) => showFormError(form, error) }),
-    )();
+
+  function saveValues(values: { displayName: string }) {
+    // The toast of an earlier, failed save no longer applies.
+    dismissToast();
+    updateProfile.mutate(values, { onSuccess: onSaved, onError: (error) => showFormError(form, error) });
+  }
+
+  const submitForm = () => void form.handleSubmit(saveValues)();
 
   return (
     <>

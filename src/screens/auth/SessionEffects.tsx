@@ -3,10 +3,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfileMutation } from '../../api/account';
 import { useIsOffline } from '../../api/connectivity';
+import { refreshInbox } from '../../api/notifications';
 import { useCurrentUser } from '../../api/session';
 import { getLanguage } from '../../i18n/i18n';
 
-/** The server writes emails, SMS and pushes in the user's stored language. */
+/** The server writes emails, SMS, pushes and the inbox in the user's stored language. */
 function useLanguageSync() {
   // Subscribes this hook to language changes.
   useTranslation();
@@ -15,7 +16,8 @@ function useLanguageSync() {
   const isOffline = useIsOffline();
   const { mutate: updateProfile } = useUpdateProfileMutation();
   useEffect(() => {
-    if (storedLanguage && storedLanguage !== language && !isOffline) updateProfile({ language });
+    if (!storedLanguage || storedLanguage === language || isOffline) return;
+    updateProfile({ language }, { onSuccess: () => void refreshInbox() });
   }, [storedLanguage, language, isOffline, updateProfile]);
 }
 

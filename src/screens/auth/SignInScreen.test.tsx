@@ -158,6 +158,18 @@ describe('display name', () => {
     expect(pendingAction).toHaveBeenCalledTimes(1);
   });
 
+  it('leaves no error toast once a retry has saved it', async () => {
+    api.onPatch('/me').networkErrorOnce();
+    api.onPatch('/me').reply(200, buildUser());
+    const { actor } = await renderScreen('Profile', { user: buildUser({ displayName: '' }) });
+    await fillFields(actor, { 'Display name': 'Deniz' });
+    await pressByRole(actor, 'Continue');
+
+    await pressByRole(actor, 'Continue');
+
+    expect(screen.queryByText('You are offline')).toBeNull();
+  });
+
   it('is asked for at start when it is still missing', async () => {
     await renderScreen('Profile', { user: buildUser({ displayName: '' }) });
 

@@ -67,6 +67,18 @@ describe('the inbox', () => {
     expect(screen.queryByRole('button', { name: 'Mark all read' })).toBeNull();
   });
 
+  it("changes to the app's language once the server has stored it", async () => {
+    let storeLanguage;
+    api.onPatch('/me').reply(() => new Promise((resolve) => (storeLanguage = () => resolve([200, buildUser()]))));
+    stubInbox([buildNotification({ title: 'Siparişin yolda' })]);
+    await renderScreen('Notifications', { user: buildUser({ language: 'tr' }) });
+    stubInbox([buildNotification({ title: 'Your order has shipped' })]);
+
+    storeLanguage();
+
+    expect(await screen.findByText('Your order has shipped')).toBeOnTheScreen();
+  });
+
   it('leads from its empty state to the preferences', async () => {
     stubInbox();
     const { actor } = await renderNotifications();

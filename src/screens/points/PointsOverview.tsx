@@ -13,7 +13,7 @@ import { REWARD_STYLES } from './rewardStyles';
 /** Everything above the history rows. */
 export function PointsOverview({ summary }: { summary: PointsSummary }) {
   const { t } = useTranslation();
-  const { balance, pendingPoints, rewards, coupons } = summary;
+  const { pendingPoints, rewards, coupons } = summary;
   return (
     <View style={styles.overview}>
       <PointsCard summary={summary} />
@@ -31,7 +31,7 @@ export function PointsOverview({ summary }: { summary: PointsSummary }) {
         <SectionHeader title={t('points.rewards')} />
         <View style={styles.rewards}>
           {rewards.map((reward) => (
-            <RewardCard key={reward.kind} reward={reward} balance={balance} />
+            <RewardCard key={reward.kind} reward={reward} summary={summary} />
           ))}
         </View>
       </View>

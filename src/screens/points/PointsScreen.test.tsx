@@ -100,6 +100,25 @@ it('uses a new idempotencyKey once the screen shows that the lost request took e
   expect(secondBody.idempotencyKey).not.toBe(firstBody.idempotencyKey);
 });
 
+it('announces the coupon once the screen shows that the lost request took effect', async () => {
+  const { actor } = await renderPoints(buildPointsSummary(1000));
+  api.onPost('/points/redeem').networkError();
+  api.onGet('/points').reply(200, buildPointsSummary(500, { coupons: [COUPON] }));
+
+  await redeemDiscount(actor);
+
+  expect(await screen.findByText('Your coupon is ready')).toBeOnTheScreen();
+});
+
+it('does not announce an earlier coupon after a request that failed', async () => {
+  const { actor } = await renderPoints(buildPointsSummary(1000, { coupons: [COUPON] }));
+  api.onPost('/points/redeem').networkError();
+
+  await redeemDiscount(actor);
+
+  expect(screen.queryByText('Your coupon is ready')).toBeNull();
+});
+
 it('offers a retry when the points cannot be loaded', async () => {
   api.onGet().networkError();
   await renderScreen('Points', { user: buildUser() });

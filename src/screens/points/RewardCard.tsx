@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRedeemMutation, type Coupon, type Reward } from '../../api/points';
+import type { PointsSummary, Reward } from '../../api/points';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { cardStyle } from '../../components/Card';
@@ -10,23 +9,17 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { colors, radii, spacing } from '../../constants/theme';
 import { formatKurus } from '../../lib/money';
-import { selectCoupon } from '../../stores/cart';
-import { confirmAction, showToast } from '../../stores/overlays';
+import { confirmAction } from '../../stores/overlays';
 import { REWARD_STYLES } from './rewardStyles';
+import { useRedemption } from './useRedemption';
 
 const NOTCH_SIZE = 16;
 
-export function RewardCard({ reward, balance }: { reward: Reward; balance: number }) {
+export function RewardCard({ reward, summary }: { reward: Reward; summary: PointsSummary }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { kind, costPoints, missingPoints, validityDays } = reward;
-  const redeemMutation = useRedeemMutation(kind, balance);
+  const { redeemReward, isRedeeming } = useRedemption(kind, summary);
   const title = t(`points.rewardTitle.${kind}`, { amount: formatKurus(reward.amountKurus ?? 0) });
-
-  function announceCoupon(coupon: Coupon) {
-    selectCoupon(coupon.id);
-    showToast(t('points.redeemed'), { label: t('points.viewCart'), onPress: () => navigation.navigate('Cart') });
-  }
 
   async function confirmRedemption() {
     const isConfirmed = await confirmAction({
@@ -34,7 +27,7 @@ export function RewardCard({ reward, balance }: { reward: Reward; balance: numbe
       message: t('points.confirmBody', { reward: title, dayCount: validityDays }),
       confirmLabel: t('points.confirm'),
     });
-    if (isConfirmed) redeemMutation.mutate(undefined, { onSuccess: announceCoupon });
+    if (isConfirmed) redeemReward();
   }
 
   return (
@@ -51,7 +44,7 @@ export function RewardCard({ reward, balance }: { reward: Reward; balance: numbe
           {t('points.validity', { count: validityDays })}
         </AppText>
         <ProgressBar
-          progress={balance / costPoints}
+          progress={summary.balance / costPoints}
           label={t('points.progress', { reward: title })}
           accent="accentMustard"
         />
@@ -68,7 +61,7 @@ export function RewardCard({ reward, balance }: { reward: Reward; balance: numbe
         label={missingPoints > 0 ? t('points.missing', { count: missingPoints }) : t('points.redeem')}
         accessibilityLabel={missingPoints > 0 ? undefined : t('points.redeemReward', { reward: title })}
         isDisabled={missingPoints > 0}
-        isLoading={redeemMutation.isPending}
+        isLoading={isRedeeming}
         onPress={() => void confirmRedemption()}
         style={styles.button}
       />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useAddressesQuery, useProvincesQuery } from '../../api/addresses';
-import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { CardsSkeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../lib/navigation';
+import { NotFoundState } from '../shared/NotFoundState';
 import { QueryFallback } from '../shared/QueryFallback';
 import { AddressForm } from './AddressForm';
 
@@ -21,7 +21,7 @@ export function AddressFormScreen({ route }: ScreenProps<'AddressForm'>) {
     if (!provincesQuery.data) return <QueryFallback query={provincesQuery} skeleton={SKELETON} />;
     if (address || !addressId) return <AddressForm address={address} provinces={provincesQuery.data} />;
     if (!addressesQuery.data) return <QueryFallback query={addressesQuery} skeleton={SKELETON} />;
-    return <EmptyState illustration="emptySearch" title={t('common.notFoundTitle')} message={t('errors.not_found')} />;
+    return <NotFoundState />;
   }
 
   return (
