@@ -37,7 +37,7 @@ export function IbanSheet({ title, message, submitLabel, isDestructive, onSubmit
     />
   );
   return (
-    <Sheet isOpen title={title} onClose={onClose} footer={submitButton}>
+    <Sheet isOpen hasUnsavedChanges={formState.isDirty} title={title} onClose={onClose} footer={submitButton}>
       <AppText color="textSecondary">{message}</AppText>
       <IbanField control={control} name="iban" />
     </Sheet>

@@ -1,9 +1,11 @@
+import { Fragment } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShipmentMutation, type Shipment, type StaffOrderSummary } from '../../api/staffOrders';
 import { useShopSettingsQuery, type Carrier } from '../../api/staffSettings';
 import { Button } from '../../components/Button';
+import { FieldRow } from '../../components/FieldRow';
 import { FormTextField } from '../../components/TextField';
 import { spacing } from '../../constants/theme';
 import { createRequiredRules } from '../../i18n/textRules';
@@ -51,16 +53,16 @@ function ShipmentFields({ order, shipment, isOnCard, onSaved, carriers }: Shipme
     onSaved?.();
   });
 
+  const Fields = isOnCard ? FieldRow : Fragment;
   return (
     <View style={styles.form}>
-      <View style={isOnCard ? styles.fieldRow : styles.form}>
+      <Fields>
         <FormSelectField
           control={form.control}
           name="carrier"
           rules={createFieldRules('carrier')}
           label={t('staffOrders.shipment.carrier')}
           options={options}
-          containerStyle={isOnCard && styles.field}
         />
         <FormTextField
           control={form.control}
@@ -70,9 +72,8 @@ function ShipmentFields({ order, shipment, isOnCard, onSaved, carriers }: Shipme
           autoCapitalize="characters"
           autoCorrect={false}
           maxLength={50}
-          containerStyle={isOnCard && styles.field}
         />
-      </View>
+      </Fields>
       <Button
         isCompact={isOnCard}
         label={shipment ? t('common.save') : t('staffOrders.shipment.ship')}
@@ -92,6 +93,4 @@ export function ShipmentForm(props: ShipmentFormProps) {
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
-  fieldRow: { flexDirection: 'row', gap: spacing.sm },
-  field: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { pressButton } from '../support/actions.ts';
 import { addToCart, BUYER_EMAIL, createAddress, createDeck, placeOrder } from '../support/checkoutActions.ts';
 import { expect, STAFF_EMAIL, test } from '../support/fixtures.ts';
+import { sendTransition } from '../support/orderActions.ts';
 
 const SHIPMENT = { status: 'shipped', carrier: 'yurtici', trackingNo: '734011829056' };
 
@@ -8,10 +9,6 @@ async function placeCashOrder(shop, priceKurus) {
   const deck = await createDeck(shop, { priceKurus });
   await createAddress(shop, BUYER_EMAIL);
   return placeOrder(shop, BUYER_EMAIL, { lines: [{ variantId: deck.variants[0].id, qty: 1 }], paymentMethod: 'cod' });
-}
-
-function sendTransition(shop, order, body) {
-  return shop.sendRequest('POST', `/staff/orders/${order.id}/transitions`, { email: STAFF_EMAIL, body });
 }
 
 async function openDeliveryDialog(staffPage, order) {
@@ -79,4 +76,5 @@ test('acceptance check 9: shipping an order sends its owner a push and adds a ti
     /\d\d:\d\d/,
   );
   await expect(shopperPage.getByText('734011829056', { exact: true })).toBeVisible();
+  expect((await shop.readOutbox()).filter(({ title }) => title === 'Your order has shipped')).toHaveLength(1);
 });

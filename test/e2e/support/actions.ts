@@ -2,3 +2,6 @@
 export function pressButton(page, name, { exact = true } = {}) {
   return page.getByRole('button', { name, exact }).last().click();
 }
+
+export const scrollToHeading = (page, name) =>
+  page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
