@@ -84,7 +84,7 @@ const en = {
   confirmed: {
     title: 'Order confirmed',
     transferTitle: 'Order received',
-    card: "Your payment went through. We'll let you know when it ships.",
+    paid: "Your payment went through. We'll let you know when it ships.",
     cod: "Have {{total}} ready for the courier. We'll let you know when it ships.",
     transfer: "We've set your items aside. They ship once your transfer arrives.",
     reference: 'Order number',
@@ -223,8 +223,8 @@ const tr: typeof en = {
     return_accepted: 'İade kabul edildi',
     return_refused: 'İade reddedildi',
     refund_completed: 'Geri ödeme yapıldı',
-    charge_recorded: 'Çekim var diye kaydedildi',
-    no_charge_recorded: 'Çekim yok diye kaydedildi',
+    charge_recorded: 'Çekildi olarak kaydedildi',
+    no_charge_recorded: 'Çekilmedi olarak kaydedildi',
     charge_found: 'iyzico çekimi bildirdi',
     charge_not_found: 'iyzico çekim bulamadı',
     late_transfer_recorded: 'Geç gelen havale kaydedildi',
@@ -253,7 +253,7 @@ const tr: typeof en = {
   confirmed: {
     title: 'Siparişin onaylandı',
     transferTitle: 'Siparişin alındı',
-    card: 'Ödemeni aldık. Kargoya verince haber vereceğiz.',
+    paid: 'Ödemeni aldık. Kargoya verince haber vereceğiz.',
     cod: 'Teslimatta kuryeye {{total}} ödeyeceksin. Kargoya verince haber vereceğiz.',
     transfer: 'Ürünlerini ayırdık, havaleni bekliyoruz.',
     reference: 'Sipariş numarası',

@@ -72,7 +72,7 @@ const en = {
   deliver: {
     action: 'Mark as delivered',
     title: 'Was it delivered?',
-    body: '{{reference}} ({{amount}}) is closed as delivered and paid, and the customer gets its points.',
+    body: '{{reference}} ({{amount}}) is closed as delivered and paid, and the customer earns the points.',
     confirm: 'Yes, delivered',
     done: '{{reference}} is delivered',
   },
@@ -214,7 +214,7 @@ const tr: typeof en = {
     missingBody: 'Sipariş ödenmeden kargolandı. iyzico panelini kontrol et, sonra müşteriyi ya da kargoyu ara.',
   },
   lateTransfer: {
-    action: 'Havale yine de geldi mi?',
+    action: 'Havale geç mi geldi?',
     hint: 'Geri göndermek için kaydet',
     title: 'Geç gelen havale',
     body: 'Sipariş iptal olarak kalır; tutar, göndereceğin para iadelerine eklenir.',

@@ -32,7 +32,7 @@ export function OrderCard({ order }: { order: OrderSummary }) {
           <AppText variant="label" numberOfLines={2}>
             {order.firstLineTitle}
           </AppText>
-          <Row gap={spacing.sm} style={styles.facts}>
+          <Row gap={0} style={styles.facts}>
             <AppText variant="caption" color="textMuted">
               {t('orders.itemCount', { count: order.itemCount })} · {formatDate(order.createdAt)}
             </AppText>
@@ -54,7 +54,7 @@ export function OrderCard({ order }: { order: OrderSummary }) {
 const styles = StyleSheet.create({
   card: { gap: 10, padding: spacing.lg, paddingTop: 14 },
   heading: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  facts: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  facts: { flexWrap: 'wrap', justifyContent: 'space-between' },
   image: { width: 54, height: 54, borderRadius: radii.input },
   texts: { flex: 1, gap: 2 },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,23 +25,37 @@ import { useOpenCatalog } from '../shared/useOpenCatalog';
 import { PaymentDue } from './PaymentDue';
 import { PointsFootnote } from './PointsFootnote';
 
+const isAwaitingShipment = ({ status }: Order) => status === 'pending_payment' || status === 'preparing';
+
+/** Gives way to Order Detail when the order is shipped or cancelled while this screen is open. */
 export function OrderConfirmedScreen({ route }: ScreenProps<'OrderConfirmed'>) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isFocused = useIsFocused();
   const openCatalog = useOpenCatalog();
   const { orderId } = route.params;
   const orderQuery = useOrderQuery(orderId);
+  const order = orderQuery.data;
+  const isOutdated = order !== undefined && !isAwaitingShipment(order);
   useEffect(() => triggerHaptic('success'), []);
+  useEffect(() => {
+    if (isOutdated && isFocused) navigation.popTo('OrderDetail', { orderId });
+  }, [isOutdated, isFocused, navigation, orderId]);
 
   return (
     <Screen>
-      {orderQuery.data ? <Confirmation order={orderQuery.data} /> : <QueryFallback query={orderQuery} />}
+      {order ? <Confirmation order={order} /> : <QueryFallback query={orderQuery} />}
       <ActionBar>
         <Button label={t('orders.confirmed.viewOrder')} onPress={() => navigation.popTo('OrderDetail', { orderId })} />
         <Button isCompact variant="plain" label={t('orders.confirmed.continueShopping')} onPress={openCatalog} />
       </ActionBar>
     </Screen>
   );
+}
+
+function getBodyKey({ status, paymentMethod }: Order) {
+  if (paymentMethod === 'cod') return 'cod';
+  return status === 'pending_payment' ? 'transfer' : 'paid';
 }
 
 function Confirmation({ order }: { order: Order }) {
@@ -62,7 +77,7 @@ function Confirmation({ order }: { order: Order }) {
           {t(isTransfer ? 'orders.confirmed.transferTitle' : 'orders.confirmed.title')}
         </AppText>
         <AppText color="textSecondary" align="center">
-          {t(`orders.confirmed.${order.paymentMethod}`, { total })}
+          {t(`orders.confirmed.${getBodyKey(order)}`, { total })}
         </AppText>
       </Entrance>
       {isTransfer ? (

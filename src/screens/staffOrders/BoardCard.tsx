@@ -38,13 +38,13 @@ function CardSummary({ order, onOpen }: CardPartProps) {
   ];
   return (
     <AnimatedPressable onPress={onOpen} style={styles.summary}>
-      <Row gap={spacing.sm} style={styles.heading}>
-        <Row gap={spacing.sm} style={styles.title}>
+      <Row gap={spacing.sm}>
+        <View style={styles.title}>
           <AppText variant="title3">{order.reference}</AppText>
           <AppText variant="caption" color="textMuted">
             {formatShopTime(order.createdAt, 'd MMM')}
           </AppText>
-        </Row>
+        </View>
         <OrderStatusTag status={order.status} />
       </Row>
       <Row>
@@ -107,8 +107,7 @@ export const BoardCard = memo(function BoardCard({ order }: { order: StaffOrderS
 const styles = StyleSheet.create({
   card: { ...cardStyle, gap: spacing.md, padding: 14 },
   summary: { gap: spacing.sm },
-  heading: { alignItems: 'flex-start' },
-  title: { flex: 1, minHeight: 24, flexWrap: 'wrap', rowGap: 0 },
+  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   image: { width: 40, height: 40, borderRadius: radii.small },
   fill: { flex: 1 },
 });

@@ -21,7 +21,7 @@ export function OrderStateSummary({ order }: { order: StaffOrder }) {
     <>
       <Row gap={spacing.sm} style={styles.tags}>
         <OrderStatusTag status={status} />
-        {isPaymentStatusShown(order) && <PaymentStatusTag order={order} />}
+        {isPaymentStatusShown(order) && !isChargeMissing && <PaymentStatusTag order={order} />}
         {cancellationReason && (
           <AppText variant="caption" color="textMuted">
             {cancellationReason === 'by_shopper'

@@ -29,13 +29,15 @@ function OrderContent({ order }: { order: StaffOrder }) {
   const { t } = useTranslation();
   const advanceAction = findAdvanceAction(order);
   const closeAction = findCloseAction(order);
+  const isClosed = order.status === 'cancelled' || order.status === 'returned';
   const describeEvent = ({ actorName, actorRole, note }: StaffOrder['timeline'][number]) =>
     [actorName || t(`staffOrders.actor.${actorRole}`), note].filter(Boolean).join(' · ');
 
   return (
     <>
       <OfflineBanner />
-      <ScrollBody onRefresh={refreshStaffOrders} contentStyle={styles.content}>
+      {/* The key scrolls to the top when the order is closed, because its refund appears there. */}
+      <ScrollBody key={String(isClosed)} onRefresh={refreshStaffOrders} contentStyle={styles.content}>
         <OrderStateSummary order={order} />
         {order.unknownCharge && <UnknownChargeCard order={order} charge={order.unknownCharge} />}
         {order.canRecordLateTransfer && <LateTransferAction order={order} />}

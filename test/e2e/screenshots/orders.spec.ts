@@ -53,7 +53,7 @@ test('orders', async ({ shop, openApp, t }) => {
 
 test('an order whose card payment failed', async ({ shop, openApp, t }) => {
   const email = 'mert@rampa.test';
-  const page = await openApp('about:blank', { email });
+  const page = await openApp('/orders', { email });
   await showOrder(page, await findOrder(shop, email, 'pending_payment'));
   await saveScreenshot(page, 'order-payment-failed');
 
@@ -78,7 +78,7 @@ test('an order whose card payment failed', async ({ shop, openApp, t }) => {
 });
 
 test('returns and refunds', async ({ shop, openApp, t }) => {
-  const page = await openApp('about:blank', { email: SHOPPER_EMAIL });
+  const page = await openApp('/orders', { email: SHOPPER_EMAIL });
   const deliveredOrder = await findOrder(shop, SHOPPER_EMAIL, 'delivered');
   await showOrder(page, deliveredOrder);
   await saveScreenshot(page, 'order-delivered');
@@ -113,7 +113,7 @@ test('returns and refunds', async ({ shop, openApp, t }) => {
   await saveScreenshot(page, 'return-closed');
 
   const email = 'cagla@rampa.test';
-  const secondPhone = await openApp('about:blank', { email });
+  const secondPhone = await openApp('/orders', { email });
   await showOrder(secondPhone, await findOrder(shop, email, 'returned'));
   await saveScreenshot(secondPhone, 'return-accepted');
 
