@@ -5,15 +5,16 @@ import type { Setup } from '../../api/builder';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { triggerHaptic } from '../../lib/haptics';
+import { useIsLargeText } from '../../lib/useIsLargeText';
 import { openStep, SLOTS, useBuilderDraftStore } from '../../stores/builderDraft';
 import { addToCart, findLine, useCartStore } from '../../stores/cart';
 import { confirmAction, showErrorToast } from '../../stores/overlays';
 import { SetupTotal } from './SetupTotal';
 
-/** Returns false when the cart already held the whole stock, or the quantity limit, of some part. */
-function addSetupToCart({ parts, hardware, cartVariantIds }: Setup): boolean {
+/** Adds one unit of each of `variantIds`. Returns false when the cart's line limit left some part out. */
+function addPartsToCart({ parts, hardware }: Setup, variantIds: string[]): boolean {
   const results = [...parts, ...hardware.flatMap((item) => item.part ?? [])]
-    .filter((part) => cartVariantIds.includes(part.variantId))
+    .filter((part) => variantIds.includes(part.variantId))
     .map(({ variantId, productId, brand, title, label, priceKurus, image, stock }) =>
       addToCart(
         { variantId, productId, title: `${brand} ${title}`, variantLabel: label, unitPriceKurus: priceKurus, image },
@@ -34,21 +35,23 @@ interface BuilderActionBarProps {
 export function BuilderActionBar({ setup, isOutdated, hasError }: BuilderActionBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { selection, step } = useBuilderDraftStore();
   const cartLines = useCartStore((state) => state.lines);
-  const idsInCart = setup.cartVariantIds.filter((variantId) => findLine(cartLines, variantId));
-  const isInCart = !isOutdated && idsInCart.length > 0 && idsInCart.length === setup.cartVariantIds.length;
+  const missingIds = setup.cartVariantIds.filter((variantId) => !findLine(cartLines, variantId));
+  const hasPartsInCart = missingIds.length < setup.cartVariantIds.length;
+  const isInCart = !isOutdated && hasPartsInCart && missingIds.length === 0;
 
-  const confirmDuplicates = () =>
+  const confirmRemainingParts = () =>
     confirmAction({
       title: t('builder.duplicatesTitle'),
       message: t('builder.duplicatesBody'),
-      confirmLabel: t('builder.addAnyway'),
+      confirmLabel: t('builder.addRemaining'),
     });
 
   async function handleAddToCart() {
-    if (idsInCart.length > 0 && !(await confirmDuplicates())) return;
-    if (addSetupToCart(setup)) triggerHaptic('success');
+    if (hasPartsInCart && !(await confirmRemainingParts())) return;
+    if (addPartsToCart(setup, missingIds)) triggerHaptic('success');
     else showErrorToast(t('builder.cartLimitReached'));
     navigation.navigate('Cart');
   }
@@ -76,7 +79,7 @@ export function BuilderActionBar({ setup, isOutdated, hasError }: BuilderActionB
       <Button
         label={isChosen ? t(`builder.next.${nextStep}`) : t('builder.skip')}
         variant={isChosen ? 'primary' : 'secondary'}
-        trailingIcon="arrow-forward"
+        trailingIcon={isLargeText ? undefined : 'arrow-forward'}
         onPress={() => openStep(nextStep)}
         style={styles.button}
       />

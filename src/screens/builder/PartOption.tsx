@@ -11,6 +11,7 @@ import { RemoteImage } from '../../components/RemoteImage';
 import { Row } from '../../components/Row';
 import { colors, radii, spacing } from '../../constants/theme';
 import { formatKurus } from '../../lib/money';
+import { useIsLargeText } from '../../lib/useIsLargeText';
 import { selectPart, useBuilderDraftStore } from '../../stores/builderDraft';
 import { FitTag } from './FitTag';
 
@@ -20,6 +21,7 @@ export const PartOption = memo(function PartOption({ option }: { option: Schemas
   const selectedVariant = useBuilderDraftStore(({ selection }) =>
     variants.find((variant) => variant.variantId === selection[variant.slot]),
   );
+  const titleLineCount = useIsLargeText() ? 2 : 1;
   const part = selectedVariant ?? bestVariant;
 
   return (
@@ -28,7 +30,7 @@ export const PartOption = memo(function PartOption({ option }: { option: Schemas
         <RemoteImage image={part.image} size="small" style={styles.image} />
         <View style={styles.texts}>
           <Row gap={6}>
-            <AppText variant="label" numberOfLines={selectedVariant ? undefined : 1} style={styles.title}>
+            <AppText variant="label" numberOfLines={selectedVariant ? undefined : titleLineCount} style={styles.title}>
               {part.brand} {part.title}
             </AppText>
             {variants.length > 1 && !selectedVariant && (

@@ -86,14 +86,14 @@ describe('Builder', () => {
     expect(useCartStore.getState().lines.map((line) => line.qty)).toEqual([1, 1, 1]);
   });
 
-  it('asks before adding a part that is already in the cart', async () => {
+  it('adds only the parts that are not in the cart yet', async () => {
     useCartStore.setState({ lines: [buildCartLine({ variantId: 'trucks-800' })] });
     const { actor } = await renderScreen('Builder', { params: LINK });
 
     await pressByRole(actor, 'Add to cart');
-    await pressByRole(actor, 'Cancel');
+    await pressByRole(actor, 'Add the others');
 
-    expect(getCartVariantIds()).toEqual(['trucks-800']);
+    expect(useCartStore.getState().lines.map((line) => line.qty)).toEqual([1, 1, 1]);
   });
 
   it('keeps the options on screen when the connection drops', async () => {

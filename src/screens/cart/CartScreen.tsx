@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { spacing } from '../../constants/theme';
 import { formatKurus } from '../../lib/money';
+import { useIsLargeText } from '../../lib/useIsLargeText';
 import { acceptPrices, findLine, useCartItemCount, useCartStore } from '../../stores/cart';
 import { EmptyCart } from '../shared/EmptyCart';
 import { OfflineBanner } from '../shared/OfflineBanner';
@@ -41,6 +42,7 @@ function CartContent() {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const lines = useCartStore((state) => state.lines);
   const quoteQuery = useQuoteQuery();
   const { data: quote, error, refetch } = quoteQuery;
@@ -93,7 +95,7 @@ function CartContent() {
           )}
           <Button
             label={t('cart.checkout')}
-            trailingIcon="arrow-forward"
+            trailingIcon={isLargeText ? undefined : 'arrow-forward'}
             isDisabled={isOffline || !quote?.isOrderable}
             onPress={openCheckout}
             style={styles.button}
