@@ -4,9 +4,9 @@ const en = {
   deckWidthMils: {
     hint: 'Choose by the rider’s EU shoe size. A narrow deck flips more easily; a wide one feels steadier.',
     rows: [
-      { size: '6.5–6.75"', use: 'Shoe size up to 29 (to age 5)' },
-      { size: '7.0–7.25"', use: 'Shoe size 30–34 (ages 6–8)' },
-      { size: '7.25–7.75"', use: 'Shoe size 35–38 (ages 9–12)' },
+      { size: '6.5–6.75"', use: 'Shoe size up to 29\nUp to age 5' },
+      { size: '7.0–7.25"', use: 'Shoe size 30–34\nAges 6–8' },
+      { size: '7.25–7.75"', use: 'Shoe size 35–38\nAges 9–12' },
       { size: '7.75–8.25"', use: 'Shoe size 39–42' },
       { size: '8.25–8.5"', use: 'Shoe size 43 and up' },
     ],
@@ -71,9 +71,9 @@ const tr: typeof en = {
   deckWidthMils: {
     hint: 'Kayacak kişinin ayak numarasına göre seç. Dar tahta daha kolay döner, geniş tahta daha dengelidir.',
     rows: [
-      { size: '6.5–6.75"', use: '29 ve altı (5 yaşa kadar)' },
-      { size: '7.0–7.25"', use: '30–34 numara (6–8 yaş)' },
-      { size: '7.25–7.75"', use: '35–38 numara (9–12 yaş)' },
+      { size: '6.5–6.75"', use: '29 ve altı\n5 yaşa kadar' },
+      { size: '7.0–7.25"', use: '30–34 numara\n6–8 yaş' },
+      { size: '7.25–7.75"', use: '35–38 numara\n9–12 yaş' },
       { size: '7.75–8.25"', use: '39–42 numara' },
       { size: '8.25–8.5"', use: '43 numara ve üzeri' },
     ],
