@@ -9,6 +9,7 @@ import { RemoteImage, type ImageReference } from './RemoteImage';
 export const BANNER_ASPECT_RATIO = 350 / 168;
 const MAX_FONT_SCALE = 1.1;
 const MAX_SHORT_TITLE_LENGTH = 18;
+const MAX_SHORT_SUBTITLE_LENGTH = 28;
 
 interface BannerCardProps {
   image: ImageReference | null;
@@ -47,7 +48,7 @@ export function BannerCard({ image, eyebrow, title, subtitle, children }: Banner
         </AppText>
         {subtitle ? (
           <AppText
-            numberOfLines={1}
+            numberOfLines={subtitle.length > MAX_SHORT_SUBTITLE_LENGTH ? 2 : 1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.subtitle}

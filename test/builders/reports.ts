@@ -11,6 +11,7 @@ export function buildOverview({ missingStepIds = [], ...taskCounts } = {}) {
     taskCounts: {
       ordersToShip: 0,
       awaitedTransfers: 0,
+      unknownCharges: 0,
       requestedReturns: 0,
       failedRefunds: 0,
       manualRefunds: 0,

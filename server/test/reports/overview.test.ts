@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { refunds } from '../../src/modules/payments/tables.ts';
+import { paymentAttempts, refunds } from '../../src/modules/payments/tables.ts';
 import { returns } from '../../src/modules/returns/tables.ts';
 import { createTestProduct, createTestVariant } from '../builders/catalog.ts';
 import { createTestSettings } from '../builders/settings.ts';
@@ -56,6 +56,16 @@ describe('the task counts', () => {
     await insertOrder(server, { status: 'pending_payment', paymentMethod: 'card' });
 
     expect((await readOverview()).taskCounts).toMatchObject({ ordersToShip: 1, awaitedTransfers: 1 });
+  });
+
+  it('include an unknown charge only once it is reported to staff', async () => {
+    for (const isReportedToStaff of [true, false]) {
+      const { id: orderId, createdAt } = await insertOrder(server, { status: 'pending_payment' });
+      const attempt = { orderId, status: 'authorizing', providerPaymentId: orderId, isReportedToStaff, createdAt };
+      await server.database.insert(paymentAttempts).values(attempt);
+    }
+
+    expect((await readOverview()).taskCounts.unknownCharges).toBe(1);
   });
 
   it('include requested returns only', async () => {

@@ -5,6 +5,7 @@ import type { Schemas } from '../../api/client';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { CardsSkeleton } from '../../components/Skeleton';
@@ -12,7 +13,7 @@ import { FormTextField } from '../../components/TextField';
 import { MARKETING_TOPICS, TOPIC_STYLES } from '../../constants/notificationTopics';
 import { createRequiredRules } from '../../i18n/textRules';
 import { formatInteger } from '../../lib/money';
-import { confirmAction } from '../../stores/overlays';
+import { confirmAction, showErrorToast } from '../../stores/overlays';
 import { FormSelectField } from '../shared/FormSelectField';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useFormSubmit } from '../shared/useFormSubmit';
@@ -31,12 +32,18 @@ function CampaignForm({ audience }: { audience: Schemas['CampaignAudience'] }) {
   const sendMutation = useSendCampaignMutation();
   const recipientCount = audience[topic];
 
-  const confirmSending = () =>
-    confirmAction({
+  async function confirmSending() {
+    if (recipientCount === 0) {
+      showErrorToast(t('staff.campaigns.noAudience'));
+      return false;
+    }
+    return confirmAction({
       title: t('staff.campaigns.confirmTitle', { count: recipientCount, countText: formatInteger(recipientCount) }),
       message: t('staff.campaigns.confirmBody', { title: title.trim() }),
       confirmLabel: t('staff.campaigns.confirm'),
     });
+  }
+
   const { submitForm } = useFormSubmit(form, sendMutation, toCampaignBody, {
     savedMessage: t('staff.campaigns.started'),
     shouldSave: confirmSending,
@@ -53,6 +60,13 @@ function CampaignForm({ audience }: { audience: Schemas['CampaignAudience'] }) {
   return (
     <>
       <ScrollBody>
+        {recipientCount === 0 && (
+          <Notice
+            tone="warning"
+            title={t('staff.campaigns.noAudience')}
+            message={t('staff.campaigns.noAudienceHint')}
+          />
+        )}
         <PushPreview title={title.trim()} body={body.trim()} />
         <FormTextField
           control={control}

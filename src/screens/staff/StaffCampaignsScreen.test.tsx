@@ -8,9 +8,9 @@ import { setSwitch } from '../../../test/switches';
 
 const stubCampaigns = (items) => stubPage('/staff/campaigns', items);
 
-async function renderForm({ title = 'Free shipping', body = 'This weekend only.' } = {}) {
+async function renderForm({ title = 'Free shipping', body = 'This weekend only.', recipientCount = 1284 } = {}) {
   stubCampaigns([]);
-  api.onGet('/staff/campaigns/audience').reply(200, { products: 1, discounts: 20, campaigns: 1284 });
+  api.onGet('/staff/campaigns/audience').reply(200, { products: 1, discounts: 20, campaigns: recipientCount });
   const { actor } = await renderScreen('StaffCampaignForm', { user: buildStaff(), parentScreen: 'StaffCampaigns' });
   fireEvent.changeText(screen.getByLabelText('Title'), title);
   fireEvent.changeText(screen.getByLabelText('Message'), body);
@@ -61,6 +61,14 @@ describe('the form', () => {
     await pressByRole(actor, 'Send');
 
     expect(screen.getByRole('heading', { name: 'Send to 20 people?' })).toBeOnTheScreen();
+  });
+
+  it('offers no confirmation for a topic that nobody has on', async () => {
+    const actor = await renderForm({ recipientCount: 0 });
+
+    await pressByRole(actor, 'Send');
+
+    expect(screen.queryByRole('button', { name: 'Send now' })).toBeNull();
   });
 
   it('sends nothing when the confirmation is cancelled', async () => {

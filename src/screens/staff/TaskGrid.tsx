@@ -62,7 +62,7 @@ function TaskTile({ label, count, icon, accent, warning, onPress }: TaskTileProp
 export function TaskGrid({ taskCounts }: { taskCounts: Overview['taskCounts'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { failedRefunds, manualRefunds, pendingSpots, spotReports } = taskCounts;
+  const { awaitedTransfers, unknownCharges, failedRefunds, manualRefunds, pendingSpots, spotReports } = taskCounts;
   const hasOnlySpotReports = pendingSpots === 0 && spotReports > 0;
 
   return (
@@ -81,8 +81,9 @@ export function TaskGrid({ taskCounts }: { taskCounts: Overview['taskCounts'] })
           onPress={() => navigation.navigate('StaffOrders', { filter: 'preparing' })}
         />
         <TaskTile
-          label={t('staff.tasks.transfers')}
-          count={taskCounts.awaitedTransfers}
+          label={t(unknownCharges > 0 ? 'staff.tasks.payments' : 'staff.tasks.transfers')}
+          count={awaitedTransfers + unknownCharges}
+          warning={unknownCharges > 0 ? t('staff.tasks.unknownCharges', { unknownCharges }) : undefined}
           icon="time"
           accent="accentMustard"
           onPress={() => navigation.navigate('StaffOrders', { filter: 'pending_payment' })}

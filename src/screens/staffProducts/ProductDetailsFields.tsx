@@ -41,6 +41,7 @@ export function ProductDetailsFields({ control }: { control: Control<ProductForm
       <FormSelectField
         control={control}
         name="category"
+        rules={createRequiredRules()}
         label={t('staffProducts.fields.category')}
         options={createCategoryOptions(t)}
       />

@@ -8,6 +8,7 @@ import { FieldFrame } from '../../components/FieldFrame';
 import { Notice } from '../../components/Notice';
 import { FormTextField } from '../../components/TextField';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { hasErrorCode } from '../../lib/ApiError';
 import { formatInteger } from '../../lib/money';
 import { showToast } from '../../stores/overlays';
 import { Sheet } from '../shared/Sheet';
@@ -31,13 +32,19 @@ export function StockChangeSheet({ variant, direction, onClose }: StockChangeShe
   const { t } = useTranslation();
   const { sign, reasons } = DIRECTIONS[direction];
   const changeMutation = useChangeStockMutation(variant.id);
-  const { control, handleSubmit } = useForm<{ amount: string; reason: StockChangeBody['reason']; note: string }>({
+  const { control, handleSubmit, formState } = useForm<{
+    amount: string;
+    reason: StockChangeBody['reason'];
+    note: string;
+  }>({
     defaultValues: { amount: '', reason: reasons[0], note: '' },
   });
   const { field: reasonField } = useController({ control, name: 'reason' });
   const amountText = useWatch({ control, name: 'amount' });
   const resultingStock = variant.stock + sign * Number(amountText);
-  const hasPreview = POSITIVE_INTEGER.test(amountText) && resultingStock >= 0;
+  // After a lost response, `variant.stock` may already include the change.
+  const isResultUnknown = hasErrorCode(changeMutation.error, 'offline');
+  const hasPreview = POSITIVE_INTEGER.test(amountText) && resultingStock >= 0 && !isResultUnknown;
 
   function handleSaved() {
     onClose();
@@ -52,6 +59,7 @@ export function StockChangeSheet({ variant, direction, onClose }: StockChangeShe
     <Sheet
       isOpen
       title={`${t(`staffProducts.stock.${direction}`)} · ${variant.label}`}
+      hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
         <Button label={t('common.save')} isLoading={changeMutation.isPending} onPress={() => void submitChange()} />

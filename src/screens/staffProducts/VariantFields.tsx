@@ -21,6 +21,7 @@ export function VariantFields({ control, index, isNew }: VariantFieldsProps) {
   const { t } = useTranslation();
   const fieldStyle = useIsLargeText() ? styles.wideField : styles.field;
   const category = useWatch({ control, name: 'category' });
+  const dimensionNames = category ? CATEGORY_DIMENSIONS[category] : [];
 
   function validateDimension(name: DimensionName, text: string) {
     const isValid = text.trim() === '' || parseDimension(name, text) !== null;
@@ -58,7 +59,7 @@ export function VariantFields({ control, index, isNew }: VariantFieldsProps) {
           containerStyle={fieldStyle}
         />
       )}
-      {CATEGORY_DIMENSIONS[category].map((name) => (
+      {dimensionNames.map((name) => (
         <FormTextField
           key={name}
           control={control}

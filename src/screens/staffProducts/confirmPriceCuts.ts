@@ -13,8 +13,12 @@ export async function confirmPriceCuts(changes: PriceChange[]): Promise<boolean>
   const cut = changes.find(({ fromKurus, toKurus }) => toKurus < Math.floor(fromKurus / 2));
   if (!cut) return true;
   return confirmAction({
-    title: i18n.t('staffProducts.priceCut.title', { price: formatKurus(cut.toKurus) }),
-    message: i18n.t('staffProducts.priceCut.body', { label: cut.label, regular: formatKurus(cut.fromKurus) }),
+    title: i18n.t('staffProducts.priceCut.title'),
+    message: i18n.t('staffProducts.priceCut.body', {
+      label: cut.label,
+      price: formatKurus(cut.toKurus),
+      regular: formatKurus(cut.fromKurus),
+    }),
     confirmLabel: i18n.t('staffProducts.priceCut.confirm'),
     cancelLabel: i18n.t('common.keepEditing'),
   });

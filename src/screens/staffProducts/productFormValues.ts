@@ -21,7 +21,8 @@ export interface VariantFormValues {
 export interface ProductFormValues {
   title: string;
   brand: string;
-  category: Category;
+  /** Empty until staff choose one. */
+  category: Category | '';
   description: string;
   photos: PhotoItem[];
   undersidePhotos: PhotoItem[];
@@ -30,7 +31,8 @@ export interface ProductFormValues {
   notify: boolean;
 }
 
-export const hasUndersideLayer = (category: Category) => ['deck', 'trucks', 'wheels'].includes(category);
+export const hasUndersideLayer = (category: ProductFormValues['category']) =>
+  ['deck', 'trucks', 'wheels'].includes(category);
 
 function mapDimensions<Value>(getValue: (name: DimensionName) => Value) {
   return Object.fromEntries(DIMENSION_NAMES.map((name) => [name, getValue(name)])) as Record<DimensionName, Value>;
@@ -50,7 +52,7 @@ export function toProductFormValues(product?: StaffProduct): ProductFormValues {
   return {
     title: product?.title ?? '',
     brand: product?.brand ?? '',
-    category: product?.category ?? 'deck',
+    category: product?.category ?? '',
     description: product?.description ?? '',
     photos: toPhotoItems(product?.images ?? []),
     undersidePhotos: toPhotoItems(product?.undersideImage ? [product.undersideImage] : []),
@@ -62,11 +64,13 @@ export function toProductFormValues(product?: StaffProduct): ProductFormValues {
 
 /** `values` must be valid. Only a new variant carries a stock. */
 export function toProductBody({ photos, undersidePhotos, variants, ...fields }: ProductFormValues): ProductBody {
-  const dimensionNames = CATEGORY_DIMENSIONS[fields.category];
+  const category = fields.category || 'other';
+  const dimensionNames = CATEGORY_DIMENSIONS[category];
   return {
     ...fields,
+    category,
     imageIds: getImageIds(photos),
-    undersideImageId: hasUndersideLayer(fields.category) ? (getImageIds(undersidePhotos)[0] ?? null) : null,
+    undersideImageId: hasUndersideLayer(category) ? (getImageIds(undersidePhotos)[0] ?? null) : null,
     variants: variants.map(({ variantId, label, priceKurus, stock, dimensions }) => ({
       ...(variantId ? { id: variantId } : { stock: Number(stock) }),
       label,

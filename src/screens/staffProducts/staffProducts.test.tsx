@@ -40,6 +40,8 @@ it('marks a scheduled sale as planned', async () => {
 describe('a new product', () => {
   async function publishProduct(overrides) {
     const { actor } = await renderScreen('StaffNewProduct', { user: buildStaff(), parentScreen: 'StaffProducts' });
+    await pressByRole(actor, 'Category: Select');
+    await pressByRole(actor, 'Decks', 'radio');
     await fillFields(actor, {
       Title: 'Kilim Tahta',
       Brand: 'Lodos',
@@ -57,6 +59,15 @@ describe('a new product', () => {
     expect(getRequestBodies('post', '/staff/products')).toMatchObject([
       { active: true, variants: [{ priceKurus: 129_990, stock: 7, dimensions: { deckWidthMils: 8250 } }] },
     ]);
+  });
+
+  it('requires a category', async () => {
+    const { actor } = await renderScreen('StaffNewProduct', { user: buildStaff() });
+    await fillFields(actor, { Title: 'Vida Seti', Brand: 'Örs', 'Size or colour': '1"', Price: '49,90' });
+
+    await pressByRole(actor, 'Publish');
+
+    expect(screen.getByRole('alert', { name: 'This field is required.' })).toBeOnTheScreen();
   });
 
   it('repeats its id after a lost response', async () => {
@@ -120,7 +131,7 @@ describe('the editor', () => {
     await fillFields(actor, { Price: '129,90' });
     await pressByRole(actor, 'Save');
 
-    expect(screen.getByRole('heading', { name: 'Sell it for ₺129,90?' })).toBeOnTheScreen();
+    expect(screen.getByText('₺129,90 for 8.25" is less than half of its price, ₺1.299,90.')).toBeOnTheScreen();
     expect(getRequestBodies('patch', PRODUCT_PATH)).toEqual([]);
   });
 
@@ -205,6 +216,16 @@ describe('stock', () => {
     expect(secondKey).toEqual(expect.stringMatching(firstKey));
   });
 
+  it('asks before it discards a typed quantity', async () => {
+    const { actor } = await renderProductScreen('StaffStock');
+    await pressByRole(actor, 'Add stock');
+    await fillFields(actor, { Quantity: '12' });
+
+    await pressByRole(actor, 'Close');
+
+    expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+
   it('keeps the sheet open with the reason when the stock is too low', async () => {
     api.onPost(STOCK_PATH).reply(409, buildError('insufficient_stock'));
 
@@ -250,7 +271,7 @@ describe('a sale', () => {
     await fillFields(actor, { 'Sale price: 8.25"': '99' });
     await pressByRole(actor, 'Save the sale');
 
-    expect(screen.getByRole('heading', { name: 'Sell it for ₺99?' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Is this price right?' })).toBeOnTheScreen();
     expect(getRequestBodies('put', `${PRODUCT_PATH}/sale`)).toEqual([]);
   });
 

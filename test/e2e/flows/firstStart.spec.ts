@@ -63,6 +63,7 @@ async function publishProduct(page) {
   await pressButton(page, /^Publish a product/);
   await pressButton(page, 'Add your first product');
   await fillFields(page, { Title: 'Kilim Tahta', Brand: 'Lodos', Description: 'Yedi kat akçaağaç.' });
+  await selectOption(page, 'Category', 'Decks');
   await uploadPhoto(page, 'Photos', 'products/deck-kilim-main.webp');
   await fillFields(page, { 'Size or colour': '8.0', Price: '1.299,90', 'Opening stock': '5' });
   await pressButton(page, 'Add a variant');

@@ -52,5 +52,9 @@ test.describe('an empty shop', () => {
     await pressButton(page, t('staff.areas.StaffCampaigns'));
     await page.getByText(t('staff.campaigns.emptyTitle')).waitFor();
     await saveScreenshot(page, 'staff-campaigns-empty');
+
+    await pressButton(page, t('staff.campaigns.addFirst'));
+    await page.getByText(t('staff.campaigns.noAudience')).waitFor();
+    await saveScreenshot(page, 'staff-campaign-no-audience');
   });
 });

@@ -7,6 +7,9 @@ test('the product list, editor, stock and sale', async ({ openApp, t }) => {
 
   await expect(page.getByText(t('staffProducts.statuses.published')).nth(1)).toBeVisible();
   await saveScreenshot(page, 'staff-products-1-list');
+  await page.getByRole('searchbox').fill('bisiklet');
+  await expect(page.getByText(t('staffProducts.noMatchesBody'))).toBeVisible();
+  await saveScreenshot(page, 'staff-products-1-no-matches');
   await page.getByRole('searchbox').fill('riso');
   await pressButton(page, /^Riso Tahta/);
   await expect(page.getByRole('textbox', { name: t('staffProducts.fields.title') })).toHaveValue('Riso Tahta');
@@ -32,6 +35,16 @@ test('the product list, editor, stock and sale', async ({ openApp, t }) => {
   await pressButton(page, t('staffProducts.sale.title'), { exact: false });
   await expect(page.getByText(t('staffProducts.sale.running'))).toBeVisible();
   await saveScreenshot(page, 'staff-products-7-sale');
+
+  const salePriceFields = page.getByRole('textbox', { name: t('staffProducts.sale.price', { label: '' }) });
+  await salePriceFields.nth(1).fill('169');
+  await salePriceFields.first().fill('1.790');
+  await saveScreenshot(page, 'staff-products-7-sale-repriced');
+  await page.getByRole('button', { name: t('staffProducts.sale.end') }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'staff-products-7-sale-end');
+  await pressButton(page, t('staffProducts.sale.save'));
+  await page.getByRole('alertdialog').waitFor();
+  await saveScreenshot(page, 'staff-products-7-sale-price-cut');
 });
 
 test.describe('an empty shop', () => {

@@ -2,6 +2,7 @@ import { and, eq, exists, gt, lte } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { LOW_STOCK_THRESHOLD, products, variants } from '../catalog/tables.ts';
+import { hasUnknownCharge } from '../orders/orderConditions.ts';
 import { orders } from '../orders/tables.ts';
 import { refunds } from '../payments/tables.ts';
 import { returns } from '../returns/tables.ts';
@@ -41,6 +42,7 @@ async function countTasks(database: Database): Promise<Overview['taskCounts']> {
   return {
     ordersToShip: await database.$count(orders, eq(orders.status, 'preparing')),
     awaitedTransfers: await database.$count(orders, isAwaitedTransfer),
+    unknownCharges: await database.$count(orders, and(eq(orders.status, 'pending_payment'), hasUnknownCharge)),
     requestedReturns: await database.$count(returns, eq(returns.status, 'requested')),
     failedRefunds: await database.$count(refunds, eq(refunds.status, 'failed')),
     manualRefunds: await database.$count(refunds, isManualRefund),

@@ -17,6 +17,7 @@ export const overviewSchema = z
     taskCounts: z.object({
       ordersToShip: z.int(),
       awaitedTransfers: z.int(),
+      unknownCharges: z.int().meta({ description: 'Card orders whose charge iyzico has not answered about' }),
       requestedReturns: z.int(),
       failedRefunds: z.int(),
       manualRefunds: z.int(),
