@@ -7,7 +7,6 @@ import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../stores/overlays';
-import { confirmDiscard } from '../shared/confirmDiscard';
 import { Sheet } from '../shared/Sheet';
 
 const COMMON_REASONS = ['photos', 'duplicate', 'position', 'unsuitable'] as const;
@@ -40,10 +39,6 @@ export function RejectSheet({
     reviewSpot({ id, review: { status: 'rejected', rejectReason: reason } }, { onSuccess });
   }
 
-  async function closeSheet() {
-    if (!reason.trim() || (await confirmDiscard())) onClose();
-  }
-
   const footer = (
     <Button
       label={actionLabel}
@@ -55,7 +50,7 @@ export function RejectSheet({
   );
 
   return (
-    <Sheet isOpen title={name} footer={footer} onClose={() => void closeSheet()}>
+    <Sheet isOpen title={name} footer={footer} hasUnsavedChanges={reason.trim() !== ''} onClose={onClose}>
       <TextField
         label={t('spots.mine.rejectReason')}
         hint={t('staffSpots.reasonHint')}

@@ -42,11 +42,11 @@ export function PhotoTile({ upload, number, isCover, onRemove, onMoveEarlier }: 
 
   return (
     <View style={[photoTileStyle, styles.tile]}>
-      {photo.image ? (
-        <RemoteImage image={photo.image} size="medium" label={label} style={StyleSheet.absoluteFill} />
-      ) : (
-        <Image source={photo.localUri} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
-      )}
+      {photo.image && <RemoteImage image={photo.image} size="medium" label={label} style={StyleSheet.absoluteFill} />}
+      {/* The local file stays on top, so that the tile does not blur while the uploaded copy downloads. */}
+      {photo.localUri ? (
+        <Image source={photo.localUri} accessibilityLabel={photo.image ? '' : label} style={StyleSheet.absoluteFill} />
+      ) : null}
       {!photo.image && error && (
         <AnimatedPressable
           aria-label={t('media.retryUpload', { number })}

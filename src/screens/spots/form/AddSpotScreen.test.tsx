@@ -93,7 +93,7 @@ describe('submitting', () => {
 
     await advanceTimers(5000);
 
-    expect(screen.getByRole('alert')).toHaveTextContent('The connection dropped. Nothing is lost; try again.');
+    expect(screen.getByRole('alert')).toHaveTextContent('The connection dropped. You can safely try again.');
   });
 
   it('publishes through the staff route on StaffAddSpot', async () => {
