@@ -68,7 +68,7 @@ export function useAddIdentifierMutation() {
 }
 
 /** Resolves to the token that authorizes the replacement of `replacedKind`. */
-export async function reauthenticate(replacedKind: IdentifierKind, body: Verification): Promise<string> {
+export async function reauthenticateUser(replacedKind: IdentifierKind, body: Verification): Promise<string> {
   const path = { kind: replacedKind };
   return (await sendRequest('post', '/me/identifiers/{kind}/reauthentication', { path, body })).reauthenticationToken;
 }

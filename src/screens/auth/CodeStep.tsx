@@ -7,7 +7,6 @@ import { useShopRules } from '../../api/shopConfig';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldFrame';
-import { Row } from '../../components/Row';
 import { spacing } from '../../constants/theme';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { hasErrorCode } from '../../lib/ApiError';
@@ -79,7 +78,7 @@ export function CodeStep({ sentCode, sendCode, submitLabel, backLabel, onVerify,
       <View style={styles.code}>
         <CodeInput code={code} hasError={isCodeRefusal(verify.error)} onChange={changeCode} />
         {verify.error && <FieldError message={getErrorMessage(verify.error)} />}
-        <Row style={styles.actions}>
+        <View style={styles.actions}>
           <ResendButton
             key={resendAt}
             resendAt={resendAt}
@@ -87,7 +86,7 @@ export function CodeStep({ sentCode, sendCode, submitLabel, backLabel, onVerify,
             onPress={() => resend.mutate(sentCode, { onSuccess: handleResent, onError: showErrorToast })}
           />
           {backLabel && <TextButton label={backLabel} onPress={onBack} />}
-        </Row>
+        </View>
       </View>
       <Button
         label={submitLabel}
@@ -101,5 +100,5 @@ export function CodeStep({ sentCode, sendCode, submitLabel, backLabel, onVerify,
 
 const styles = StyleSheet.create({
   code: { gap: spacing.sm },
-  actions: { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   createReauthenticationCodeSender,
-  reauthenticate,
+  reauthenticateUser,
   useRequestCodeMutation,
   type IdentifierKind,
   type SentCode,
@@ -51,7 +51,7 @@ export function ReauthenticationSteps({ user, replacedKind, onReauthenticated }:
           sendCode={sendCode}
           submitLabel={t('common.continue')}
           backLabel={recipientKinds.length > 1 ? t('auth.useOtherRecipient') : undefined}
-          onVerify={(verification) => reauthenticate(replacedKind, verification).then(onReauthenticated)}
+          onVerify={(verification) => reauthenticateUser(replacedKind, verification).then(onReauthenticated)}
           onBack={showRecipientStep}
         />
       </StepLayout>

@@ -35,7 +35,7 @@ it('adds a phone from Edit profile', async () => {
 describe('replacing the phone', () => {
   async function renderReplacement() {
     const rendered = await renderScreen('EditProfile', { user: buildUser({ phone }) });
-    await pressByRole(rendered.actor, /^Phone/);
+    await pressByRole(rendered.actor, /^Change your number/);
     return rendered;
   }
 
@@ -99,7 +99,7 @@ describe('replacing the phone', () => {
 
     await renderScreen('EditProfile', { user: buildUser({ phone }) });
 
-    expect(screen.queryByRole('button', { name: /^Phone/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Change your number/ })).toBeNull();
   });
 
   it('asks a user without a phone to add one', async () => {

@@ -4,7 +4,6 @@ import type { IdentifierKind } from '../../api/auth';
 import { ListRow } from '../../components/ListRow';
 import { IDENTIFIER_STYLES } from '../../constants/identifiers';
 import { formatPhone } from '../../lib/phone';
-import { useIsLargeText } from '../../lib/useIsLargeText';
 
 const REPLACEMENT_SCREENS = { email: 'ReplaceEmail', phone: 'ReplacePhone' } as const;
 
@@ -17,7 +16,6 @@ interface IdentifierRowProps {
 export function IdentifierRow({ kind, value, isReadOnly }: IdentifierRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   if (!value) {
     return (
       <ListRow
@@ -28,12 +26,12 @@ export function IdentifierRow({ kind, value, isReadOnly }: IdentifierRowProps) {
     );
   }
 
-  const content = { ...IDENTIFIER_STYLES[kind], title: t(`auth.${kind}.name`), subtitle: formatPhone(value) };
-  if (isReadOnly) return <ListRow {...content} />;
+  const content = { ...IDENTIFIER_STYLES[kind], subtitle: formatPhone(value) };
+  if (isReadOnly) return <ListRow {...content} title={t(`auth.${kind}.name`)} />;
   return (
     <ListRow
       {...content}
-      trailing={isLargeText ? undefined : t('profile.changeIdentifier')}
+      title={t(`auth.${kind}.replace`)}
       onPress={() => navigation.navigate(REPLACEMENT_SCREENS[kind])}
     />
   );

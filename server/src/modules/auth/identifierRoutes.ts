@@ -3,7 +3,7 @@ import { defineRoute } from '../../http/defineRoute.ts';
 import { identifierSchema } from '../users/identifier.ts';
 import { userSchema } from '../users/schemas.ts';
 import { addIdentifier, replaceIdentifier, requestNewIdentifierCode } from './changeIdentifier.ts';
-import { reauthenticate, requestReauthenticationCode } from './reauthentication.ts';
+import { reauthenticateUser, requestReauthenticationCode } from './reauthentication.ts';
 import {
   codeDeliverySchema,
   kindParams,
@@ -54,7 +54,7 @@ export const identifierRoutes = [
     params: kindParams,
     body: verificationSchema,
     response: reauthenticationSchema,
-    handle: ({ params, body, user }, dependencies) => reauthenticate(dependencies, user, params.kind, body),
+    handle: ({ params, body, user }, dependencies) => reauthenticateUser(dependencies, user, params.kind, body),
   }),
   defineRoute({
     method: 'put',

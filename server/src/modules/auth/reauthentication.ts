@@ -46,7 +46,7 @@ export async function requestReauthenticationCode(
 }
 
 /** Exchanges a code sent to a current identifier for the token that `replaceIdentifier` requires. */
-export async function reauthenticate(
+export async function reauthenticateUser(
   dependencies: ServerDependencies,
   user: User,
   replacedKind: IdentifierKind,
