@@ -79,7 +79,7 @@ for (const [group, paths] of Object.entries(PATHS_BY_GROUP)) {
     await page.route(isDataRequest, (route) => route.fulfill({ status: 503, json: { code: 'service_unavailable' } }));
     for (const path of paths) {
       await page.goto(path);
-      await expect.soft(page.getByText(t('common.retry')).first(), `retry button of ${path}`).toBeVisible();
+      await expect.soft(page.getByRole('button', { name: t('common.retry') }).first(), `retry button of ${path}`).toBeVisible();
       await expect.soft(loadingIndicators, `loading indicators of ${path}`).toHaveCount(0);
       await saveScreenshot(page, `${toScreenshotName(path)}-error`);
     }
