@@ -48,6 +48,10 @@ module.exports = defineConfig(
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'no-restricted-globals': [
+        'error',
+        { name: 'Intl', message: 'Hermes has only part of Intl; use i18n/ or lib/money.' },
+      ],
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [...layerZones, ...screenAreaZones, ...otherZones] },

@@ -14,6 +14,12 @@ it('refuses a shopper on a staff screen', async () => {
   expect(screen.getByRole('heading', { name: 'For staff only' })).toBeOnTheScreen();
 });
 
+it('refuses a shopper on the Staff tab', async () => {
+  await renderScreen('Staff', { user: buildUser() });
+
+  expect(screen.getByRole('heading', { name: 'For staff only' })).toBeOnTheScreen();
+});
+
 it('hides the Staff tab from a shopper', async () => {
   await renderScreen('Profile', { user: buildUser() });
 

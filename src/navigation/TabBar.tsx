@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCurrentUser } from '../api/session';
 import { AnimatedPressable } from '../components/AnimatedPressable';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -19,6 +20,8 @@ const TAB_ICONS = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const isStaff = useCurrentUser()?.isStaff;
+  const visibleRoutes = state.routes.filter((route) => route.name !== 'Staff' || isStaff);
 
   function selectTab(route: { key: string; name: string }) {
     triggerHaptic('selection');
@@ -29,9 +32,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
-      {state.routes.map((route, index) => {
+      {visibleRoutes.map((route) => {
         const name = route.name as keyof TabParamList;
-        const isActive = index === state.index;
+        const isActive = route === state.routes[state.index];
         const color = isActive ? 'primary' : 'textMuted';
         const label = t(`common.tabs.${name}`);
         return (

@@ -1,19 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useCurrentUser } from '../api/session';
 import { CatalogScreen } from '../screens/catalog/CatalogScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { SpotMapScreen } from '../screens/spots/SpotMapScreen';
 import { StaffOverviewScreen } from '../screens/staff/StaffOverviewScreen';
 import { VideosScreen } from '../screens/videos/VideosScreen';
+import { AccessGate } from './AccessGate';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
-  const isStaff = useCurrentUser()?.isStaff;
-
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
@@ -21,7 +19,12 @@ export function TabNavigator() {
       <Tab.Screen name="Spots" component={SpotMapScreen} />
       <Tab.Screen name="Videos" component={VideosScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
-      {isStaff && <Tab.Screen name="Staff" component={StaffOverviewScreen} />}
+      {/* Always registered, because a link can open it before the user has loaded. TabBar shows it only to staff. */}
+      <Tab.Screen
+        name="Staff"
+        component={StaffOverviewScreen}
+        layout={({ children }) => <AccessGate access="staff">{children}</AccessGate>}
+      />
     </Tab.Navigator>
   );
 }

@@ -28,6 +28,15 @@ describe('a link that starts the app', () => {
     expect(screen.getByRole('heading', { name: 'Cart' })).toBeOnTheScreen();
   });
 
+  it('opens the Staff tab when the user is not cached', async () => {
+    const tokenStorage = { read: async () => 'test-token' };
+    api.onGet('/me').reply(200, buildUser({ isStaff: true }));
+
+    await launchWithLink('rampa://staff', { services: { tokenStorage } });
+
+    expect(screen.getByRole('tab', { name: 'Staff', selected: true })).toBeOnTheScreen();
+  });
+
   it('is not opened again by the retry after its screen has crashed', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
     Linking.getInitialURL.mockResolvedValue('rampa://orders');

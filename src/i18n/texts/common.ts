@@ -107,7 +107,7 @@ const tr: typeof en = {
   errors: {
     offline: 'Çevrimdışısın',
     unknown: 'Bir şeyler ters gitti. Lütfen tekrar dene.',
-    service_unavailable: 'Rampa şu an yanıt vermiyor. Birazdan tekrar dene.',
+    service_unavailable: 'Rampa yanıt vermiyor. Birazdan tekrar dene.',
     unauthenticated: 'Oturumun sona erdi. Lütfen yeniden giriş yap.',
     staff_only: 'Bunu yalnızca ekip yapabilir.',
     not_found: 'Kaldırılmış ya da bağlantı hatalı olabilir.',
