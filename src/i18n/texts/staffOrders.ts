@@ -65,8 +65,8 @@ const en = {
     body: 'The order stays cancelled, and the amount is added to the refunds that you need to send.',
     amount: 'Amount received',
     submit: 'Record transfer',
-    confirmTitle: 'Has {{amount}} arrived?',
-    confirmBody: "The customer is told that it will be sent back, and is asked for an IBAN. This can't be undone.",
+    confirmBody:
+      "The customer is told that {{amount}} will be sent back, and is asked for an IBAN. This can't be undone.",
     done: 'Transfer recorded',
   },
   deliver: {
@@ -131,7 +131,7 @@ const en = {
       late_transfer: 'This returns a transfer for the cancelled order.',
     },
     inProgress: "Waiting for iyzico's answer. This is checked again automatically.",
-    failedTitle: 'iyzico refused the refund (code {{code}})',
+    failedTitle: 'iyzico refused the refund (code\u00A0{{code}})',
     failedBody: 'Try again, or refund it in the iyzico panel and mark it here.',
     resultUnknownTitle: "iyzico didn't confirm this refund",
     resultUnknownBody: 'Check the payment in the iyzico panel before you try again.',
@@ -220,8 +220,8 @@ const tr: typeof en = {
     body: 'Sipariş iptal olarak kalır; tutar, göndereceğin para iadelerine eklenir.',
     amount: 'Gelen tutar',
     submit: 'Havaleyi kaydet',
-    confirmTitle: '{{amount}} hesaba geçti mi?',
-    confirmBody: 'Müşteriye paranın geri gönderileceği bildirilir ve IBAN’ı sorulur. Bu işlem geri alınamaz.',
+    confirmBody:
+      'Müşteriye {{amount}} tutarının geri gönderileceği bildirilir ve IBAN’ı sorulur. Bu işlem geri alınamaz.',
     done: 'Havale kaydedildi',
   },
   deliver: {
@@ -286,7 +286,7 @@ const tr: typeof en = {
       late_transfer: 'İptal edilen siparişe gelen havalenin iadesi.',
     },
     inProgress: "iyzico'nun yanıtı bekleniyor. Otomatik olarak yeniden kontrol edilir.",
-    failedTitle: 'iyzico iadeyi reddetti (kod {{code}})',
+    failedTitle: 'iyzico iadeyi reddetti (kod\u00A0{{code}})',
     failedBody: 'Tekrar dene ya da iyzico panelinden iade edip burada işaretle.',
     resultUnknownTitle: 'iyzico bu iadeyi doğrulamadı',
     resultUnknownBody: 'Tekrar denemeden önce ödemeyi iyzico panelinde kontrol et.',

@@ -26,8 +26,8 @@ export function LateTransferAction({ order }: { order: StaffOrder }) {
     const { kurus } = parseKurus(amount);
     if (!kurus) return;
     const isConfirmed = await confirmAction({
-      title: t('staffOrders.lateTransfer.confirmTitle', { amount: formatKurus(kurus) }),
-      message: t('staffOrders.lateTransfer.confirmBody'),
+      title: t('staffOrders.confirmTransfer.title'),
+      message: t('staffOrders.lateTransfer.confirmBody', { amount: formatKurus(kurus) }),
       confirmLabel: t('staffOrders.confirmTransfer.confirm'),
     });
     if (isConfirmed) mutation.mutate(kurus);
