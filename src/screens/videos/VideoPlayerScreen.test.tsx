@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { VideoView } from 'expo-video';
 import { Linking } from 'react-native';
@@ -72,6 +73,17 @@ it('plays after a failure and a retry', async () => {
   startPlayback();
 
   expect(getPlayer().playing).toBe(true);
+});
+
+it('retries a failed playback when the connection returns', async () => {
+  await renderPlayer();
+  act(() => onlineManager.setOnline(false));
+  emitStatus('error');
+
+  act(() => onlineManager.setOnline(true));
+  await advanceTimers();
+
+  expect(screen.getByLabelText('Loading the video')).toBeOnTheScreen();
 });
 
 it('resumes at the position where playback failed', async () => {

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { onlineManager } from '@tanstack/react-query';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, useState } from 'react';
@@ -37,8 +38,10 @@ function useFocusedPlayer(uri: string, startSeconds: number) {
   return { player, status };
 }
 
+/** Also retries when the connection returns. */
 function PlaybackFailure({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
+  useEffect(() => onlineManager.subscribe((isOnline) => isOnline && onRetry()), [onRetry]);
   return (
     <View style={[StyleSheet.absoluteFill, styles.centered, styles.failure]}>
       <AppText role="alert" variant="rowLabel" align="center">
