@@ -18,5 +18,7 @@ const createProject = (platform) => ({
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   maxWorkers: '100%',
+  // Jest kills a worker that takes over 500 ms to exit, which releasing a heap of several gigabytes does.
+  workerIdleMemoryLimit: '640MB',
   testTimeout: 60_000,
 };

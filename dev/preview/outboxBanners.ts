@@ -1,6 +1,6 @@
 import { showBanner } from './showBanner';
 
-export interface OutboxMessage {
+interface OutboxMessage {
   id: number;
   channel: 'email' | 'sms' | 'push';
   recipient: string;

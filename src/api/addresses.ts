@@ -5,7 +5,7 @@ import { queryClient } from './queryClient';
 
 export type Address = Schemas['Address'];
 export type Province = Schemas['Province'];
-export type AddressInput = RequestBody<'post', '/me/addresses'>;
+type AddressInput = RequestBody<'post', '/me/addresses'>;
 
 const ADDRESSES_KEY = ['addresses'];
 const PROVINCES_STALE_TIME_MS = 24 * 60 * 60 * 1000;

@@ -4,7 +4,7 @@ import { sendRequest, type Schemas } from './client';
 import { cursorPaging, queryClient } from './queryClient';
 
 type FavouriteIds = Schemas['FavouriteIds'];
-export type FavouriteList = keyof FavouriteIds;
+type FavouriteList = keyof FavouriteIds;
 
 const FAVOURITES_KEY = ['favourites'];
 const FAVOURITE_IDS_KEY = [...FAVOURITES_KEY, 'ids'];

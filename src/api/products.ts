@@ -13,7 +13,7 @@ export type ProductCriteria = Omit<NonNullable<paths['/products']['get']['parame
 export type ProductSort = NonNullable<ProductCriteria['sort']>;
 export type ProductFilters = Omit<ProductCriteria, 'query' | 'category' | 'sort'>;
 
-export const PRODUCTS_KEY = ['products'];
+const PRODUCTS_KEY = ['products'];
 export const PRODUCT_LISTS_KEY = [...PRODUCTS_KEY, 'list'];
 const FACET_STALE_TIME_MS = 5 * 60_000;
 

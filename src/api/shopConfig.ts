@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { sendRequest, type Schemas } from './client';
 
-export type ShopConfig = Schemas['ShopConfig'];
+type ShopConfig = Schemas['ShopConfig'];
 
 export function useShopConfigQuery() {
   return useQuery({

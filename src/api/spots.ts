@@ -7,7 +7,7 @@ import { cursorPaging, queryClient } from './queryClient';
 
 export type Spot = Schemas['Spot'];
 export type SpotSummary = Schemas['SpotSummary'];
-export type NewSpot = RequestBody<'post', '/spots'>;
+type NewSpot = RequestBody<'post', '/spots'>;
 export type SpotEdit = RequestBody<'put', '/spots/{id}'>;
 
 export interface SpotPin extends MapPin {

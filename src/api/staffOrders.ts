@@ -12,8 +12,8 @@ export type UnknownCharge = Schemas['UnknownCharge'];
 export type OrderReturn = Schemas['Return'];
 export type BoardFilter = NonNullable<NonNullable<paths['/staff/orders']['get']['parameters']['query']>['filter']>;
 export type Shipment = RequestBody<'put', '/staff/orders/{id}/shipment'>;
-export type Transition = RequestBody<'post', '/staff/orders/{id}/transitions'>;
-export type ReturnDecision = RequestBody<'post', '/staff/orders/{id}/returns/{returnId}/decision'>;
+type Transition = RequestBody<'post', '/staff/orders/{id}/transitions'>;
+type ReturnDecision = RequestBody<'post', '/staff/orders/{id}/returns/{returnId}/decision'>;
 
 const STAFF_ORDERS_KEY = ['staff', 'orders'];
 const getStaffOrderKey = (id: string) => [...STAFF_ORDERS_KEY, 'detail', id];

@@ -10,7 +10,7 @@ export type SaleBody = RequestBody<'put', '/staff/products/{id}/sale'>;
 export type StockChangeBody = RequestBody<'post', '/staff/variants/{id}/stock-changes'>;
 
 export const PRODUCT_FILTERS = ['published', 'low_stock', 'on_sale', 'draft', 'archived'] as const;
-export type ProductFilter = (typeof PRODUCT_FILTERS)[number];
+type ProductFilter = (typeof PRODUCT_FILTERS)[number];
 
 const STAFF_PRODUCTS_KEY = ['staffProducts'];
 const getProductKey = (productId: string) => [...STAFF_PRODUCTS_KEY, 'detail', productId];

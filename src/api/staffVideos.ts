@@ -4,7 +4,7 @@ import { cursorPaging, queryClient } from './queryClient';
 import { invalidateVideos } from './videos';
 
 export type StaffVideo = Schemas['StaffVideo'];
-export type VideoChanges = RequestBody<'patch', '/staff/videos/{id}'>;
+type VideoChanges = RequestBody<'patch', '/staff/videos/{id}'>;
 
 const STAFF_VIDEOS_KEY = ['staffVideos'];
 const LIST_KEY = [...STAFF_VIDEOS_KEY, 'list'];

@@ -7,7 +7,7 @@ export type VideoSummary = Schemas['VideoSummary'];
 export type Video = Schemas['Video'];
 export type VideoLike = Schemas['VideoLike'];
 
-export interface VideoFilter {
+interface VideoFilter {
   tag?: string;
   spotId?: string;
   productId?: string;

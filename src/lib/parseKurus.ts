@@ -1,6 +1,6 @@
 import { formatKurus } from './money';
 
-export type ParsedKurus = { kurus: number; problem?: never } | { kurus?: never; problem: KurusProblem };
+type ParsedKurus = { kurus: number; problem?: never } | { kurus?: never; problem: KurusProblem };
 type KurusProblem = 'required' | 'amount_ambiguous' | 'amount_invalid' | 'amount_zero';
 
 const CURRENCY_MARK = /^(₺|TL|TRY)|(₺|TL|TRY)$/i;

@@ -5,7 +5,7 @@ export const MAX_LINE_QUANTITY = 10;
 const MAX_LINE_COUNT = 50;
 
 /** A variant as it was when added, so that Cart can render before the quote arrives and while offline. */
-export interface CartItem {
+interface CartItem {
   variantId: string;
   productId: string;
   /** The brand and the product title. */

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 
 const LONG_PRESS_MS = 700;
 
-export const getScenePath = (name) =>
+const getScenePath = (name) =>
   fileURLToPath(new URL(`../../../server/dev/seed/assets/spots/${name}.webp`, import.meta.url));
 
 /** Returns the map's locator once it has drawn its pins. */
