@@ -32,6 +32,7 @@ const en = {
     title: 'Is this price right?',
     body: '{{price}} for {{label}} is less than half of its price, {{regular}}.',
     confirm: 'Yes, save it',
+    cancel: 'Correct it',
   },
   fields: {
     photos: 'Photos',
@@ -151,6 +152,7 @@ const tr: typeof en = {
     title: 'Bu fiyat doğru mu?',
     body: '{{label}} için {{price}} yazdın. Bu, {{regular}} olan fiyatının yarısından az.',
     confirm: 'Evet, kaydet',
+    cancel: 'Düzelt',
   },
   fields: {
     photos: 'Fotoğraflar',

@@ -23,9 +23,11 @@ interface ProductProps {
 function ProductTags({ product: { status, stock, hasLowStock, hasSale, isSaleRunning } }: ProductProps) {
   const { t } = useTranslation();
   const isPublished = status === 'published';
+  // "Published" gives way to the other tags, so that the row does not wrap.
+  const isStatusShown = !isPublished || (!hasLowStock && !hasSale);
   return (
     <>
-      <Tag label={t(`staffProducts.statuses.${status}`)} accent={STATUS_ACCENTS[status]} />
+      {isStatusShown && <Tag label={t(`staffProducts.statuses.${status}`)} accent={STATUS_ACCENTS[status]} />}
       {isPublished && stock === 0 && <Tag label={t('catalog.soldOut')} accent="accentCoral" />}
       {isPublished && stock > 0 && hasLowStock && (
         <Tag label={t('staffProducts.statuses.low_stock')} accent="accentMustard" />

@@ -20,6 +20,6 @@ export async function confirmPriceCuts(changes: PriceChange[]): Promise<boolean>
       regular: formatKurus(cut.fromKurus),
     }),
     confirmLabel: i18n.t('staffProducts.priceCut.confirm'),
-    cancelLabel: i18n.t('common.keepEditing'),
+    cancelLabel: i18n.t('staffProducts.priceCut.cancel'),
   });
 }
