@@ -1,7 +1,6 @@
+import { getButton } from '../support/actions.ts';
 import { BUYER_EMAIL, createAddress, createDeck, listOrders } from '../support/checkoutActions.ts';
 import { expect, STAFF_EMAIL, test } from '../support/fixtures.ts';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('help me choose leads through the builder and the cart to an order', async ({ shop, openApp }) => {
   await createAddress(shop, BUYER_EMAIL);

@@ -8,12 +8,10 @@ import {
   getStock,
   listOrders,
 } from '../support/checkoutActions.ts';
+import { getButton, getHeading } from '../support/actions.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 const SLOW_NETWORK = { latency: 400, downloadThroughput: 50_000, uploadThroughput: 20_000 };
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 async function openCheckout({ shop, openApp }, deck) {
   await createAddress(shop, BUYER_EMAIL);

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { pressButton } from '../support/actions.ts';
+import { getHeading, pressButton } from '../support/actions.ts';
 import { BUYER_EMAIL, createAddress, fillCard, getBankButton } from '../support/checkoutActions.ts';
 import { expect, test } from '../support/fixtures.ts';
 
@@ -8,8 +8,6 @@ const OWNER_EMAIL = 'owner@example.com';
 const ASSETS_URL = new URL('../../../server/dev/seed/assets/', import.meta.url);
 
 test.use({ firstStaffEmail: OWNER_EMAIL });
-
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 async function fillFields(page, textsByLabel) {
   for (const [name, text] of Object.entries(textsByLabel)) {
