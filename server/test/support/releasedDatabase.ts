@@ -14,13 +14,13 @@ import { migrateDatabase } from '../../src/db/migrate.ts';
 const RELEASED_MIGRATION_COUNT = 2;
 
 async function applyReleasedMigrations(client) {
-  const migrationsFolder = await mkdtemp(path.join(tmpdir(), 'rampa-migrations-'));
-  await cp(new URL('../../migrations', import.meta.url), migrationsFolder, { recursive: true });
-  const journalFile = path.join(migrationsFolder, 'meta/_journal.json');
+  const migrationsDirectory = await mkdtemp(path.join(tmpdir(), 'rampa-migrations-'));
+  await cp(new URL('../../migrations', import.meta.url), migrationsDirectory, { recursive: true });
+  const journalFile = path.join(migrationsDirectory, 'meta/_journal.json');
   const { entries } = JSON.parse(await readFile(journalFile, 'utf8'));
   await writeFile(journalFile, JSON.stringify({ entries: entries.slice(0, RELEASED_MIGRATION_COUNT) }));
-  await migrate(drizzle(client), { migrationsFolder });
-  await rm(migrationsFolder, { recursive: true });
+  await migrate(drizzle(client), { migrationsFolder: migrationsDirectory });
+  await rm(migrationsDirectory, { recursive: true });
 }
 
 /** Creates a database with the schema of version 1.0.0 for the current test; `upgrade` applies the later migrations. */
