@@ -49,10 +49,16 @@ export interface LocationServices {
 
 export type PhotoFormat = 'jpeg' | 'png';
 
+export interface PickedPhoto {
+  uri: string;
+  /** The format of the resized copy. */
+  format: PhotoFormat;
+}
+
 export interface PhotoLibraryServices {
   requestLibraryPermission: () => Promise<boolean>;
-  /** Resolves to the URIs of the selected photos; none when the user cancels. */
-  pickLibraryPhotos: (maxCount: number) => Promise<string[]>;
+  /** Resolves to the selected photos; none when the user cancels. */
+  pickLibraryPhotos: (maxCount: number) => Promise<PickedPhoto[]>;
   /** Resolves to the URI of an upright copy that is small enough to upload. */
   resizePhoto: (uri: string, format: PhotoFormat) => Promise<string>;
 }

@@ -34,7 +34,7 @@ export function createFakeMapServices() {
     getCurrentPosition: jest.fn(async () => ({ lat: 40.99, lng: 29.03 })),
     requestCameraPermission: jest.fn(async () => true),
     requestLibraryPermission: jest.fn(async () => true),
-    pickLibraryPhotos: jest.fn(async () => ['file:///library.jpg']),
+    pickLibraryPhotos: jest.fn(async () => [{ uri: 'file:///library.jpg', format: 'jpeg' }]),
     resizePhoto: jest.fn(async (uri) => uri.replace('.jpg', '-resized.jpg')),
     openDirections: jest.fn(async () => undefined),
     interceptBackButton: jest.fn(() => () => undefined),

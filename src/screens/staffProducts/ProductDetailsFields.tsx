@@ -59,7 +59,6 @@ export function ProductDetailsFields({ control }: { control: Control<ProductForm
           label={t('staffProducts.fields.underside')}
           hint={t('staffProducts.fields.undersideHint')}
           maxCount={1}
-          format="png"
         />
       )}
     </>

@@ -15,7 +15,8 @@ export const photoLibraryServices: PhotoLibraryServices = {
       selectionLimit: maxCount,
       orderedSelection: true,
     });
-    return assets?.map((asset) => asset.uri) ?? [];
+    // A PNG stays a PNG, because JPEG turns a transparent background black.
+    return assets?.map(({ uri, mimeType }) => ({ uri, format: mimeType === 'image/png' ? 'png' : 'jpeg' })) ?? [];
   },
   async resizePhoto(uri, format) {
     const context = ImageManipulator.manipulate(uri);

@@ -2,14 +2,12 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '../../../components/FieldFrame';
 import { arePhotosUploaded, type PhotoItem } from '../../../lib/photoItems';
-import type { PhotoFormat } from '../../../services/MapServices';
 import { PhotoListField } from './PhotoListField';
 
 interface FormPhotoListFieldProps<Values extends FieldValues> extends Omit<FieldProps, 'error'> {
   control: Control<Values>;
   name: FieldPath<Values>;
   maxCount: number;
-  format?: PhotoFormat;
   /** The error for an empty list. Without it, the photos are optional. */
   requiredMessage?: string;
 }

@@ -12,7 +12,7 @@ import { Spinner } from '../../../components/Spinner';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { PhotoItem, UploadedImage } from '../../../lib/photoItems';
-import type { PhotoFormat } from '../../../services/MapServices';
+import type { PickedPhoto } from '../../../services/MapServices';
 import { useServices } from '../../../services/ServicesContext';
 import { showErrorToast } from '../../../stores/overlays';
 import { CameraModal } from './CameraModal';
@@ -23,8 +23,6 @@ interface PhotoListFieldProps extends FieldProps {
   photos: PhotoItem[];
   onChange: (photos: PhotoItem[]) => void;
   maxCount: number;
-  /** `png` keeps transparency. */
-  format?: PhotoFormat;
 }
 
 function SourceButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
@@ -43,7 +41,7 @@ function swapWithPrevious(photos: PhotoItem[], index: number): PhotoItem[] {
 }
 
 /** Picks or takes photos, resizes them and uploads each on its own. Submit only when `arePhotosUploaded`. */
-export function PhotoListField({ photos, onChange, maxCount, format = 'jpeg', ...fieldProps }: PhotoListFieldProps) {
+export function PhotoListField({ photos, onChange, maxCount, ...fieldProps }: PhotoListFieldProps) {
   const { t } = useTranslation();
   const services = useServices();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
@@ -60,11 +58,11 @@ export function PhotoListField({ photos, onChange, maxCount, format = 'jpeg', ..
     onChange(latestPhotosRef.current);
   }
 
-  async function addPhotos(uris: string[]) {
+  async function addPhotos(pickedPhotos: PickedPhoto[]) {
     setIsCameraOpen(false);
     setIsResizing(true);
     // One at a time, because each decoded photo takes tens of megabytes.
-    for (const uri of uris.slice(0, maxCount - photos.length)) {
+    for (const { uri, format } of pickedPhotos.slice(0, maxCount - photos.length)) {
       try {
         const localUri = await services.resizePhoto(uri, format);
         updatePhotos((current) => [...current, { key: randomUUID(), localUri }]);
@@ -89,7 +87,7 @@ export function PhotoListField({ photos, onChange, maxCount, format = 'jpeg', ..
   const setImage = (key: string, image: UploadedImage) =>
     updatePhotos((current) => current.map((photo) => (photo.key === key ? { ...photo, image } : photo)));
 
-  const uploads = usePhotoUploads(photos, format, setImage);
+  const uploads = usePhotoUploads(photos, setImage);
   const uploadError = uploads.find((upload) => upload.error)?.error;
 
   return (
@@ -134,7 +132,7 @@ export function PhotoListField({ photos, onChange, maxCount, format = 'jpeg', ..
         />
       )}
       {isCameraOpen && (
-        <CameraModal onCapture={(uri) => void addPhotos([uri])} onClose={() => setIsCameraOpen(false)} />
+        <CameraModal onCapture={(uri) => void addPhotos([{ uri, format: 'jpeg' }])} onClose={() => setIsCameraOpen(false)} />
       )}
     </FieldFrame>
   );

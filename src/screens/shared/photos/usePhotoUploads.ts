@@ -2,7 +2,6 @@ import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
 import { uploadMedia } from '../../../api/media';
 import type { PhotoItem, UploadedImage } from '../../../lib/photoItems';
-import type { PhotoFormat } from '../../../services/MapServices';
 import { useServices } from '../../../services/ServicesContext';
 
 export interface PhotoUpload {
@@ -15,14 +14,14 @@ export interface PhotoUpload {
 /** Queries, so that an upload starts with its photo, resumes on reconnection and is canceled when the photo is removed. */
 export function usePhotoUploads(
   photos: PhotoItem[],
-  format: PhotoFormat,
   onUploaded: (key: string, image: UploadedImage) => void,
 ): PhotoUpload[] {
   const { appendFile } = useServices();
   const [progressByKey, setProgressByKey] = useState<Record<string, number>>({});
 
   async function uploadPhoto({ key, localUri = '' }: PhotoItem, signal: AbortSignal) {
-    const file = { uri: localUri, name: `photo.${format}`, mimeType: `image/${format}` };
+    // The server determines the type from the content.
+    const file = { uri: localUri, name: 'photo', mimeType: 'application/octet-stream' };
     const onProgress = (progress: number) => setProgressByKey((current) => ({ ...current, [key]: progress }));
     const image = await uploadMedia(appendFile, file, { signal, onProgress });
     onUploaded(key, image);
