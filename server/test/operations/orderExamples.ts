@@ -4,7 +4,6 @@ import {
   answerChallenge,
   buildOrderRequest,
   createTestCoupon,
-  createUnknownCharge,
   deliverTestOrder,
   placePaidCardOrder,
   placeTestOrder,
@@ -72,7 +71,13 @@ export const orderExamples = {
   'GET /payments/result': () => ({}),
   async 'POST /staff/orders/{id}/payments/{attemptId}/resolution'(fixture) {
     const order = await placeOrder(fixture, 'card');
-    const attempt = await createUnknownCharge(fixture.server, fixture.shopper, order, 'lost_reply');
+    await answerChallenge(fixture.server, fixture.shopper, order);
+    const {
+      rows: [attempt],
+    } = await fixture.server.database.$client.query(
+      "update payment_attempts set status = 'authorizing', is_reported_to_staff = true where order_id = $1 returning id",
+      [order.id],
+    );
     return { params: { id: order.id, attemptId: attempt.id }, body: { isCharged: true } };
   },
   async 'POST /staff/orders/{id}/late-transfer'(fixture) {

@@ -132,7 +132,10 @@ export function PhotoListField({ photos, onChange, maxCount, ...fieldProps }: Ph
         />
       )}
       {isCameraOpen && (
-        <CameraModal onCapture={(uri) => void addPhotos([{ uri, format: 'jpeg' }])} onClose={() => setIsCameraOpen(false)} />
+        <CameraModal
+          onCapture={(uri) => void addPhotos([{ uri, format: 'jpeg' }])}
+          onClose={() => setIsCameraOpen(false)}
+        />
       )}
     </FieldFrame>
   );

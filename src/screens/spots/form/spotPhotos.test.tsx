@@ -72,7 +72,9 @@ it('retries only the upload that failed', async () => {
 it('keeps both of two uploads that finish together, in the chosen order', async () => {
   const photos = [buildPhoto('first'), buildPhoto('second')];
   api.onPost('/media').reply(() => [201, photos.shift()]);
-  const { actor } = await renderForm({ pickLibraryPhotos: async () => ['file:///a.jpg', 'file:///b.jpg'].map((uri) => ({ uri, format: 'jpeg' })) });
+  const { actor } = await renderForm({
+    pickLibraryPhotos: async () => ['file:///a.jpg', 'file:///b.jpg'].map((uri) => ({ uri, format: 'jpeg' })),
+  });
   await fillForm(actor);
 
   await pressByRole(actor, 'Move photo 2 earlier');
