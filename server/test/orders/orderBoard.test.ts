@@ -85,6 +85,19 @@ describe('the order board', () => {
     expect(await listReferences(staff, { query: order.reference.toLowerCase() })).toEqual([order.reference]);
   });
 
+  it.each([
+    ['RP-12345', ['RP-12345']],
+    ['RP-1234', ['RP-12345', 'RP-123456']],
+  ])('finds by %s the orders %j', async (query, expectedReferences) => {
+    const { staff, shopper, variant } = await createTestShop(server);
+    for (const reference of ['RP-12345', 'RP-123456']) {
+      const order = await placeTestOrder(shopper, [toLine(variant)]);
+      await server.database.$client.query('update orders set reference = $1 where id = $2', [reference, order.id]);
+    }
+
+    expect((await listReferences(staff, { query })).sort()).toEqual(expectedReferences);
+  });
+
   it.each(['RP', 'rp ', '#RP-'])('finds a reference typed with the prefix "%s"', async (prefix) => {
     const { staff, order } = await createOrderOf('Barış Öztürk', '+905447654321');
 

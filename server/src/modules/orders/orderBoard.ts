@@ -30,18 +30,25 @@ function buildFilterCondition(filter: BoardQuery['filter']): SQL | undefined {
   }
 }
 
-/** Every word must occur in the reference, name or phone number. A number may be typed with any separators. */
-function buildSearchCondition(query = ''): SQL | undefined {
+/**
+ * A complete reference finds only its order. Otherwise every word must occur in the reference, name or phone number.
+ * A number may be typed with any separators.
+ */
+async function buildSearchCondition(database: Database, query = ''): Promise<SQL | undefined> {
   const text = query.replace(REFERENCE_PREFIX, 'RP-').normalize('NFKD');
+  const hasReference = eq(orders.reference, text.trim());
+  if (REFERENCE_PREFIX.test(query) && (await database.$count(orders, hasReference)) > 0) return hasReference;
+
   const words = PHONE_QUERY.test(text) ? [text.replaceAll(/\D/g, '')] : text.split(/\s+/);
   return containsEveryTerm(orders.searchText, words.filter(Boolean));
 }
 
-export function listBoardOrders(
+export async function listBoardOrders(
   { database }: ServerDependencies,
   { filter, query, cursor }: BoardQuery,
 ): Promise<Page<StaffOrderSummary>> {
-  return listOrders(database, and(buildFilterCondition(filter), buildSearchCondition(query)), cursor);
+  const searchCondition = await buildSearchCondition(database, query);
+  return listOrders(database, and(buildFilterCondition(filter), searchCondition), cursor);
 }
 
 /** Each count stops at MAX_COUNT, so that its cost does not grow with the table. */
