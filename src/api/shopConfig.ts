@@ -1,8 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { sendRequest, type Schemas } from './client';
 
-type ShopConfig = Schemas['ShopConfig'];
-
 export function useShopConfigQuery() {
   return useQuery({
     queryKey: ['shopConfig'],
