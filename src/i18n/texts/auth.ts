@@ -12,7 +12,7 @@ const en = {
   verify: 'Verify',
   cartReminder: 'Your cart is waiting for you',
   displayNameTitle: 'What should we call you?',
-  displayNameIntroduction: 'Welcome to Rampa. Your own name or a nickname will do.',
+  displayNameIntroduction: 'Welcome to Rampa. Use your name or a nickname.',
   displayName: 'Display name',
   displayNameHint: 'Others see it on the spots you share.',
   addIntroduction: "We'll send a code to check that it's yours. After that, you can sign in with it too.",
@@ -62,7 +62,7 @@ const en = {
     identifier_unchanged: 'Your account already uses this. Enter the new one.',
     identifier_not_current: 'Your account no longer uses this. Go back and try again.',
     identifier_too_new:
-      "This was added recently, so for your safety it can't approve this change yet. Use the other one, or wait. Days left: {{remainingDayCount}}",
+      "For your safety, a recently added email or number can't approve this change. Use the other one, or wait. Days left: {{remainingDayCount}}",
     reauthentication_required: "That took a while. Please confirm that it's you again.",
   },
 };

@@ -60,7 +60,7 @@ const en = {
     priceFrom: '{{price}} and over',
     priceUpTo: 'Up to {{price}}',
     priceOrder: "This can't be below the lowest price.",
-    offlineHint: 'Offline, only saved products are filtered, and not by size.',
+    offlineHint: "While you're offline, filters cover saved products only, and sizes aren't available.",
     clear: 'Clear',
     apply: 'Show products',
     applyCount_one: 'Show {{count}} product',

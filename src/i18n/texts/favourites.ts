@@ -8,7 +8,7 @@ const en = {
   noSpotsTitle: 'No saved spots',
   noSpotsBody: 'Tap the heart on a spot you want to ride.',
   openMap: 'Open the map',
-  noAlertsTitle: 'No stock alerts',
+  noAlertsTitle: 'No restock alerts',
   noAlertsBody: 'When your size is sold out, tap “Tell me when it is back”.',
   waiting: 'Waiting for stock',
   requestAlert: 'Tell me when it is back',
@@ -17,7 +17,7 @@ const en = {
   alertCancelled: 'Alert cancelled',
   enableTopicTitle: 'Turn on product notifications?',
   enableTopicBody:
-    'Stock alerts arrive as product notifications, along with news of new products. You can turn them off in Notifications.',
+    'Restock alerts arrive as product notifications, along with news of new products. You can turn them off in Notifications.',
   enableTopic: 'Turn on',
   topicOffTitle: 'Product notifications are off',
   topicOffBody: 'Turn them on, or these alerts will not reach you.',

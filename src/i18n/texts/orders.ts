@@ -74,7 +74,7 @@ const en = {
     not_charged: 'Not charged',
   },
   cancellationReason: {
-    by_shopper: 'Cancelled on request',
+    by_shopper: 'Cancelled at your request',
     by_staff: 'Cancelled by the shop',
     expired: "Payment didn't arrive in time",
     replaced: 'Replaced by a newer order',

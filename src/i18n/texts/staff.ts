@@ -66,9 +66,9 @@ const en = {
   },
   campaigns: {
     new: 'New campaign',
-    addFirst: 'Write the first campaign',
+    addFirst: 'Write your first campaign',
     emptyTitle: 'No campaigns yet',
-    emptyBody: 'Tell the people who opted in about a drop, a sale or an event.',
+    emptyBody: 'Announce a drop, a sale or an event to everyone who opted in.',
     sending_one: 'Sending, {{countText}} person so far',
     sending_other: 'Sending, {{countText}} people so far',
     sent_one: 'Sent to {{countText}} person',

@@ -1,7 +1,7 @@
 const en = {
   title: 'Banners',
   add: 'Add a banner',
-  addFirst: 'Add the first banner',
+  addFirst: 'Add your first banner',
   orderHint: 'Home shows the live banners in this order.',
   emptyTitle: 'No banners yet',
   emptyBody: 'A banner sits at the top of Home and leads to a product, a category or a sale.',
@@ -13,10 +13,10 @@ const en = {
   newTitle: 'New banner',
   editTitle: 'Edit banner',
   image: 'Image',
-  imageHint: 'About 1400 × 672. Keep the left half plain; the texts go there.',
-  turkishTexts: 'Turkish texts',
-  englishTexts: 'English texts',
-  englishHint: 'Optional. Without an English title, everyone sees the Turkish texts.',
+  imageHint: 'About 1400 × 672. Keep the left half clear for the text.',
+  turkishTexts: 'Turkish text',
+  englishTexts: 'English text',
+  englishHint: 'Optional. Without an English title, everyone sees the Turkish text.',
   fields: {
     eyebrow: 'Small heading',
     title: 'Title',

@@ -50,7 +50,7 @@ const en = {
     },
     notCharged: {
       action: 'It was not charged',
-      title: 'Is there no charge?',
+      title: 'Record as not charged?',
       body: "Confirm if the panel shows payment {{paymentId}} as failed, or doesn't list it. The customer can pay again; a second charge would be refunded automatically.",
       confirm: 'Yes, no charge',
     },
@@ -128,7 +128,7 @@ const en = {
     status: { pending: 'To send', in_progress: 'In progress', succeeded: 'Sent', failed: 'Failed' },
     reason: {
       duplicate_payment: 'The card was charged twice; this returns the second charge.',
-      late_transfer: 'This returns a transfer for the cancelled order.',
+      late_transfer: 'Refund of a transfer for this cancelled order.',
     },
     inProgress: "Waiting for iyzico's answer. This is checked again automatically.",
     failedTitle: 'iyzico refused the refund (code\u00A0{{code}})',

@@ -4,7 +4,7 @@ const en = {
   add: 'Add a product',
   addFirst: 'Add your first product',
   emptyTitle: 'No products yet',
-  emptyBody: 'Add a product with a price and stock, and it is in the shop at once.',
+  emptyBody: 'Add a product with a price and stock, and it appears in the shop right away.',
   noMatchesBody: 'Try another word or filter.',
   statuses: {
     published: 'Published',

@@ -41,7 +41,7 @@ const en = {
     lastMemberHint: "The last staff member can't be removed.",
     addSection: 'Add someone',
     identifier: 'Email or mobile number',
-    identifierHint: 'They need to have signed in to Rampa once.',
+    identifierHint: 'They need a Rampa account first.',
     add: 'Add to staff',
     addTitle: 'Give full access?',
     addBody: '{{identifier}} will be able to see every order and change products, refunds and these settings.',
@@ -52,7 +52,7 @@ const en = {
     removeSelfBody: 'You lose access at once. Only another staff member can add you again.',
   },
   errors: {
-    iban_invalid: 'Check the IBAN: it is TR and 24 digits, and one of them may be mistyped.',
+    iban_invalid: 'Check the IBAN for a typo. It should be TR followed by 24 digits.',
     business_phone_invalid: 'Enter a phone number with its area code.',
     tax_number_invalid: 'Enter the 10-digit tax number or the 11-digit identity number.',
     mersis_number_invalid: 'A MERSİS number has 16 digits.',

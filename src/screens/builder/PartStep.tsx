@@ -61,7 +61,7 @@ export function PartStep({ slot, setup }: { slot: Slot; setup: Setup }) {
             key={slot}
             query={optionsQuery}
             renderItem={({ item }) => <PartOption option={item} />}
-            skeleton={<CardsSkeleton heights={[32, 74, 74, 74]} />}
+            skeleton={<CardsSkeleton heights={[74, 74, 74, 74]} />}
             ItemSeparatorComponent={OptionGap}
             ListHeaderComponent={header}
             ListEmptyComponent={

@@ -84,7 +84,7 @@ export function StaffOrderDetailScreen({ route }: ScreenProps<'StaffOrderDetail'
       {order ? (
         <OrderContent order={order} />
       ) : (
-        <QueryFallback query={orderQuery} skeleton={<CardsSkeleton heights={[32, 180, 180, 160]} />} />
+        <QueryFallback query={orderQuery} skeleton={<CardsSkeleton heights={[180, 180, 160]} />} />
       )}
     </Screen>
   );
