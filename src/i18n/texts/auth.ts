@@ -68,7 +68,7 @@ const en = {
 };
 
 const tr: typeof en = {
-  title: "Rampa'ya giriş yap",
+  title: 'Rampa’ya giriş yap',
   introduction: 'Sana 6 haneli bir kod göndereceğiz. Yeniysen hesabın aynı kodla açılır.',
   readPrivacyNotice: 'Aydınlatma metnini oku',
   sendCode: 'Kod gönder',
@@ -81,7 +81,7 @@ const tr: typeof en = {
   verify: 'Doğrula',
   cartReminder: 'Sepetin seni bekliyor',
   displayNameTitle: 'Sana nasıl seslenelim?',
-  displayNameIntroduction: "Rampa'ya hoş geldin. Adını ya da bir takma ad yazabilirsin.",
+  displayNameIntroduction: 'Rampa’ya hoş geldin. Adını ya da bir takma ad yazabilirsin.',
   displayName: 'Görünen ad',
   displayNameHint: 'Paylaştığın spotlarda herkes bu adı görür.',
   addIntroduction: 'Sana ait olduğunu doğrulamak için bir kod göndereceğiz. Sonra bununla da giriş yapabilirsin.',
@@ -127,10 +127,10 @@ const tr: typeof en = {
     account_deletion_pending: 'Bu hesap siliniyor. Süren siparişleri tamamlanınca yeni bir hesap açabilirsin.',
     identifier_in_use: 'Bunu başka bir Rampa hesabı kullanıyor.',
     identifier_already_set: 'Hesabında zaten kayıtlı bir tane var.',
-    identifier_unchanged: 'Hesabında zaten bu kayıtlı. Yenisini gir.',
+    identifier_unchanged: 'Bu zaten hesabında kayıtlı. Yenisini gir.',
     identifier_not_current: 'Bu artık hesabında kayıtlı değil. Geri dönüp tekrar dene.',
     identifier_too_new:
-      'Bu yeni eklendiği için güvenliğin gereği değişikliği henüz onaylayamaz. Diğerini seç ya da {{remainingDayCount}} gün sonra dene.',
+      'Bunu yeni ekledin; güvenliğin için değişikliği henüz bununla onaylayamazsın. Diğerini seç ya da {{remainingDayCount}} gün sonra dene.',
     reauthentication_required: 'Süre doldu. Sen olduğunu yeniden doğrula.',
   },
 };

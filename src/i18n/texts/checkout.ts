@@ -164,7 +164,7 @@ const tr: typeof en = {
     foreign_card: 'Yurt dışı kartlar kullanılamıyor.',
     card_declined: 'Bankan ödemeyi onaylamadı.',
     authentication_failed: '3D Secure doğrulaması başarısız oldu. Kartından çekim yapılmadı.',
-    authentication_cancelled: 'Doğrulamadan vazgeçtin. Kartından çekim yapılmadı.',
+    authentication_cancelled: 'Doğrulamayı iptal ettin. Kartından çekim yapılmadı.',
     authentication_unavailable: 'Bu kart 3D Secure ile doğrulanamadı. Başka bir kart dene.',
     invalid_email: 'E-posta adresin kabul edilmedi. Başka bir adres gir.',
     invalid_phone: 'Adresindeki telefon numarası kabul edilmedi. Düzeltip yeniden sipariş ver.',

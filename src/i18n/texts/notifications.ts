@@ -60,20 +60,20 @@ const tr: typeof en = {
   },
   topicHints: {
     orders: 'Ödeme, kargo ve teslimat',
-    products: 'Yeni gelenler ve stok haberlerin',
+    products: 'Yeni gelenler ve stok alarmların',
     discounts: 'Fiyatlar düştüğünde',
     campaigns: 'Fırsatlar ve etkinlikler',
   },
   permission: {
     askTitle: 'Haberler telefonuna gelsin',
-    askBody: 'Siparişin kargoya verildiği an öğren.',
+    askBody: 'Siparişin yola çıkınca haberin olsun.',
     allow: 'İzin ver',
     blockedTitle: 'Bildirimler kapalı',
     blockedBody: 'Telefonun izin vermiyor.',
   },
   optIn: {
     title: 'Haberin olsun',
-    body: "Sana neleri gönderebileceğimizi seç. İstediğin zaman Bildirimler'den değiştirebilirsin.",
+    body: 'Sana neleri gönderebileceğimizi seç. İstediğin zaman Bildirimler’den değiştirebilirsin.',
     confirm: 'Seçimlerimi kaydet',
     dismiss: 'Şimdi değil',
   },

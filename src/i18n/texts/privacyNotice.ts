@@ -37,15 +37,15 @@ const tr: typeof en = {
     },
     {
       heading: 'Hangi verileri, nasıl topluyoruz',
-      body: 'Uygulamaya girdiklerin: görünen adın, e-postan ya da telefonun, teslimat adreslerin, siparişlerin, iadelerin ve para iadesi için IBAN’ın; spotların, fotoğrafların, beğenilerin, favorilerin, stok haberi isteklerin, şikâyetlerin ve engellediklerin. Kullanırken otomatik olarak kaydedilenler: dilin, puanların ve kuponların, ödeme sonuçların, bildirimlerin ve okunup okunmadıkları, bildirim tercihlerindeki her değişiklik, giriş yaptığın ve uygulamayı son kullandığın zaman, telefonunun işletim sistemi ve bildirim adresi. IP adresin kötüye kullanımı sınırlamak için kullanılır.\n\nKart bilgilerin sunucumuz üzerinden iyzico’ya iletilir ve hiçbir zaman saklanmaz. Konumun, bir spotun iğnesi olarak kullanmadıkça telefonunda kalır. Fotoğraflarındaki konum bilgisi silinir.',
+      body: 'Uygulamaya girdiklerin: görünen adın, e-postan ya da telefonun, teslimat adreslerin, siparişlerin, iadelerin ve para iadesi için IBAN’ın; spotların, fotoğrafların, beğenilerin, favorilerin, stok alarmların, şikâyetlerin ve engellediklerin. Kullanırken otomatik olarak kaydedilenler: dilin, puanların ve kuponların, ödeme sonuçların, bildirimlerin ve okunup okunmadıkları, bildirim tercihlerindeki her değişiklik, giriş yaptığın ve uygulamayı son kullandığın zaman, telefonunun işletim sistemi ve bildirim adresi. IP adresin kötüye kullanımı sınırlamak için kullanılır.\n\nKart bilgilerin sunucumuz üzerinden iyzico’ya iletilir ve hiçbir zaman saklanmaz. Konumun, bir spotun iğnesi olarak kullanmadıkça telefonunda kalır. Fotoğraflarındaki konum bilgisi silinir.',
     },
     {
       heading: 'Amaçlar ve hukuki sebepler',
-      body: 'Hesabını yürütmek, siparişlerini teslim etmek ve puanlarını tutmak için: sözleşmenin ifası (madde 5/2-c). Satış kayıtlarını saklamak için: hukuki yükümlülük (5/2-ç). Kötüye kullanımı önlemek ve spotları denetlemek için: meşru menfaat (5/2-f). Ürün, indirim ve kampanya bildirimleri yalnızca sen açarsan, açık rızanla (5/1) gönderilir; istediğin an kapatabilirsin.',
+      body: 'Hesabını yönetmek, siparişlerini teslim etmek ve puanlarını tutmak için: sözleşmenin ifası (madde 5/2-c). Satış kayıtlarını saklamak için: hukuki yükümlülük (5/2-ç). Kötüye kullanımı önlemek ve spotları denetlemek için: meşru menfaat (5/2-f). Ürün, indirim ve kampanya bildirimleri yalnızca sen açarsan, açık rızanla (5/1) gönderilir; istediğin an kapatabilirsin.',
     },
     {
       heading: 'Kimlere aktarılıyor',
-      body: 'Kargo firması adını, telefonunu ve adresini alır. Kartla ödediğinde iyzico siparişini, adını, teslimat adresini, e-postanı, telefonunu ve IP adresini alır. Barındırma, e-posta ve SMS sağlayıcılarımız verileri bizim adımıza işler; kanun gerektirdiğinde yetkili kurumlarla paylaşılır. Onaylanan spotların ve fotoğrafları herkese açıktır ve görünen adınla gösterilir.\n\nSipariş ya da takip numarası içerebilen bildirimler Apple ya da Google üzerinden iletilir. Harita Mapbox’tan yüklenir; Mapbox IP adresini ve ekranındaki bölgeyi görür. Bu şirketler yurt dışındadır.',
+      body: 'Kargo firması adını, telefonunu ve adresini alır. Kartla ödediğinde iyzico siparişini, adını, teslimat adresini, e-postanı, telefonunu ve IP adresini alır. Barındırma, e-posta ve SMS sağlayıcılarımız verileri bizim adımıza işler. Kanun gerektirdiğinde verilerin yetkili kurumlarla paylaşılır. Onaylanan spotların ve fotoğrafları herkese açıktır ve görünen adınla gösterilir.\n\nSipariş ya da takip numarası içerebilen bildirimler Apple ya da Google üzerinden iletilir. Harita Mapbox’tan yüklenir; Mapbox IP adresini ve ekranındaki bölgeyi görür. Bu şirketler yurt dışındadır.',
     },
     {
       heading: 'Ne kadar saklıyoruz',

@@ -185,7 +185,7 @@ const tr: typeof en = {
     sharedOn: '{{date}} tarihinde paylaştı',
     shopTeam: 'Rampa ekibi',
     shareMessage: '{{name}}, {{province}}: {{url}}',
-    pendingHint: 'Şimdilik yalnızca sen ve ekibimiz görebiliyor.',
+    pendingHint: 'Şimdilik yalnızca sana ve ekibimize görünür.',
     report: 'Spotu şikâyet et',
     block: 'Engelle: {{name}}',
   },
@@ -204,7 +204,7 @@ const tr: typeof en = {
     sent: 'Sağ ol, hemen bakıyoruz.',
   },
   blocks: {
-    title: 'Engellenenler',
+    title: 'Engellediklerim',
     confirmTitle: '{{name}} engellensin mi?',
     confirmBody: 'Spotlarını artık görmezsin. Ona haber verilmez; profilinden geri alabilirsin.',
     block: 'Engelle',
@@ -280,7 +280,7 @@ const tr: typeof en = {
     outside_turkiye: 'Spot Türkiye sınırları içinde olmalı.',
     too_many_pending_spots: 'İncelemede zaten {{maxCount}} spotun var. Biri sonuçlanınca bunu gönderebilirsin.',
     spot_already_approved: 'Bu spot haritaya eklendiği için artık düzenlenemez.',
-    spot_changed: 'Bu spot az önce düzenlendi. Önce yeni haline bak.',
+    spot_changed: 'Bu spot az önce düzenlendi. Önce yeni hâline bak.',
     cannot_block_self: 'Kendini engelleyemezsin.',
   },
 };

@@ -124,7 +124,7 @@ const tr: typeof en = {
       seller: 'Satıcı bilgilerini gir',
       product: 'Bir ürün yayınla',
       bankAccount: 'Banka hesabı ekle',
-      cardPayment: "iyzico'yu bağla",
+      cardPayment: 'iyzico’yu bağla',
     },
     hints: {
       seller: 'Her satış sözleşmesinde yer alır',
@@ -162,7 +162,7 @@ const tr: typeof en = {
     presets: { thisMonth: 'Bu ay', lastMonth: 'Geçen ay', thisYear: 'Bu yıl' },
     empty: 'Başka tarihler dene.',
     contents:
-      "Her sipariş bir satırdır: tarih, müşteri, ürünler, tahsilat ve iadeler. Dosya Türkçe Excel'de açılır. Müşteri adlarını içerdiği için yalnızca muhasebecinle paylaş.",
+      'Her sipariş bir satırdır: tarih, müşteri, ürünler, tahsilat ve iadeler. Dosya Türkçe Excel’de açılır. Müşteri adlarını içerdiği için yalnızca muhasebecinle paylaş.',
     share: 'CSV paylaş',
   },
   campaigns: {

@@ -106,7 +106,7 @@ const tr: typeof en = {
     lastMemberHint: 'Ekipteki son kişi çıkarılamaz.',
     addSection: 'Birini ekle',
     identifier: 'E-posta ya da cep telefonu',
-    identifierHint: "Rampa'ya bir kez giriş yapmış olması gerekir.",
+    identifierHint: 'Rampa’ya bir kez giriş yapmış olması gerekir.',
     add: 'Ekibe ekle',
     addTitle: 'Tam yetki verilsin mi?',
     addBody: '{{identifier}} tüm siparişleri görebilecek; ürünleri, iadeleri ve bu ayarları değiştirebilecek.',
@@ -117,7 +117,7 @@ const tr: typeof en = {
     removeSelfBody: 'Yetkin hemen kalkar. Seni yalnızca ekipten başka biri yeniden ekleyebilir.',
   },
   errors: {
-    iban_invalid: "IBAN'ı kontrol et: TR ve 24 rakamdan oluşur, biri yanlış yazılmış olabilir.",
+    iban_invalid: 'IBAN’ı kontrol et: TR ve 24 rakamdan oluşur, biri yanlış yazılmış olabilir.',
     business_phone_invalid: 'Alan koduyla birlikte bir telefon numarası gir.',
     tax_number_invalid: '10 haneli vergi numarasını ya da 11 haneli T.C. kimlik numarasını gir.',
     mersis_number_invalid: 'MERSİS numarası 16 haneli olmalı.',

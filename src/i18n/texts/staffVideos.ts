@@ -82,7 +82,7 @@ const tr: typeof en = {
     video_too_long: 'Video 10 dakikadan uzun. Önce kısalt.',
     video_unreadable: 'Bu dosya oynatılabilir bir MP4 ya da MOV videosu değil.',
     video_tools_unavailable: 'Sunucu videoyu kontrol edemedi. Sunucuda ffmpeg’in kurulu olduğundan emin ol.',
-    tag_invalid: 'Bir etikette en fazla 24 harf, rakam ya da kısa çizgi olabilir.',
+    tag_invalid: 'Bir etikette en fazla 24 harf, rakam ya da tire olabilir.',
     too_many_tags: 'En fazla 8 etiket kullan.',
     linked_spot_not_found: 'Spot silinmiş. Kaldırıp yeniden kaydet.',
     linked_product_not_found: 'Bir ürün artık yok. Kaldırıp yeniden kaydet.',
