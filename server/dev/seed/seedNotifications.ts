@@ -32,8 +32,8 @@ const BROADCASTS = [
   {
     ageDays: 1,
     topic: 'discounts',
-    title: { tr: 'Tekerleklerde indirim', en: 'Wheels on sale' },
-    body: { tr: 'Seçili tekerleklerde fiyatlar düştü.', en: 'Prices are down on selected wheels.' },
+    title: { tr: 'Tekerlerde indirim', en: 'Wheels on sale' },
+    body: { tr: 'Seçili tekerlerde fiyatlar düştü.', en: 'Prices are down on selected wheels.' },
     deepLink: 'rampa://catalog?category=wheels',
   },
 ] as const;

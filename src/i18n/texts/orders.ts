@@ -220,7 +220,7 @@ const tr: typeof en = {
     returned: 'Mağazaya döndü',
     tracking_corrected: 'Kargo bilgisi güncellendi',
     return_requested: 'İade talebi alındı',
-    return_accepted: 'İade kabul edildi',
+    return_accepted: 'İade onaylandı',
     return_refused: 'İade reddedildi',
     refund_completed: 'Geri ödeme yapıldı',
     charge_recorded: 'Çekildi olarak kaydedildi',
@@ -304,7 +304,7 @@ const tr: typeof en = {
     wrong_item: 'Yanlış ürün geldi',
     other: 'Başka bir neden',
   },
-  returnStatus: { requested: 'İnceleniyor', accepted: 'Kabul edildi', refused: 'Reddedildi' },
+  returnStatus: { requested: 'İnceleniyor', accepted: 'Onaylandı', refused: 'Reddedildi' },
   returns: {
     title: 'İadeler',
     action: 'İade talebi oluştur',

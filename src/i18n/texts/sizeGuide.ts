@@ -71,7 +71,7 @@ const tr: typeof en = {
   deckWidthMils: {
     hint: 'Kayacak kişinin ayak numarasına göre seç. Dar tahta daha kolay döner, geniş tahta daha dengelidir.',
     rows: [
-      { size: '6.5–6.75"', use: '29 ve altı\n5 yaşa kadar' },
+      { size: '6.5–6.75"', use: '29 numara ve altı\n5 yaşa kadar' },
       { size: '7.0–7.25"', use: '30–34 numara\n6–8 yaş' },
       { size: '7.25–7.75"', use: '35–38 numara\n9–12 yaş' },
       { size: '7.75–8.25"', use: '39–42 numara' },

@@ -61,10 +61,10 @@ const tr: typeof en = {
   fields: {
     eyebrow: 'Üst başlık',
     title: 'Başlık',
-    subtitle: 'Alt yazı',
+    subtitle: 'Alt başlık',
     englishEyebrow: 'İngilizce üst başlık',
     englishTitle: 'İngilizce başlık',
-    englishSubtitle: 'İngilizce alt yazı',
+    englishSubtitle: 'İngilizce alt başlık',
   },
   link: 'Bağlantı',
   dates: 'Tarihler',

@@ -35,7 +35,7 @@ const tr: typeof en = {
   exploreSpots: 'Spotları keşfet',
   emptyTagTitle: 'Bu etiketle video yok',
   showAll: 'Tüm videoları göster',
-  offlineHint: 'İzlemek ve beğenmek için bağlantı gerekiyor',
+  offlineHint: 'İzlemek ve beğenmek için bağlantı gerekli',
   buffering: 'Video yükleniyor',
   playbackFailed: 'Video oynatılamadı',
   filmedAt: 'Çekildiği spot',
