@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import englishTexts from './locales/en.json';
+import { version } from './package.json';
 
 const BACKGROUND_COLOR = '#080C16';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.rampa.app';
@@ -9,7 +10,7 @@ const config: ExpoConfig = {
   name: 'Rampa',
   slug: 'rampa',
   scheme: 'rampa',
-  version: '1.1.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
