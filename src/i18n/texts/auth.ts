@@ -62,7 +62,7 @@ const en = {
     identifier_unchanged: 'Your account already uses this. Enter the new one.',
     identifier_not_current: 'Your account no longer uses this. Go back and try again.',
     identifier_too_new:
-      "For your safety, a recently added email or number can't approve this change. Use the other one, or wait. Days left: {{remainingDayCount}}",
+      "For your safety, a new email or number can't approve this yet. Use the other one, or wait. Days left: {{remainingDayCount}}",
     reauthentication_required: "That took a while. Please confirm that it's you again.",
   },
 };

@@ -111,7 +111,7 @@ const en = {
     published: 'The spot is on the map',
     draftRestored: 'Draft restored',
     draftSentTitle: '“{{name}}” has reached us',
-    draftSentBody: 'No need to send it again. Start over to add another spot.',
+    draftSentBody: 'This is the draft you sent. Start over to add another spot.',
     connectionLost: 'The connection dropped. You can safely try again.',
     startOver: 'Start over',
     startOverTitle: 'Delete this draft?',
