@@ -1,5 +1,5 @@
 const en = {
-  title: 'Build your board',
+  title: 'Build a board',
   preview: 'Board preview',
   emptyPreview: 'Your board takes shape here',
   sizes: { deck: '{{size}} deck', trucks: '{{size}} trucks', wheels: '{{size}} mm wheels' },

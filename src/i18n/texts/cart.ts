@@ -6,7 +6,7 @@ const en = {
   emptyBody: 'The ramp is ready. All you need is a board.',
   emptyShippingHint: 'Orders of {{threshold}} or more ship free.',
   browseCatalog: 'Browse the shop',
-  openBuilder: 'Build your board',
+  openBuilder: 'Build a board',
   checkout: 'Checkout',
   offlineBody: 'Connect to see your total and check out',
   shippingProgress: 'Progress to free shipping',

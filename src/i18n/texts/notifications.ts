@@ -28,11 +28,11 @@ const en = {
     askBody: 'Know the moment your order ships.',
     allow: 'Allow',
     blockedTitle: 'Notifications are off',
-    blockedBody: 'Your phone is blocking them.',
+    blockedBody: 'Your phone blocks them.',
   },
   optIn: {
     title: 'Stay in the loop',
-    body: 'Choose what you want to hear about. You can change this any time in Notifications.',
+    body: 'Choose what to hear about. You can change it any time in Notifications.',
     confirm: 'Save my choices',
     dismiss: 'Not now',
   },
