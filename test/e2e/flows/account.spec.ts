@@ -24,6 +24,8 @@ test('a guest signs up by phone, returns to the address list and saves an addres
   await pressButton(page, 'Save address');
   await expect(page.getByText('Urla, İzmir')).toBeVisible();
 
+  // After going back, the browser's URL changes later than the screen.
+  await expect(page).toHaveURL('/addresses');
   await page.reload();
   await expect(page.getByText('Ada Kaya')).toBeVisible();
   await expect(page.getByText('0533 111 22 33')).toBeVisible();
