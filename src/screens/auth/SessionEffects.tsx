@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateProfileMutation } from '../../api/account';
 import { useIsOffline } from '../../api/connectivity';
 import { refreshInbox } from '../../api/notifications';
-import { useCurrentUser } from '../../api/session';
+import { useCurrentUser, useCurrentUserQuery } from '../../api/session';
 import { getLanguage } from '../../i18n/i18n';
 
 /** The server writes emails, SMS, pushes and the inbox in the user's stored language. */
@@ -24,7 +24,9 @@ function useLanguageSync() {
 /** Resumes Sign In at its last step if the app was closed before the user entered a name. */
 function useDisplayNamePrompt() {
   const navigation = useNavigation();
-  const isDisplayNameMissing = useCurrentUser()?.displayName === '';
+  // The stored cache can predate the saved name, so a stale user does not count.
+  const { isStale } = useCurrentUserQuery();
+  const isDisplayNameMissing = useCurrentUser()?.displayName === '' && !isStale;
   useEffect(() => {
     if (isDisplayNameMissing) navigation.navigate('SignIn');
   }, [isDisplayNameMissing, navigation]);

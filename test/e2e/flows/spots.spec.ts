@@ -10,11 +10,12 @@ test('acceptance check 7: a rail spot is invisible to others until staff approve
   const submitter = await openApp('/spots', { email: SHOPPER_EMAIL, ...IN_SANLIURFA });
   await submitter.getByRole('button', { name: 'Add a spot' }).click();
   await pickScenePhotos(submitter, 'Library', ['rail-sinop-kinked-bar']);
+  // The photo moves the fields below it, which would cancel a press in progress.
+  await expect(submitter.getByRole('group', { name: 'Photos' }).locator('img[src*="/media/"]')).toBeVisible();
   await submitter.getByRole('textbox', { name: 'Name' }).fill(SPOT_NAME);
   await submitter.getByRole('radiogroup', { name: 'Type' }).getByRole('radio', { name: 'Rail' }).click();
   await submitter.getByRole('button', { name: 'Use my location' }).click();
   await expect(submitter.getByText('Şanlıurfa', { exact: true })).toBeVisible();
-  await expect(submitter.getByRole('group', { name: 'Photos' }).locator('img[src*="/media/"]')).toBeVisible();
   await submitter.getByRole('button', { name: 'Send for review' }).click();
   await expect(submitter.getByRole('heading', { name: 'Sent for review' })).toBeVisible();
 
