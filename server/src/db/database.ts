@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Logger } from 'pino';
+import { IdempotentReleasePool } from './IdempotentReleasePool.ts';
 import { createTransactionRunner } from './transactions.ts';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -10,7 +11,7 @@ export type QueryExecutor = Database | Transaction;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 export function createDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
-  const pool = new pg.Pool({
+  const pool = new IdempotentReleasePool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -15,17 +15,20 @@ const RESTART_DELAY_MS = 2000;
 /** Starts a runner and waits for its first failure or for `signal`. Returns the promise of its graceful stop. */
 async function runUntilFailure(dependencies: ServerDependencies, signal: AbortSignal) {
   const events = new EventEmitter();
-  const failure = Promise.race([
-    once(events, 'worker:getJob:error'),
-    once(events, 'pool:fatalError'),
-    once(events, 'aborted'),
+  const recordFailure = once(events, 'pool:fatalError');
+  const failure = Promise.race([once(events, 'worker:getJob:error'), recordFailure, once(events, 'aborted')]);
+  const jobsFinished = Promise.race([
+    once(events, 'pool:gracefulShutdown:complete'),
+    once(events, 'pool:gracefulShutdown:error'),
   ]);
   const handleAbort = () => events.emit('aborted');
   signal.addEventListener('abort', handleAbort);
   try {
     const runner = await run({ ...createWorkerOptions(dependencies), ...RUNNER_OPTIONS, events });
     await Promise.race([failure, runner.promise]);
-    return { stopped: Promise.allSettled([runner.stop(), runner.promise]) };
+    const runnerStopped = Promise.allSettled([runner.stop(), runner.promise]);
+    // After it fails to record several results, a runner finishes its jobs but `runnerStopped` can stay pending.
+    return { stopped: Promise.race([runnerStopped, Promise.all([recordFailure, jobsFinished])]) };
   } finally {
     signal.removeEventListener('abort', handleAbort);
   }

@@ -1,7 +1,4 @@
-import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
 import { describe, expect, it } from 'vitest';
-import { listenOnLoopback } from '../adapters/loopback.ts';
 import {
   buildOrderRequest,
   createTestShop,
@@ -12,32 +9,17 @@ import {
   toLine,
 } from '../builders/orders.ts';
 import { useOrderTestServer } from '../support/orderTestServer.ts';
+import { startDatabaseProxy } from './startDatabaseProxy.ts';
 import { listOrderIds, POLL_OPTIONS, startServerProcess, startTestSmtpSink } from './startServerProcess.ts';
 
 const server = useOrderTestServer();
-
-/** A TCP proxy to the test database. `cutsAt` drops any connection that sends this text; `isDown` refuses new ones. */
-async function startDatabaseProxy() {
-  const url = new URL(server.dependencies.config.databaseUrl);
-  const target = { host: url.hostname, port: Number(url.port || 5432) };
-  const sockets = new Set();
-  const proxy = { isDown: false, cutsAt: null, cutConnections: () => sockets.forEach((socket) => socket.destroy()) };
-  const netServer = createServer((socket) => {
-    if (proxy.isDown) return socket.destroy();
-    sockets.add(socket);
-    socket.on('data', (chunk) => proxy.cutsAt && chunk.includes(proxy.cutsAt) && socket.destroy());
-    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
-  });
-  url.host = `127.0.0.1:${await listenOnLoopback(netServer)}`;
-  return Object.assign(proxy, { url: url.href });
-}
 
 describe('when the connections to PostgreSQL are cut', () => {
   it('answers orders under load with 201 or 503, and keeps each acknowledged one', async () => {
     const { variant } = await createTestShop(server, { stock: 500 });
     const shoppers = await Promise.all(Array.from({ length: 100 }, () => createTestShopper(server)));
     const requests = await Promise.all(shoppers.map((shopper) => buildOrderRequest(shopper, [toLine(variant)])));
-    const proxy = await startDatabaseProxy();
+    const proxy = await startDatabaseProxy(server);
     const serverProcess = await startServerProcess(server, { DATABASE_URL: proxy.url });
     let responseCount = 0;
 
@@ -57,7 +39,7 @@ describe('when the connections to PostgreSQL are cut', () => {
 
   it('takes orders and runs their jobs again once PostgreSQL is back, without a restart', async () => {
     const { shopper, variant } = await createTestShop(server);
-    const [proxy, smtpSink] = [await startDatabaseProxy(), await startTestSmtpSink()];
+    const [proxy, smtpSink] = [await startDatabaseProxy(server), await startTestSmtpSink()];
     const serverProcess = await startServerProcess(server, { DATABASE_URL: proxy.url, SMTP_URL: smtpSink.url });
     proxy.isDown = true;
     proxy.cutConnections();
@@ -69,9 +51,25 @@ describe('when the connections to PostgreSQL are cut', () => {
     await expect.poll(() => smtpSink.recipients, POLL_OPTIONS).toEqual([shopper.email]);
   });
 
+  it('runs jobs again when the LISTEN of a stopped job runner fails', async () => {
+    const { shopper, variant } = await createTestShop(server);
+    const [proxy, smtpSink] = [await startDatabaseProxy(server), await startTestSmtpSink()];
+    proxy.stallsAt = 'LISTEN "jobs:insert"';
+    await startServerProcess(server, { DATABASE_URL: proxy.url, SMTP_URL: smtpSink.url });
+    await expect.poll(() => proxy.stalledConnectionCount, POLL_OPTIONS).toBe(1);
+    // A failed job query stops the runner; the LISTEN of its replacement is the second stalled connection.
+    proxy.cutsAt = 'get_job';
+    await expect.poll(() => proxy.stalledConnectionCount, POLL_OPTIONS).toBeGreaterThan(1);
+
+    Object.assign(proxy, { cutsAt: null, stallsAt: null }).cutConnections();
+    await placeTestOrder(shopper, [toLine(variant)]);
+
+    await expect.poll(() => smtpSink.recipients, POLL_OPTIONS).toEqual([shopper.email]);
+  });
+
   it('keeps running jobs while a finished job cannot be recorded', async () => {
     const { shopper, variant } = await createTestShop(server);
-    const [proxy, smtpSink] = [await startDatabaseProxy(), await startTestSmtpSink()];
+    const [proxy, smtpSink] = [await startDatabaseProxy(server), await startTestSmtpSink()];
     await startServerProcess(server, { DATABASE_URL: proxy.url, SMTP_URL: smtpSink.url });
     proxy.cutsAt = 'delete from "graphile_worker"';
 
@@ -80,9 +78,21 @@ describe('when the connections to PostgreSQL are cut', () => {
     await expect.poll(() => smtpSink.recipients.length, POLL_OPTIONS).toBe(5);
   });
 
+  it('exits with code 0 on SIGTERM after the results of successive jobs could not be recorded', async () => {
+    const { shopper, variant } = await createTestShop(server);
+    for (let orderIndex = 0; orderIndex < 4; orderIndex += 1) await placeTestOrder(shopper, [toLine(variant)]);
+    const proxy = await startDatabaseProxy(server);
+    const smtpSink = await startTestSmtpSink({ responseIntervalMs: 300 });
+    proxy.cutsAt = 'delete from "graphile_worker"';
+    const serverProcess = await startServerProcess(server, { DATABASE_URL: proxy.url, SMTP_URL: smtpSink.url });
+    await expect.poll(() => smtpSink.recipients.length, POLL_OPTIONS).toBe(4);
+
+    expect(await serverProcess.stop('SIGTERM')).toBe(0);
+  });
+
   it('returns a connection to the pool when BEGIN fails', async () => {
     const shopper = await createTestShopper(server);
-    const proxy = await startDatabaseProxy();
+    const proxy = await startDatabaseProxy(server);
     const serverProcess = await startServerProcess(server, { DATABASE_URL: proxy.url, DATABASE_POOL_SIZE: '5' });
     proxy.cutsAt = 'begin';
 

@@ -6,8 +6,8 @@ import { startSmtpSink } from '../support/smtpSink.ts';
 
 export const POLL_OPTIONS = { timeout: 30_000 };
 
-export async function startTestSmtpSink() {
-  const smtpSink = await startSmtpSink();
+export async function startTestSmtpSink(options) {
+  const smtpSink = await startSmtpSink(options);
   onTestFinished(smtpSink.stop);
   return smtpSink;
 }

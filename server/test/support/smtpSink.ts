@@ -1,8 +1,11 @@
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 
-/** A loopback SMTP server that accepts every message and records its recipient. */
-export async function startSmtpSink() {
+/**
+ * A loopback SMTP server that accepts every message and records its recipient. It acknowledges message number N after
+ * N times `responseIntervalMs`.
+ */
+export async function startSmtpSink({ responseIntervalMs = 0 } = {}) {
   const recipients = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -10,7 +13,8 @@ export async function startSmtpSink() {
     closeTimeout: 1,
     onData(stream, session, callback) {
       recipients.push(session.envelope.rcptTo[0].address);
-      stream.resume().on('end', callback);
+      const delayMs = recipients.length * responseIntervalMs;
+      stream.resume().on('end', () => setTimeout(callback, delayMs));
     },
   });
   // A killed client resets its connection.
