@@ -1,13 +1,25 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ApiError } from '../../lib/ApiError';
 import type { PhotoFormat } from '../MapServices';
-import { photoLibraryServices } from './photoLibraryServices';
+import { saveResizedCopy } from './photoLibraryServices';
+
+const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
+// A square of this edge fits MAX_UPLOAD_BYTES uncompressed, at 4 bytes a pixel.
+const REDUCED_EDGE_PIXELS = 1100;
 
 const getPhotoDirectory = () => new Directory(Paths.cache, 'photos');
 
+/** A photographic PNG barely compresses, so its first copy can exceed the upload limit. */
+async function createUploadableCopy(uri: string, format: PhotoFormat): Promise<File> {
+  const file = new File(await saveResizedCopy(uri, format));
+  if (file.size <= MAX_UPLOAD_BYTES) return file;
+  file.delete();
+  return new File(await saveResizedCopy(uri, format, REDUCED_EDGE_PIXELS));
+}
+
 /** Moves the resized copy into the app's photo directory, and deletes the picker's or the camera's original. */
 export async function storeResizedPhoto(uri: string, format: PhotoFormat): Promise<string> {
-  const resizedFile = new File(await photoLibraryServices.resizePhoto(uri, format));
+  const resizedFile = await createUploadableCopy(uri, format);
   const directory = getPhotoDirectory();
   directory.create({ idempotent: true });
   await resizedFile.move(directory);
