@@ -73,12 +73,10 @@ export function usePriceHistoryQuery(variantId: string) {
 }
 
 /** Only the fields that differ from `initialBody`, so that saving keeps what a colleague changed in the others. */
-function toProductChanges(initialBody: ProductBody, body: ProductBody): RequestBody<'patch', '/staff/products/{id}'> {
+function toProductChanges(initialBody: ProductBody, body: ProductBody): Partial<ProductBody> {
   const isChanged = ([name, value]: [string, unknown]) =>
     JSON.stringify(value) !== JSON.stringify(initialBody[name as keyof ProductBody]);
-  const changes: Partial<ProductBody> = Object.fromEntries(Object.entries(body).filter(isChanged));
-  if (!changes.variants) return changes;
-  return { ...changes, loadedVariantIds: initialBody.variants.flatMap((variant) => variant.id ?? []) };
+  return Object.fromEntries(Object.entries(body).filter(isChanged));
 }
 
 function useProductMutation<Variables = void>(mutationFn: (variables: Variables) => Promise<StaffProduct>) {
@@ -96,10 +94,15 @@ export function useCreateProductMutation() {
   return useProductMutation((body: ProductBody) => sendRequest('post', '/staff/products', { body: { ...body, id } }));
 }
 
-export const useUpdateProductMutation = (id: string, initialBody: ProductBody) =>
-  useProductMutation((body: ProductBody) =>
-    sendRequest('patch', '/staff/products/{id}', { path: { id }, body: toProductChanges(initialBody, body) }),
-  );
+/** `initialBody` is the form's body for `loadedProduct`, before any edit. */
+export const useUpdateProductMutation = (loadedProduct: StaffProduct, initialBody: ProductBody) =>
+  useProductMutation((body: ProductBody) => {
+    const changes = toProductChanges(initialBody, body);
+    return sendRequest('patch', '/staff/products/{id}', {
+      path: { id: loadedProduct.id },
+      body: changes.variants ? { ...changes, loadedVariants: loadedProduct.variants } : changes,
+    });
+  });
 
 export const useSaveSaleMutation = (id: string) =>
   useProductMutation((body: SaleBody) => sendRequest('put', '/staff/products/{id}/sale', { path: { id }, body }));

@@ -103,14 +103,35 @@ describe('PATCH /staff/products/{id}', () => {
     ]);
   });
 
-  it('returns 409 instead of removing a variant that is not in loadedVariantIds', async () => {
+  it('returns 409 instead of removing a variant that is not in loadedVariants', async () => {
     const product = await createProduct();
     await patchProduct(product, { variants: [...product.variants, { ...VARIANT, label: '8.5"' }] });
 
-    const loadedVariantIds = product.variants.map(({ id }) => id);
-    const response = await patchProduct(product, { variants: product.variants, loadedVariantIds });
+    const response = await patchProduct(product, { variants: product.variants, loadedVariants: product.variants });
 
-    expect([response.status, response.body.code]).toEqual([409, 'variant_added']);
+    expect([response.status, response.body.code]).toEqual([409, 'variants_changed']);
+  });
+
+  it.each([{ priceKurus: 199_000 }, { label: '8.3"' }, { dimensions: { deckWidthMils: 8300 } }])(
+    "returns 409 instead of undoing a colleague's edit %j",
+    async (edit) => {
+      const product = await createProduct({ variants: [VARIANT, { ...VARIANT, label: '8.5"' }] });
+      const [firstVariant, secondVariant] = product.variants;
+      await patchProduct(product, { variants: [{ ...firstVariant, ...edit }, secondVariant] }).expect(200);
+
+      const variants = [firstVariant, { ...secondVariant, priceKurus: 260_000 }];
+      const response = await patchProduct(product, { variants, loadedVariants: product.variants });
+
+      expect([response.status, response.body.code]).toEqual([409, 'variants_changed']);
+    },
+  );
+
+  it('accepts a repeated price edit with the same loadedVariants', async () => {
+    const product = await createProduct();
+    const changes = { variants: [{ ...product.variants[0], priceKurus: 260_000 }], loadedVariants: product.variants };
+    await patchProduct(product, changes).expect(200);
+
+    await patchProduct(product, changes).expect(200);
   });
 
   it("leaves a draft's corrected price out of the lowest recent price", async () => {

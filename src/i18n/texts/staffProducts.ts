@@ -115,7 +115,7 @@ const en = {
   errors: {
     duplicate_label: 'Another variant has this name.',
     unknown_variant: 'A variant was removed while you were editing. Open the product again.',
-    variant_added: 'A variant was added while you were editing. Open the product again.',
+    variants_changed: 'The variants changed while you were editing. Open the product again.',
     price_not_above_sale: 'It must be above the sale price. End the sale first to go lower.',
     sale_price_not_lower: 'A sale price must be below the regular price.',
     end_not_after_start: 'The end must be after the start, and in the future.',
@@ -235,7 +235,7 @@ const tr: typeof en = {
   errors: {
     duplicate_label: 'Bu adla başka bir seçenek var.',
     unknown_variant: 'Sen düzenlerken bir seçenek kaldırılmış. Ürünü yeniden aç.',
-    variant_added: 'Sen düzenlerken bir seçenek eklenmiş. Ürünü yeniden aç.',
+    variants_changed: 'Sen düzenlerken seçenekler değişmiş. Ürünü yeniden aç.',
     price_not_above_sale: 'İndirimli fiyatın üstünde olmalı. Daha düşüğü için önce indirimi bitir.',
     sale_price_not_lower: 'İndirimli fiyat normal fiyatın altında olmalı.',
     end_not_after_start: 'Bitiş, başlangıçtan ve şu andan sonra olmalı.',

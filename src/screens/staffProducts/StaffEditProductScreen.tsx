@@ -38,8 +38,8 @@ export function StaffEditProductScreen({ route }: ScreenProps<'StaffEditProduct'
 }
 
 function ExistingProductForm({ product }: { product: StaffProduct }) {
-  const [initialBody] = useState(() => toProductBody(toProductFormValues(product)));
-  const updateMutation = useUpdateProductMutation(product.id, initialBody);
+  const [loadedProduct] = useState(product);
+  const updateMutation = useUpdateProductMutation(loadedProduct, toProductBody(toProductFormValues(loadedProduct)));
   return (
     <ProductForm product={product} saveMutation={updateMutation}>
       <StockAndSaleLinks product={product} />

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { ServerDependencies } from '../../dependencies.ts';
-import { ApiError } from '../../http/ApiError.ts';
 import type { User } from '../users/tables.ts';
 import { announceNewProduct } from './announcements.ts';
+import { assertNoLostUpdate } from './assertNoLostUpdate.ts';
 import { editProduct, lockProduct, type ProductEdit } from './editProduct.ts';
 import { loadStaffProduct } from './loadStaffProduct.ts';
 import { replaceAttachedImages, saveProductImages } from './productImages.ts';
@@ -52,22 +52,14 @@ export function createProduct(
   });
 }
 
-/** A variant that the editor never loaded is absent from its list, and saving that list would remove it unseen. */
-function assertVariantsLoaded({ currentVariants }: ProductEdit, loadedVariantIds: string[]): void {
-  const addedVariant = currentVariants.find(({ id }) => !loadedVariantIds.includes(id));
-  if (addedVariant) {
-    throw new ApiError(409, 'variant_added', `Variant ${addedVariant.id} is not in loadedVariantIds`);
-  }
-}
-
 export function updateProduct(
   dependencies: ServerDependencies,
   staff: User,
   productId: string,
-  { loadedVariantIds, ...changes }: ProductChanges,
+  { loadedVariants, ...changes }: ProductChanges,
 ): Promise<StaffProduct> {
   return editProduct(dependencies, productId, (edit) => {
-    if (loadedVariantIds) assertVariantsLoaded(edit, loadedVariantIds);
+    if (loadedVariants && changes.variants) assertNoLostUpdate(edit.currentVariants, loadedVariants, changes.variants);
     return applyChanges(edit, staff, changes);
   });
 }

@@ -56,11 +56,14 @@ export const newProductSchema = productFieldsSchema
   .extend({ id: clientIdField });
 
 export const productChangesSchema = productFieldsSchema.partial().extend({
-  loadedVariantIds: z
-    .array(idField)
+  loadedVariants: z
+    .array(variantInputSchema.omit({ stock: true }).required({ id: true }))
     .max(MAX_VARIANT_COUNT)
     .optional()
-    .meta({ description: 'The variants that the editor loaded; 409 `variant_added` when the product has another' }),
+    .meta({
+      description:
+        'The variants as the editor loaded them; 409 `variants_changed` when `variants` would undo a later edit',
+    }),
 });
 
 export const saleInputSchema = z.object({
