@@ -27,9 +27,10 @@ const VIOLATION_QUERIES = {
     where subtotal_kurus is distinct from (select sum(unit_price_kurus * qty) from order_lines where order_id = orders.id)
       or status is distinct from (select status from order_events where order_id = orders.id order by id desc limit 1)`,
 
-  'only a cash-on-delivery order leaves pending_payment unpaid, and none is delivered unpaid': `
+  'unless its charge was withdrawn, only a cash-on-delivery order leaves pending_payment unpaid, and none is delivered unpaid': `
     select reference from orders
-    where paid_at is null and (delivered_at is not null or payment_method <> 'cod' and status not in ('pending_payment', 'cancelled'))`,
+    where paid_at is null and (delivered_at is not null or payment_method <> 'cod' and status not in ('pending_payment', 'cancelled'))
+      and not exists (select from order_events where order_id = orders.id and type = 'charge_not_found')`,
 
   'refunds cover a paid order that is closed, never exceed a payment, and sum to refunded_kurus': `
     select reference from orders, lateral (

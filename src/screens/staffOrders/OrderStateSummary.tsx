@@ -16,12 +16,12 @@ import { FraudReviewNotice } from './FraudReviewNotice';
 export function OrderStateSummary({ order }: { order: StaffOrder }) {
   const { t } = useTranslation();
   const { status, paymentDeadline, cancellationReason } = order;
-  const isChargeMissing = order.carrier !== null && order.timeline.some(({ type }) => type === 'charge_not_found');
+  const isChargeMissing = order.carrier !== null && order.paymentStatus === 'failed' && status !== 'returned';
   return (
     <>
       <Row gap={spacing.sm} style={styles.tags}>
         <OrderStatusTag status={status} />
-        {isPaymentStatusShown(order) && !isChargeMissing && <PaymentStatusTag order={order} />}
+        {isPaymentStatusShown(order) && <PaymentStatusTag order={order} />}
         {cancellationReason && (
           <AppText variant="caption" color="textMuted">
             {cancellationReason === 'by_shopper'

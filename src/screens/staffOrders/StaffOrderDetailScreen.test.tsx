@@ -203,7 +203,7 @@ describe('a charge with an unknown result', () => {
   });
 
   it('that iyzico denies after shipping is shown as a warning', async () => {
-    await renderOrder({ carrier: 'ptt', timeline: [{ ...ORDER.timeline[0], type: 'charge_not_found' }] });
+    await renderOrder({ status: 'shipped', carrier: 'ptt', paymentStatus: 'failed' });
 
     expect(screen.getByText(/^This order shipped unpaid/)).toBeOnTheScreen();
   });

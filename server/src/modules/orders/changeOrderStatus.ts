@@ -33,7 +33,7 @@ async function applyEffects(context: OrderContext, order: Order, change: StatusC
       return { carrier: change.carrier, trackingNo: change.trackingNo };
     case 'delivered':
       await awardOrderPoints(context, order);
-      return { ...paidColumns, deliveredAt: now, pointsAwarded: true };
+      return { ...(order.paymentMethod === 'cod' && paidColumns), deliveredAt: now, pointsAwarded: true };
     case 'cancelled':
       if (!order.paidAt) await assertNoPaymentInProgress(transaction, order);
       await releaseOrderStock(context, order);

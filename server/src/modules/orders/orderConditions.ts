@@ -10,8 +10,10 @@ export const isOpenOrder = isOneOf(orders.status, OPEN_ORDER_STATUSES);
 
 export const isOpenUnpaidOrder = sql`(${orders.paidAt} is null and ${isOpenOrder})`;
 
-/** An unpaid card order, which its owner's next order cancels. A user has at most one. */
-export const isReplaceableOrder = sql`(${isOpenUnpaidOrder} and ${orders.paymentMethod} = 'card')`;
+const isPendingPayment = sql`${orders.status} = 'pending_payment'`;
+
+/** A card order that awaits payment, which its owner's next order cancels. A user has at most one. */
+export const isReplaceableOrder = sql`(${isOpenUnpaidOrder} and ${isPendingPayment} and ${orders.paymentMethod} = 'card')`;
 
 export const isRequestedReturn = sql`${returns.status} = 'requested'`;
 export const isOpenRefund = sql`${refunds.status} <> 'succeeded'`;

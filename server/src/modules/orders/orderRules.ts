@@ -28,9 +28,9 @@ export function getPaymentDeadline({ status, paymentMethod, createdAt }: Order):
   return addHours(createdAt, PAYMENT_WINDOW_HOURS[paymentMethod]);
 }
 
-/** The legal period counts whole days, so it ends at midnight in the shop's time zone. */
-export function getReturnDeadline({ status, deliveredAt }: Order): Date | null {
-  if (status !== 'delivered' || !deliveredAt) return null;
+/** The legal period counts whole days, so it ends at midnight in the shop's time zone. An unpaid order has none. */
+export function getReturnDeadline({ status, deliveredAt, paidAt }: Order): Date | null {
+  if (status !== 'delivered' || !deliveredAt || !paidAt) return null;
   return new Date(endOfDay(addDays(new TZDate(deliveredAt, SHOP_TIME_ZONE), SHOP_RULES.returnWindowDays)));
 }
 

@@ -5,8 +5,10 @@ import { changeOrderStatus } from '../orders/changeOrderStatus.ts';
 import { updateOrder, type OrderContext } from '../orders/lockOrder.ts';
 import { notifyStaffOfOrder } from '../orders/orderNotifications.ts';
 import { reserveOrderStock } from '../orders/orderStock.ts';
+import { recordOrderEvent } from '../orders/recordOrderEvent.ts';
 import { sendOrderConfirmationJob } from '../orders/sendOrderConfirmation.ts';
 import type { Order } from '../orders/tables.ts';
+import { listReturns } from '../returns/listReturns.ts';
 import { createRefund } from './createRefund.ts';
 import { updateAttempt } from './paymentAttempts.ts';
 import type { PaymentAttempt, PaymentFailureReason } from './tables.ts';
@@ -41,6 +43,19 @@ export async function recordFailure(
   }
 }
 
+/** For an order that shipped unpaid: notifies staff, and refunds what came back before the charge took effect. */
+async function recordChargeAfterShipping(context: OrderContext, order: Order): Promise<void> {
+  await recordOrderEvent(context, order, 'charge_found');
+  await notifyStaffOfOrder(context, order, {
+    tr: 'Ödenmeden kargolanan sipariş için karttan çekildi; iyzico panelinden kontrol et',
+    en: 'An order that shipped unpaid is now charged; check the iyzico panel',
+  });
+  const orderReturns = await listReturns(context.transaction, order.id);
+  const acceptedKurus = orderReturns.reduce((sum, { refundKurus }) => sum + (refundKurus ?? 0), 0);
+  const amountKurus = order.status === 'returned' ? order.totalKurus : acceptedKurus;
+  await createRefund(context, order, { reason: 'return', amountKurus });
+}
+
 /** Moves a charged order to `preparing`, or refunds the charge when the order cannot be filled with it. */
 export async function recordCharge(
   context: OrderContext,
@@ -60,6 +75,10 @@ export async function recordCharge(
   const paidOrder = await updateOrder(context, order, { paymentStatus: 'paid', paidAt: now });
   if (paidOrder.status === 'cancelled') {
     await createRefund(context, paidOrder, { reason: 'cancellation', amountKurus });
+    return;
+  }
+  if (paidOrder.status !== 'pending_payment') {
+    await recordChargeAfterShipping(context, paidOrder);
     return;
   }
   if (fraudStatus === 'rejected') {

@@ -37,7 +37,7 @@ async function applyMissedCharge(
   await recordCharge(context, order, attempt, fraudStatus);
 }
 
-/** Withdraws the payment and its refunds, and cancels the order. A shipped order is left to staff. */
+/** Withdraws the payment and its refunds, and cancels the order unless it has shipped. */
 async function revokeCharge(context: OrderContext, order: Order, attempt: PaymentAttempt): Promise<void> {
   const attemptRefunds = await listAttemptRefunds(context, attempt);
   // A completed refund proves that there was a charge.
@@ -48,15 +48,12 @@ async function revokeCharge(context: OrderContext, order: Order, attempt: Paymen
     tr: 'iyzico karttan çekilmediğini bildirdi; siparişe bak',
     en: 'iyzico reports no charge; check the order',
   });
-  const isDuplicate = attemptRefunds.some(isDuplicateRefund);
-  const isShipped = order.status !== 'preparing' && order.status !== 'cancelled';
-  if (isShipped && !isDuplicate) return;
 
   await context.transaction.delete(refunds).where(eq(refunds.paymentAttemptId, attempt.id));
   await scheduleLateChargeCheck(context, attempt);
-  if (isDuplicate) return;
+  if (attemptRefunds.some(isDuplicateRefund)) return;
   const unpaidOrder = await updateOrder(context, order, { paymentStatus: 'failed', paidAt: null });
-  if (order.status === 'cancelled') return;
+  if (order.status !== 'preparing') return;
   await changeOrderStatus(context, unpaidOrder, { status: 'cancelled', reason: 'payment_rejected' });
 }
 

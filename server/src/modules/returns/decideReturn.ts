@@ -32,12 +32,13 @@ async function acceptRequest(context: OrderContext, order: Order, request: Retur
     await changeOrderStatus(context, order, { status: 'returned', restock });
     return;
   }
+  const refundNotice = {
+    tr: `${order.reference} için ${formatKurus(refundKurus)} iade edilecek.`,
+    en: `${formatKurus(refundKurus)} will be refunded for ${order.reference}.`,
+  };
   await notifyOwner(context, order, {
     title: { tr: 'İaden onaylandı', en: 'Your return is accepted' },
-    body: {
-      tr: `${order.reference} için ${formatKurus(refundKurus)} iade edilecek.`,
-      en: `${formatKurus(refundKurus)} will be refunded for ${order.reference}.`,
-    },
+    body: order.paidAt ? refundNotice : { tr: order.reference, en: order.reference },
   });
 }
 
