@@ -28,7 +28,9 @@ function StaffOnlyState() {
   const { t } = useTranslation();
   const userQuery = useCurrentUserQuery();
   if (!userQuery.data) return <QueryFallback query={userQuery} />;
-  return <EmptyState illustration="emptySearch" title={t('common.staffOnlyTitle')} message={t('errors.staff_only')} />;
+  return (
+    <EmptyState illustration="emptySearch" title={t('common.staffOnlyTitle')} message={t('common.staffOnlyBody')} />
+  );
 }
 
 function SignInRequiredState() {

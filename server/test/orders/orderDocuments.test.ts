@@ -34,6 +34,15 @@ describe('the legal texts', () => {
     expect(body.distanceSalesContract.split('\n')).toEqual(expect.arrayContaining(expectedLines));
   });
 
+  it("group the digits of the buyer's phone", async () => {
+    const { shopper, variant } = await createTestShop(server);
+    const request = await buildOrderRequest(shopper, [toLine(variant)]);
+
+    const { body } = await shopper.api.post('/orders/documents').set('Accept-Language', 'en').send(request).expect(200);
+
+    expect(body.preInformationForm.split('\n')).toContain('Phone: +90 532 000 00 00');
+  });
+
   it('are stored with the order exactly as previewed', async () => {
     const { shopper, variant } = await createTestShop(server);
     const request = await buildOrderRequest(shopper, [toLine(variant)]);

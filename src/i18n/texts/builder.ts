@@ -2,7 +2,7 @@ const en = {
   title: 'Build a board',
   preview: 'Board preview',
   emptyPreview: 'Your board takes shape here',
-  sizes: { deck: '{{size}} deck', trucks: '{{size}} trucks', wheels: '{{size}} mm wheels' },
+  sizes: { deck: '{{size}} deck', trucks: '{{size}} trucks', wheels: '{{size}}\u00a0mm wheels' },
   parts: {
     deck: 'Deck',
     trucks: 'Trucks',
@@ -161,7 +161,7 @@ const tr: typeof en = {
   title: 'Kaykayını kur',
   preview: 'Kaykay önizlemesi',
   emptyPreview: 'Kaykayın burada şekillenecek',
-  sizes: { deck: '{{size}} tahta', trucks: '{{size}} truck', wheels: '{{size}} mm teker' },
+  sizes: { deck: '{{size}} tahta', trucks: '{{size}} truck', wheels: '{{size}}\u00a0mm teker' },
   parts: {
     deck: 'Tahta',
     trucks: 'Truck',

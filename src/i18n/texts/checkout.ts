@@ -1,7 +1,7 @@
 const en = {
   title: 'Checkout',
   changeAddress: 'Change',
-  addAddress: 'Add an address',
+  addAddress: 'Add address',
   addAddressFirst: 'Enter your address',
   addAddressHint: 'Where should we send your order?',
   editAddress: 'Edit the selected address',

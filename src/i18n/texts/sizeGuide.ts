@@ -51,9 +51,9 @@ const en = {
     hint: 'The thicker the riser, the longer the bolt.',
     rows: [
       { size: '7/8–1"', use: 'No risers' },
-      { size: '1 1/8"', use: 'With 1/8" (3 mm) risers' },
-      { size: '1 1/4"', use: 'With 1/4" (6 mm) risers' },
-      { size: '1 1/2" +', use: 'With thicker risers' },
+      { size: '1-1/8"', use: 'With 1/8" (3 mm) risers' },
+      { size: '1-1/4"', use: 'With 1/4" (6 mm) risers' },
+      { size: '1-1/2" +', use: 'With thicker risers' },
     ],
   },
   riserHeightMils: {
@@ -118,9 +118,9 @@ const tr: typeof en = {
     hint: 'Yükseltici kalınlaştıkça vida uzar.',
     rows: [
       { size: '7/8–1"', use: 'Yükselticisiz' },
-      { size: '1 1/8"', use: '1/8" (3 mm) yükselticiyle' },
-      { size: '1 1/4"', use: '1/4" (6 mm) yükselticiyle' },
-      { size: '1 1/2" +', use: 'Daha kalın yükselticiyle' },
+      { size: '1-1/8"', use: '1/8" (3 mm) yükselticiyle' },
+      { size: '1-1/4"', use: '1/4" (6 mm) yükselticiyle' },
+      { size: '1-1/2" +', use: 'Daha kalın yükselticiyle' },
     ],
   },
   riserHeightMils: {

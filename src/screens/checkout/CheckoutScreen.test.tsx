@@ -40,7 +40,7 @@ describe('options', () => {
     expect(screen.getByRole('heading', { name: "We aren't taking orders yet" })).toBeOnTheScreen();
   });
 
-  it.each([/Add an address/, 'Enter your address'])(
+  it.each([/Add address/, 'Enter your address'])(
     'opens the address form through %s without an address',
     async (name) => {
       api.onGet('/provinces').reply(200, { items: [], nextCursor: null });

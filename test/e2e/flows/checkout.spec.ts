@@ -106,7 +106,7 @@ test('acceptance check 4: failing 3D Secure returns to Checkout and loses no sto
 test('an order placed to a new address is still there after a server restart', async ({ shop, openApp }) => {
   const page = await openCheckout({ shop, openApp }, await createDeck(shop));
   await getButton(page, 'Delivery address: Change').click();
-  await getButton(page, 'Add an address').click();
+  await getButton(page, 'Add address').click();
   await page.getByRole('textbox', { name: 'Full name' }).fill('Ada Kaya');
   await page.getByRole('textbox', { name: 'Mobile number' }).fill('0532 000 00 00');
   await page.getByRole('button', { name: /^Province/ }).click();

@@ -46,8 +46,8 @@ export const DEMO_ACCESSORIES: DemoProduct[] = [
     ageDays: 60,
     variants: [
       { label: '1"', priceKurus: 9000, stock: 90, dimensions: { boltLengthMils: 1000 } },
-      { label: '1 1/8"', priceKurus: 9000, stock: 40, dimensions: { boltLengthMils: 1125 } },
-      { label: '1 1/4"', priceKurus: 9500, stock: 35, dimensions: { boltLengthMils: 1250 } },
+      { label: '1-1/8"', priceKurus: 9000, stock: 40, dimensions: { boltLengthMils: 1125 } },
+      { label: '1-1/4"', priceKurus: 9500, stock: 35, dimensions: { boltLengthMils: 1250 } },
     ],
   },
   {

@@ -1,3 +1,4 @@
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 import type { Language } from '../../../lib/language.ts';
 import { formatKurus } from '../../../lib/money.ts';
 import type { Quote } from '../../cart/schemas.ts';
@@ -31,7 +32,7 @@ function describeBuyer({ address, email }: CheckoutTerms, { labels }: DocumentTe
   return joinLines([
     address.fullName,
     `${labels.address}: ${address.line}, ${address.postalCode ?? ''} ${address.district}/${address.city}`,
-    `${labels.phone}: ${address.phone}`,
+    `${labels.phone}: ${formatIncompletePhoneNumber(address.phone)}`,
     email && `${labels.email}: ${email}`,
   ]);
 }
