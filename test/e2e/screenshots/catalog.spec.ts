@@ -94,6 +94,14 @@ test('product detail', async ({ openApp, t }) => {
   await saveScreenshot(page, 'product-photo');
 });
 
+test('the size guide of bolts', async ({ openApp, t }) => {
+  const page = await openApp('/catalog');
+  await page.getByRole('searchbox').fill('Vida Seti');
+  await getButton(page, /Vida Seti/).click();
+  await getButton(page, t('catalog.sizeGuide.title')).click();
+  await saveScreenshot(page, 'product-size-guide-bolts');
+});
+
 test('a product that no longer exists', async ({ openApp, t }) => {
   const page = await openApp('/products/5f0c2a54-8b0e-4d37-9a41-2c5e7d90b113');
   await expect(page.getByText(t('common.notFoundTitle'))).toBeVisible();

@@ -108,6 +108,9 @@ test('payments that need staff', async ({ openApp, shop, t }) => {
   await saveScreenshot(page, 'staff-charge-missing');
   await scrollToHeading(page, t('staffOrders.timeline'));
   await saveScreenshot(page, 'staff-charge-history');
+  const shopperPage = await openApp(`/orders/${cardOrder.id}`, { email: SHOPPER_EMAIL });
+  await shopperPage.getByText(t('orders.paymentState.failed'), { exact: true }).first().scrollIntoViewIfNeeded();
+  await saveScreenshot(shopperPage, 'order-shipped-unpaid');
 
   const transferOrder = await placeWheelsOrder(shop, SHOPPER_EMAIL, 'transfer');
   await shop.sendRequest('POST', `/orders/${transferOrder.id}/cancel`, { email: SHOPPER_EMAIL, body: {} });

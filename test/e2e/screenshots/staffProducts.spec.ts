@@ -47,6 +47,24 @@ test('the product list, editor, stock and sale', async ({ openApp, t }) => {
   await saveScreenshot(page, 'staff-products-7-sale-price-cut');
 });
 
+test('a variant that a colleague has repriced', async ({ openApp, shop, t }) => {
+  const { items } = await shop.sendRequest('GET', '/staff/products?query=Son+Vapur', { email: STAFF_EMAIL });
+  const productPath = `/staff/products/${items[0].id}`;
+  const page = await openApp(productPath, { email: STAFF_EMAIL });
+  await page
+    .getByRole('textbox', { name: t('staffProducts.variants.price') })
+    .first()
+    .fill('2.500');
+  const { variants } = await shop.sendRequest('GET', productPath, { email: STAFF_EMAIL });
+  const body = { variants: variants.map((variant) => ({ ...variant, priceKurus: 260_000 })) };
+  await shop.sendRequest('PATCH', productPath, { email: STAFF_EMAIL, body });
+
+  await pressButton(page, t('common.save'));
+
+  await expect(page.getByText(t('staffProducts.errors.variants_changed'))).toBeVisible();
+  await saveScreenshot(page, 'staff-products-conflict');
+});
+
 test.describe('an empty shop', () => {
   test.use({ firstStaffEmail: 'owner@example.com' });
 
