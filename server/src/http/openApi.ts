@@ -51,5 +51,5 @@ export function createOpenApiDocument(routes: Route[]): object {
     },
     ...routes.map((route) => ({ type: 'route' as const, route: describeRoute(route) })),
   ]);
-  return generator.generateDocument({ openapi: '3.1.0', info: { title: 'Rampa API', version: '1.1.0' } });
+  return generator.generateDocument({ openapi: '3.1.0', info: { title: 'Rampa API', version: '1.1.1' } });
 }

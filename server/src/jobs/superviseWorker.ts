@@ -15,8 +15,8 @@ const RESTART_DELAY_MS = 2000;
 /** Starts a runner and waits for its first failure or for `signal`. Returns the promise of its graceful stop. */
 async function runUntilFailure(dependencies: ServerDependencies, signal: AbortSignal) {
   const events = new EventEmitter();
-  const recordFailure = once(events, 'pool:fatalError');
-  const failure = Promise.race([once(events, 'worker:getJob:error'), recordFailure, once(events, 'aborted')]);
+  const fatalError = once(events, 'pool:fatalError');
+  const failure = Promise.race([once(events, 'worker:getJob:error'), fatalError, once(events, 'aborted')]);
   const jobsFinished = Promise.race([
     once(events, 'pool:gracefulShutdown:complete'),
     once(events, 'pool:gracefulShutdown:error'),
@@ -28,7 +28,7 @@ async function runUntilFailure(dependencies: ServerDependencies, signal: AbortSi
     await Promise.race([failure, runner.promise]);
     const runnerStopped = Promise.allSettled([runner.stop(), runner.promise]);
     // After it fails to record several results, a runner finishes its jobs but `runnerStopped` can stay pending.
-    return { stopped: Promise.race([runnerStopped, Promise.all([recordFailure, jobsFinished])]) };
+    return { stopped: Promise.race([runnerStopped, Promise.all([fatalError, jobsFinished])]) };
   } finally {
     signal.removeEventListener('abort', handleAbort);
   }

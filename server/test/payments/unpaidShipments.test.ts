@@ -1,4 +1,8 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns/format';
 import { describe, expect, it } from 'vitest';
+import { SHOP_TIME_ZONE } from '../../src/lib/clock.ts';
+import { readInbox } from '../builders/notifications.ts';
 import {
   createTestShop,
   createUnknownCharge,
@@ -45,7 +49,7 @@ describe('an order that shipped on a charge that the provider then denies', () =
   it('is exported with nothing collected after its delivery', async () => {
     const { staff, order } = await createUnpaidShipment();
     await postTransition(staff, order, 'delivered').expect(200);
-    const day = new Date(order.createdAt).toLocaleDateString('sv', { timeZone: 'Europe/Istanbul' });
+    const day = format(order.createdAt, 'yyyy-MM-dd', { in: tz(SHOP_TIME_ZONE) });
 
     const response = await staff.api.get('/staff/reports/orders.csv').query({ from: day, to: day }).expect(200);
 
@@ -59,7 +63,7 @@ describe('an order that shipped on a charge that the provider then denies', () =
     expect((await getOrder(shopper, order)).allowedActions).toEqual([]);
   });
 
-  it('gets no refund when its parcel comes back', async () => {
+  it('gets no refund when its parcel is returned', async () => {
     const { staff, order } = await createUnpaidShipment();
 
     const response = await postTransition(staff, order, 'returned', { restock: true }).expect(200);
@@ -84,7 +88,7 @@ describe('an order that shipped on a charge that the provider then denies', () =
     expect(await getOrder(shop.shopper, shop.order)).toMatchObject({ status: 'shipped', paymentStatus: 'paid' });
   });
 
-  it('refunds a charge that takes effect after its parcel came back', async () => {
+  it('refunds a charge that takes effect after its parcel was returned', async () => {
     const shop = await createUnpaidShipment();
     await postTransition(shop.staff, shop.order, 'returned', { restock: true }).expect(200);
 
@@ -93,7 +97,7 @@ describe('an order that shipped on a charge that the provider then denies', () =
     expect(getLedger(server, shop.order)).toEqual({ chargedKurus: TOTAL_KURUS, refundedKurus: TOTAL_KURUS });
   });
 
-  it('refunds an accepted partial return when the charge takes effect late', async () => {
+  async function createAcceptedPartialReturn() {
     const { staff, shopper, variant } = await createTestShop(server);
     const order = await placeTestOrder(shopper, [toLine(variant, 2)], { paymentMethod: 'card' });
     const attempt = await createUnknownCharge(server, shopper, order, NOT_CHARGED);
@@ -103,6 +107,19 @@ describe('an order that shipped on a charge that the provider then denies', () =
     const { body } = await postReturn(shopper, order, [{ orderLineId: order.lines[0].id, qty: 1 }]).expect(201);
     await restoreProvider(server);
     await postReturnDecision(staff, order, body.returns[0].id).expect(200);
+    return { shopper, order };
+  }
+
+  it('promises no refund when a partial return is accepted', async () => {
+    const { shopper, order } = await createAcceptedPartialReturn();
+
+    expect(await readInbox(shopper)).toContainEqual(
+      expect.objectContaining({ title: 'İaden onaylandı', body: order.reference }),
+    );
+  });
+
+  it('refunds an accepted partial return when the charge takes effect late', async () => {
+    const { order } = await createAcceptedPartialReturn();
 
     await applyLateCharge({ order, provider: server.dependencies.paymentProvider });
 

@@ -31,9 +31,11 @@ async function applyEffects(context: OrderContext, order: Order, change: StatusC
       return paidColumns;
     case 'shipped':
       return { carrier: change.carrier, trackingNo: change.trackingNo };
-    case 'delivered':
+    case 'delivered': {
       await awardOrderPoints(context, order);
-      return { ...(order.paymentMethod === 'cod' && paidColumns), deliveredAt: now, pointsAwarded: true };
+      const deliveredColumns = { deliveredAt: now, pointsAwarded: true };
+      return order.paymentMethod === 'cod' ? { ...deliveredColumns, ...paidColumns } : deliveredColumns;
+    }
     case 'cancelled':
       if (!order.paidAt) await assertNoPaymentInProgress(transaction, order);
       await releaseOrderStock(context, order);

@@ -43,7 +43,7 @@ export async function recordFailure(
   }
 }
 
-/** For an order that shipped unpaid: notifies staff, and refunds what came back before the charge took effect. */
+/** For an order that shipped unpaid: notifies staff, and refunds the lines returned before the charge took effect. */
 async function recordChargeAfterShipping(context: OrderContext, order: Order): Promise<void> {
   await recordOrderEvent(context, order, 'charge_found');
   await notifyStaffOfOrder(context, order, {
