@@ -78,9 +78,9 @@ test('adding a spot', async ({ openApp, shop, t }) => {
   await expect(page.locator('img[src*="/media/"]:visible')).toHaveCount(2);
   await page.route('**/media', (route) => route.fulfill({ status: 503, json: { code: 'storage_unavailable' } }));
   await pickScenePhotos(page, t('media.library'), ['street-izmir-ledge']);
+  await expect(page.getByText(t('errors.storage_unavailable'))).toBeVisible();
   await page.getByRole('textbox', { name: t('spots.form.name'), exact: true }).fill('İskele Bankları');
   await page.getByRole('radio', { name: t('spots.types.street') }).click();
-  await expect(page.getByText(t('errors.storage_unavailable'))).toBeVisible();
   await saveScreenshot(page, 'spots-add-photos');
 
   await pressButton(page, t('media.removePhoto', { number: 3 }));
